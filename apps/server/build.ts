@@ -1,0 +1,15 @@
+import { build } from 'esbuild';
+import manifest from './package.json';
+
+const installed = Object.keys({ ...manifest.dependencies, ...manifest.optionalDependencies });
+
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  sourcemap: true,
+  // The domain is TypeScript source, so it is the one dependency that Node cannot load itself.
+  external: installed.filter((name) => name !== '@fleet/domain'),
+});

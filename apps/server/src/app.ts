@@ -1,0 +1,15 @@
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { ChangeListener } from './core/change-listener';
+import type { Database } from './db/connect';
+import type { LiveFleet } from './features/fleet/live-fleet';
+import type { Ports } from './ports';
+
+/** One running server, as its services see it. */
+export interface App extends Ports {
+  config: Config;
+  db: Database;
+  log: Logger;
+  changes: ChangeListener;
+  fleet: LiveFleet;
+}

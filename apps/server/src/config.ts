@@ -1,0 +1,74 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const required = { error: 'is missing' };
+const url = (protocol: RegExp, example: string) =>
+  z.string(required).pipe(z.url({ protocol, error: `must be an address such as ${example}` }));
+const list = z.string(required).transform((text) =>
+  text
+    .split(',')
+    .map((item) => item.trim())
+    .filter(Boolean),
+);
+
+const isVaried = (secret: string) => new Set(secret).size >= 12;
+const makeOne = '`openssl rand -base64 32` makes one';
+
+const webhookSecret = z
+  .string()
+  .refine(
+    (secret) => /^whsec_[A-Za-z0-9+/]{32,}={0,2}$/.test(secret) && isVaried(secret),
+    `is weak: use "whsec_" and at least 24 random bytes in base64 (${makeOne})`,
+  );
+
+/** Every setting, by the name of its environment variable. */
+export const settings = z.object({
+  DATABASE_URL: z.string(required),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: url(/^https?$/, 'https://fleet.example.com'),
+  SESSION_SECRET: z
+    .string(required)
+    .refine(
+      (secret) => secret.length >= 32 && isVaried(secret),
+      `is weak: use at least 32 random characters (${makeOne})`,
+    ),
+  /** The first one signs what we send. */
+  TELEMETRY_SECRET: list.pipe(z.tuple([webhookSecret], webhookSecret)),
+  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+  MAIL_FROM: z.string().optional(),
+  IOT_COMMAND_URL: url(/^https?$/, 'https://iot.example.com/commands').optional(),
+  DATA_DIR: z
+    .string()
+    .default('.data')
+    .transform((path) => resolve(path)),
+  MAP_STYLE_URL: z.string().optional(),
+  MAP_STYLE_DARK_URL: z.string().optional(),
+  QR_PATTERNS: list
+    .pipe(z.array(z.string().includes('{code}', 'must hold {code} in each pattern')))
+    .default([]),
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For is believed. */
+  TRUSTED_PROXIES: list.default([]),
+  METRICS_TOKEN: z.string().min(16, 'is weak: use at least 16 random characters').optional(),
+  IOS_APP_ID: z.string().optional(),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERT_SHA256: list.default([]),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export interface Config extends z.infer<typeof settings> {
+  /** The `iss` of session tokens. The dev entry point has its own, so production refuses its tokens. */
+  tokenIssuer: string;
+  /** The exported web app. Without it, only the API is served. */
+  webRoot?: string;
+}
+
+export class SettingsError extends Error {}
+
+/** Names everything that is missing or weak at once. An empty variable counts as unset. */
+export function readSettings<T>(schema: z.ZodType<T>, env: Record<string, string | undefined>): T {
+  const parsed = schema.safeParse(Object.fromEntries(Object.entries(env).filter(([, set]) => set)));
+  if (parsed.success) return parsed.data;
+  const faults = parsed.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
+  throw new SettingsError(['Fix these settings:', ...faults].join('\n  '));
+}

@@ -1,0 +1,88 @@
+/** Who sees what. Each rule stands here once for rows in memory and once for SQL, side by side. */
+import type { Role } from '@fleet/domain/staff';
+import type { Vehicle } from '@fleet/domain/vehicle';
+import { subHours } from 'date-fns/subHours';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { anyOf } from '../db/any-of';
+import type { Actor } from './actor';
+
+/** An operator reaches their own units. A lead reaches every descendant too. */
+export function reachedUnitIds(ownUnits: Expression<unknown>, role: Expression<Role>) {
+  return sql<string[]>`array(
+    with recursive reached (id) as (
+      (${ownUnits})
+      union
+      select units.id from units join reached on units.parent_unit_id = reached.id
+      where ${role} <> 'operator'
+    )
+    select id from reached
+  )`;
+}
+
+/** Each pending item of an active batch has a task, so this covers batches too. */
+export function assignedVehicleIds(staffId: Expression<string>) {
+  return sql<string[]>`array(
+    select vehicle_id from tasks where assignee_id = ${staffId} and closed_at is null
+  )`;
+}
+
+export function seesUnit(actor: Actor, unitId: string | null): boolean {
+  return actor.role === 'admin' || (unitId !== null && actor.unitIds.has(unitId));
+}
+
+export function unitInScope(actor: Actor, unitIdColumn: string): Expression<SqlBool> {
+  if (actor.role === 'admin') return sql`true`;
+  return sql`${sql.ref(unitIdColumn)} = ${anyOf(actor.unitIds)}`;
+}
+
+export function seesVehicle(actor: Actor, vehicle: Pick<Vehicle, 'id' | 'unitId' | 'holderId'>) {
+  return (
+    seesUnit(actor, vehicle.unitId) ||
+    vehicle.holderId === actor.id ||
+    actor.assignedVehicleIds.has(vehicle.id)
+  );
+}
+
+/** For a query that joins `vehicleStates`. */
+export function vehicleInScope(actor: Actor): Expression<SqlBool> {
+  return sql`(
+    ${unitInScope(actor, 'vehicleStates.unitId')}
+    or vehicle_states.holder_id = ${actor.id}
+    or vehicle_states.vehicle_id = ${anyOf(actor.assignedVehicleIds)}
+  )`;
+}
+
+/** A task or a batch is seen by its unit and by its assignee. */
+export function workInScope(actor: Actor, table: 'tasks' | 'batches'): Expression<SqlBool> {
+  return sql`(
+    ${unitInScope(actor, `${table}.unitId`)} or ${sql.ref(`${table}.assigneeId`)} = ${actor.id}
+  )`;
+}
+
+/** People see themselves and the members of the units that they reach. */
+export function staffInScope(actor: Actor, staffIdColumn: string): Expression<SqlBool> {
+  if (actor.role === 'admin') return sql`true`;
+  return sql`(${sql.ref(staffIdColumn)} = ${actor.id} or ${sql.ref(staffIdColumn)} in (
+    select staff_id from staff_units where ${unitInScope(actor, 'staffUnits.unitId')}
+  ))`;
+}
+
+export const scopeGraceHours = 24;
+
+/**
+ * Queued work may arrive after its vehicle has left the person's scope. Only the server's own
+ * records decide that: the age that a phone claims never grants access.
+ */
+export function vehicleLatelyInScope(actor: Actor, now: Date): Expression<SqlBool> {
+  const exits = sql`scope_exits where at > ${subHours(now, scopeGraceHours)}`;
+  const unitsLeft = sql`select unit_id from ${exits} and vehicle_id is null and staff_id = ${actor.id}`;
+  const units = sql`any(${[...actor.unitIds]}::bigint[] || ${reachedUnitIds(unitsLeft, sql.val(actor.role))})`;
+  return sql`(
+    ${vehicleInScope(actor)}
+    or vehicle_states.unit_id = ${units}
+    or exists (
+      select from ${exits} and vehicle_id = vehicle_states.vehicle_id
+        and (staff_id = ${actor.id} or unit_id = ${units})
+    )
+  )`;
+}

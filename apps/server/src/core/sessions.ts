@@ -1,0 +1,38 @@
+import { refuse, type Refusal } from '@fleet/domain/refusal';
+import { addHours } from 'date-fns/addHours';
+import { jwtVerify, SignJWT } from 'jose';
+import type { App } from '../app';
+import { loadActor, type Actor } from './actor';
+
+const sessionHours = 12;
+
+const signingKey = ({ config }: App) => new TextEncoder().encode(config.SESSION_SECRET);
+
+/** For someone whose identity has just been proved. Deleting the row revokes the token. */
+export async function startSession(app: App, staff: { id: string; email: string }) {
+  const now = app.clock.now();
+  const { id, expiresAt } = await app.db
+    .insertInto('sessions')
+    .values({ staffId: staff.id, expiresAt: addHours(now, sessionHours) })
+    .returning(['id', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  const token = await new SignJWT({ email: staff.email })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setIssuer(app.config.tokenIssuer)
+    .setSubject(staff.id)
+    .setJti(id)
+    .setIssuedAt(now)
+    .setExpirationTime(new Date(expiresAt))
+    .sign(signingKey(app));
+  return { token, staffId: staff.id, expiresAt };
+}
+
+export async function authenticate(app: App, token = ''): Promise<Actor | Refusal> {
+  const verified = await jwtVerify(token, signingKey(app), {
+    algorithms: ['HS256'],
+    issuer: app.config.tokenIssuer,
+    currentDate: app.clock.now(),
+  }).catch(() => undefined);
+  const sessionId = verified?.payload.jti;
+  return sessionId ? loadActor(app, sessionId) : refuse('signedOut');
+}

@@ -1,0 +1,69 @@
+import websocket, { type WebSocket } from '@fastify/websocket';
+import { fastifyTRPCPlugin, type CreateFastifyContextOptions } from '@trpc/server/adapters/fastify';
+import { getWSConnectionHandler } from '@trpc/server/adapters/ws';
+import type { AnyTRPCRouter, TRPCError } from '@trpc/server';
+import { sessionEndedCloseCode } from '@fleet/domain/fleet-feed';
+import type { FastifyInstance } from 'fastify';
+import type { App } from '../app';
+import { bearerToken } from './http';
+import { follow } from './follow';
+import type { Context } from './procedures';
+import { Refused, unlessRefused } from './refused';
+import { authenticate } from './sessions';
+
+const maxSocketMessageBytes = 64 * 1024;
+
+/** Serves the router at /trpc, over HTTP and WebSocket. */
+export async function trpcRoutes(http: FastifyInstance, app: App, router: AnyTRPCRouter) {
+  const onError = ({ error, path }: { error: TRPCError; path: string | undefined }) => {
+    if (error.code === 'INTERNAL_SERVER_ERROR') app.log.error({ err: error.cause ?? error, path });
+  };
+
+  await http.register(fastifyTRPCPlugin, {
+    prefix: '/trpc',
+    trpcOptions: {
+      router,
+      onError,
+      maxBatchSize: 20,
+      createContext: ({ req }: CreateFastifyContextOptions): Context => ({
+        app,
+        token: bearerToken(req),
+        ip: req.ip,
+      }),
+    },
+  });
+
+  await http.register(websocket, { options: { maxPayload: maxSocketMessageBytes } });
+  http.get('/trpc', { websocket: true }, (socket, request) => {
+    getWSConnectionHandler({
+      wss: http.websocketServer,
+      router,
+      onError,
+      keepAlive: { enabled: true, pingMs: 30_000, pongWaitMs: 30_000 },
+      createContext: ({ info }): Context => {
+        // Browsers cannot set headers on a WebSocket.
+        const token = info.connectionParams?.token ?? bearerToken(request);
+        void closeWithSession(app, socket, token);
+        return { app, token, ip: request.ip };
+      },
+    })(socket, request.raw);
+  });
+}
+
+/** Deactivation, sign-out and expiry end the socket itself, whatever it is subscribed to. */
+async function closeWithSession(app: App, socket: WebSocket, token: string | undefined) {
+  const closed = new AbortController();
+  socket.once('close', () => closed.abort());
+  try {
+    const actor = unlessRefused(await authenticate(app, token));
+    const turns = follow(actor, app, closed.signal, { everyMs: 1000 });
+    while (!(await turns.next()).done);
+  } catch (error) {
+    const close = () =>
+      error instanceof Refused
+        ? socket.close(sessionEndedCloseCode, error.refusal.code)
+        : socket.terminate();
+    // Gives the socket's calls a moment to deliver their own refusals.
+    setTimeout(close, 250);
+  }
+}

@@ -1,0 +1,24 @@
+import { organisation } from './01-organisation';
+import { auth } from './02-auth';
+import { vehicles } from './03-vehicles';
+import { telemetry } from './04-telemetry';
+import { reports } from './05-reports';
+import { work } from './06-work';
+import { actions } from './07-actions';
+import { commands } from './08-commands';
+import { routes } from './09-routes';
+import { duty } from './10-duty';
+
+/** Run in order of name. A released migration is never edited: add a new one. */
+export const migrations = {
+  '01-organisation': organisation,
+  '02-auth': auth,
+  '03-vehicles': vehicles,
+  '04-telemetry': telemetry,
+  '05-reports': reports,
+  '06-work': work,
+  '07-actions': actions,
+  '08-commands': commands,
+  '09-routes': routes,
+  '10-duty': duty,
+};

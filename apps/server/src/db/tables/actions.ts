@@ -1,0 +1,14 @@
+import type { RefusalCode, RefusalValues } from '@fleet/domain/refusal';
+import type { DefaultedInstant, Instant, Json } from './columns';
+
+export type Outcome = { result: unknown } | { code: RefusalCode; values: RefusalValues };
+
+export interface ActionsTables {
+  actionReceipts: { id: string; staffId: string; outcome: Json<Outcome> | null; at: Instant };
+  scopeExits: {
+    vehicleId: string | null;
+    unitId: string | null;
+    staffId: string | null;
+    at: DefaultedInstant;
+  };
+}

@@ -1,0 +1,53 @@
+import type { StatusCause, VehicleStatus, VehicleType } from '@fleet/domain/vehicle';
+import type { Generated } from 'kysely';
+import type { Instant } from './columns';
+
+export interface VehiclesTables {
+  vehicleModels: { name: string; fullRangeKm: Generated<number> };
+  vehicles: {
+    id: Generated<string>;
+    qrCode: string;
+    iotDeviceId: string;
+    type: VehicleType;
+    model: string;
+    retiredAt: Instant | null;
+  };
+  vehicleStates: {
+    vehicleId: string;
+    lat: number | null;
+    lon: number | null;
+    lastTelemetryAt: Instant | null;
+    /** The last report in which it moved while unlocked. */
+    lastMovingAt: Instant | null;
+    /** The first report from the place where it now stands. */
+    parkedSince: Instant | null;
+    zoneId: string | null;
+    unitId: string | null;
+    holderId: string | null;
+    /** Every write that changes what a client sees of the vehicle, in any table, adds 1. */
+    version: Generated<number>;
+    status: Generated<VehicleStatus>;
+    speedKmh: number | null;
+    batteryPct: number | null;
+    locked: boolean | null;
+    inRide: boolean | null;
+    batteryStatusByHand: Generated<boolean>;
+    unlockedByStaff: Generated<boolean>;
+  };
+  statusChanges: {
+    id: Generated<string>;
+    vehicleId: string;
+    from: VehicleStatus;
+    to: VehicleStatus;
+    cause: StatusCause;
+    staffId: string | null;
+    sessionId: string | null;
+    note: string | null;
+    /** When the work was done, which may be long before it reached the server. */
+    at: Instant;
+    superseded: Generated<boolean>;
+    lat: number | null;
+    lon: number | null;
+    batteryPct: number | null;
+  };
+}

@@ -1,0 +1,3 @@
+import { router } from '../../core/procedures';
+
+export const authRouter = router({});

@@ -1,0 +1,5 @@
+import { router } from '../../core/procedures';
+
+export const batchesRouter = router({});
+
+export const batchItemsRouter = router({});

@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { updateSuffices } from '@fleet/domain/fleet-feed';
+import { rangeKm, type Vehicle } from '@fleet/domain/vehicle';
+import type { App } from '../../app';
+import { telemetryChannel } from '../../core/change-listener';
+import { inNoticeSizes, notify } from '../../core/changes';
+import { Gatherer } from '../../core/gatherer';
+import { anyOf } from '../../db/any-of';
+import { selectVehicles, toVehicle } from '../vehicles/queries';
+import { Digest } from './digest';
+import type { FleetWatch, VehicleChange } from './fleet-watch';
+
+const digestEveryMs = 60_000;
+/** Mends what a lost notice left behind, such as that of a server killed after its commit. */
+const reconcileEveryMs = 30_000;
+
+export type ReportedState = Pick<
+  Vehicle,
+  | 'id'
+  | 'version'
+  | 'status'
+  | 'batteryPct'
+  | 'lat'
+  | 'lon'
+  | 'locked'
+  | 'zoneId'
+  | 'unitId'
+  | 'lastTelemetryAt'
+>;
+
+/** This server's copy of every vehicle in service. The database stays the truth. */
+export class LiveFleet {
+  /** The open subscriptions, by session and watch id. */
+  readonly watches = new Map<string, FleetWatch>();
+
+  private readonly byId = new Map<string, Vehicle>();
+  private readonly digest = new Digest();
+  private readonly serverId = randomUUID();
+  private timers: NodeJS.Timeout[] = [];
+
+  private readonly warn = (err: unknown) => this.app.log.warn({ err }, 'The live fleet is behind');
+  private readonly rereads = new Gatherer((ids) => this.reread(ids), this.warn);
+  private readonly notices = new Gatherer((ids) => this.tellOtherServers(ids), this.warn);
+
+  constructor(private readonly app: Pick<App, 'db' | 'log' | 'changes' | 'clock'>) {}
+
+  async open(): Promise<void> {
+    const reconcile = () => void this.reconcile().catch(this.warn);
+    this.app.changes
+      .on('change', ({ vehicleIds = [] }) => this.rereads.add(vehicleIds))
+      .on('telemetry', (notice) => {
+        if (!notice.startsWith(this.serverId)) this.rereads.add(notice.split(',').slice(1));
+      })
+      .on('reconnect', reconcile);
+    await this.reconcile();
+    this.timers = [
+      setInterval(reconcile, reconcileEveryMs),
+      setInterval(() => this.sendDigest(), digestEveryMs),
+    ];
+  }
+
+  async close(): Promise<void> {
+    this.timers.forEach(clearInterval);
+    await Promise.all([this.rereads.idle(), this.notices.idle()]);
+  }
+
+  /** With no scope applied. */
+  vehicles(): Iterable<Vehicle> {
+    return this.byId.values();
+  }
+
+  /** Takes what a telemetry transaction has just committed, without reading it back. */
+  takeTelemetry(states: ReportedState[]): void {
+    const changes: VehicleChange[] = [];
+    const behind: string[] = [];
+    for (const state of states) {
+      const before = this.byId.get(state.id);
+      if (before?.version === state.version - 1) {
+        changes.push(this.put(before, withReportedState(before, state)));
+      } else behind.push(state.id);
+    }
+    this.publish(changes);
+    this.rereads.add(behind);
+    this.notices.add(states.map(({ id }) => id));
+  }
+
+  /** Reads again every vehicle whose version differs from the database's. */
+  async reconcile(): Promise<void> {
+    const stale = new Set(this.byId.keys());
+    const stored = await selectVehicles(this.app.db)
+      .clearSelect()
+      .select(['vehicles.id', 'vehicleStates.version'])
+      .execute();
+    for (const { id, version } of stored) {
+      if ((this.byId.get(id)?.version ?? 0) >= version) stale.delete(id);
+      else stale.add(id);
+    }
+    this.rereads.add(stale);
+    await this.rereads.idle();
+  }
+
+  sendDigest(): void {
+    const vehicles = this.digest.take(this.byId, this.app.clock.now());
+    for (const watch of this.watches.values()) watch.hearDigest(vehicles);
+  }
+
+  private async reread(ids: Set<string>): Promise<void> {
+    const rows = await selectVehicles(this.app.db).where('vehicles.id', '=', anyOf(ids)).execute();
+    const changes: VehicleChange[] = [];
+    for (const row of rows) {
+      ids.delete(row.id);
+      const before = this.byId.get(row.id);
+      if (row.version > (before?.version ?? 0)) changes.push(this.put(before, toVehicle(row)));
+    }
+    for (const retiredId of ids) {
+      changes.push({ id: retiredId, before: this.byId.get(retiredId), isUpdate: false });
+      this.byId.delete(retiredId);
+    }
+    this.publish(changes);
+  }
+
+  private put(before: Vehicle | undefined, after: Vehicle): VehicleChange {
+    this.byId.set(after.id, after);
+    if (before) this.digest.note(before, after);
+    return before && updateSuffices(before, after)
+      ? { id: after.id, before, after, isUpdate: true }
+      : { id: after.id, before, after, isUpdate: false };
+  }
+
+  private publish(changes: VehicleChange[]): void {
+    for (const watch of this.watches.values()) watch.hear(changes);
+  }
+
+  private tellOtherServers(ids: Set<string>): Promise<void> {
+    const notices = inNoticeSizes(ids).map((part) => `${this.serverId},${part.join()}`);
+    return notify(this.app.db, telemetryChannel, notices);
+  }
+}
+
+function withReportedState(vehicle: Vehicle, state: ReportedState): Vehicle {
+  const { version, status, batteryPct, lat, lon, locked, zoneId, unitId, lastTelemetryAt } = state;
+  return {
+    ...vehicle,
+    version,
+    status,
+    batteryPct,
+    rangeKm: rangeKm(vehicle.fullRangeKm, batteryPct),
+    lat,
+    lon,
+    locked,
+    zoneId,
+    unitId,
+    lastTelemetryAt,
+  };
+}

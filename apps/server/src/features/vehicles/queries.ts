@@ -1,0 +1,52 @@
+import { rangeKm, type Vehicle } from '@fleet/domain/vehicle';
+import { announce } from '../../core/changes';
+import { anyOf } from '../../db/any-of';
+import type { Database } from '../../db/connect';
+
+/** The vehicles in service, with no scope applied. Pass each row to `toVehicle`. */
+export function selectVehicles(db: Database) {
+  return db
+    .selectFrom('vehicles')
+    .innerJoin('vehicleStates', 'vehicleStates.vehicleId', 'vehicles.id')
+    .innerJoin('vehicleModels', 'vehicleModels.name', 'vehicles.model')
+    .where('vehicles.retiredAt', 'is', null)
+    .select([
+      'vehicles.id',
+      'vehicles.qrCode',
+      'vehicles.type',
+      'vehicles.model',
+      'vehicles.iotDeviceId',
+      'vehicleModels.fullRangeKm',
+      'vehicleStates.status',
+      'vehicleStates.batteryPct',
+      'vehicleStates.lat',
+      'vehicleStates.lon',
+      'vehicleStates.locked',
+      'vehicleStates.zoneId',
+      'vehicleStates.unitId',
+      'vehicleStates.holderId',
+      'vehicleStates.lastTelemetryAt',
+      'vehicleStates.version',
+    ]);
+}
+
+export function toVehicle<Row extends Omit<Vehicle, 'rangeKm'>>(row: Row): Row & Vehicle {
+  return { ...row, rangeKm: rangeKm(row.fullRangeKm, row.batteryPct) };
+}
+
+/** Every write to vehicles starts here, because locks taken in id order cannot deadlock. */
+export function lockVehicles(tx: Database, ids: Iterable<string>) {
+  return selectVehicles(tx)
+    .where('vehicles.id', '=', anyOf(ids))
+    .orderBy('vehicleStates.vehicleId')
+    .forNoKeyUpdate('vehicleStates');
+}
+
+/** Follows every write that raised these vehicles' versions, inside its transaction. */
+export function announceVehicles(tx: Database, vehicles: Pick<Vehicle, 'id' | 'unitId'>[]) {
+  return announce(tx, {
+    topic: 'vehicles',
+    vehicleIds: vehicles.map(({ id }) => id),
+    unitIds: vehicles.map(({ unitId }) => unitId),
+  });
+}

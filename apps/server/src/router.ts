@@ -1,0 +1,55 @@
+import { mergeRouters, router } from './core/procedures';
+import { authRouter } from './features/auth/router';
+import { batchesRouter, batchItemsRouter } from './features/batches/router';
+import { commandsRouter } from './features/commands/router';
+import { devicesRouter } from './features/devices/router';
+import { dutyRouter } from './features/duty/router';
+import { fleetRouter } from './features/fleet/router';
+import { geocoderRouter } from './features/geocoder/router';
+import { historyRouter } from './features/history/router';
+import { liveRouter } from './features/live/router';
+import { nearestRouter } from './features/nearest/router';
+import { notificationsRouter } from './features/notifications/router';
+import { registryRouter } from './features/registry/router';
+import { reportsRouter } from './features/reports/router';
+import { routesRouter } from './features/routes/router';
+import { scanRouter } from './features/scan/router';
+import { settingsRouter } from './features/settings/router';
+import { staffRouter } from './features/staff/router';
+import { statsRouter } from './features/stats/router';
+import { statusRouter } from './features/status/router';
+import { tasksRouter } from './features/tasks/router';
+import { unitsRouter } from './features/units/router';
+import { vehiclesRouter } from './features/vehicles/router';
+import { zonesRouter } from './features/zones/router';
+
+export const appRouter = router({
+  auth: authRouter,
+  batches: batchesRouter,
+  batchItems: batchItemsRouter,
+  commands: commandsRouter,
+  devices: devicesRouter,
+  duty: dutyRouter,
+  geocoder: geocoderRouter,
+  live: liveRouter,
+  notifications: notificationsRouter,
+  reports: reportsRouter,
+  routes: routesRouter,
+  settings: settingsRouter,
+  staff: staffRouter,
+  stats: statsRouter,
+  tasks: tasksRouter,
+  units: unitsRouter,
+  vehicles: mergeRouters(
+    vehiclesRouter,
+    fleetRouter,
+    historyRouter,
+    nearestRouter,
+    registryRouter,
+    scanRouter,
+    statusRouter,
+  ),
+  zones: zonesRouter,
+});
+
+export type AppRouter = typeof appRouter;

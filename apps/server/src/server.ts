@@ -1,0 +1,66 @@
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { pino } from 'pino';
+import type { App } from './app';
+import type { Config } from './config';
+import { ChangeListener } from './core/change-listener';
+import { answerError } from './core/http';
+import { startJobs } from './core/jobs';
+import { trpcRoutes } from './core/trpc-routes';
+import { webAppRoutes } from './core/web-app-routes';
+import { connect, type Database } from './db/connect';
+import { migrate } from './db/migrate';
+import { LiveFleet } from './features/fleet/live-fleet';
+import { healthRoutes } from './features/health/routes';
+import { jobs } from './jobs';
+import type { Ports } from './ports';
+import { appRouter } from './router';
+
+export interface Server {
+  app: App;
+  /** Not yet listening, so that an entry point can add routes. Closing it stops everything. */
+  http: FastifyInstance;
+}
+
+/** Migrates the database and builds one server. Ports come from a function, as some use its pool. */
+export async function createServer(
+  config: Config,
+  portsFor: (db: Database) => Ports,
+): Promise<Server> {
+  const log = pino({ level: config.LOG_LEVEL });
+  const db = connect(config.DATABASE_URL, log);
+  const ports = portsFor(db);
+  const changes = new ChangeListener(config.DATABASE_URL, log);
+  const fleet = new LiveFleet({ db, log, changes, clock: ports.clock });
+  const app: App = { ...ports, config, db, log, changes, fleet };
+
+  const http = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
+    routerOptions: { maxParamLength: 1000 },
+  });
+  // Fastify runs these last to first.
+  http.addHook('onClose', () => db.destroy());
+  http.addHook('onClose', () => changes.close());
+  http.addHook('onClose', () => fleet.close());
+
+  try {
+    await migrate(db);
+    await changes.open();
+    await fleet.open();
+    const worker = await startJobs(app, jobs);
+    http.addHook('onClose', () => worker.stop());
+    await addRoutes(http, app);
+  } catch (error) {
+    await http.close();
+    throw error;
+  }
+  return { app, http };
+}
+
+async function addRoutes(http: FastifyInstance, app: App): Promise<void> {
+  http.setErrorHandler(answerError);
+  await http.register((scope) => trpcRoutes(scope, app, appRouter));
+  healthRoutes(http, app);
+  if (app.config.webRoot) await webAppRoutes(http, app.config.webRoot);
+}

@@ -1,0 +1,26 @@
+import { auth } from './auth';
+import { commands } from './commands';
+import { common } from './common';
+import { duty } from './duty';
+import { files } from './files';
+import { organisation } from './organisation';
+import { reports } from './reports';
+import { routes } from './routes';
+import { vehicles } from './vehicles';
+import { work } from './work';
+import { zones } from './zones';
+
+/** Every refusal's English wording, by code. {{name}} is filled from the refusal's values. */
+export const refusalMessages = {
+  ...common,
+  ...auth,
+  ...organisation,
+  ...zones,
+  ...vehicles,
+  ...reports,
+  ...commands,
+  ...work,
+  ...routes,
+  ...files,
+  ...duty,
+} as const;
