@@ -1,1 +1,3 @@
-export const routes = {} as const;
+export const routes = {
+  searchUnavailable: 'Search unavailable',
+} as const;
