@@ -1,0 +1,4 @@
+import { Command } from 'commander';
+
+/** Each kind of file has a command of its own, in `import-<kind>.ts`. */
+export const importCommand = new Command('import').description('Load a file.');
