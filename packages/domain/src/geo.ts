@@ -33,3 +33,16 @@ export function isWithin([west, south, east, north]: Bounds, { lat, lon }: Maybe
   if (lat === null || lon === null) return false;
   return lat >= south && lat <= north && lon >= west && lon <= east;
 }
+
+/** The box around those that have a position. */
+export function boundsOf(things: Iterable<MaybePosition>): Bounds | undefined {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const thing of things) {
+    if (!hasPosition(thing)) continue;
+    west = Math.min(west, thing.lon);
+    south = Math.min(south, thing.lat);
+    east = Math.max(east, thing.lon);
+    north = Math.max(north, thing.lat);
+  }
+  return west <= east ? [west, south, east, north] : undefined;
+}

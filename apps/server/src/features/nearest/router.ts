@@ -1,3 +1,7 @@
-import { router } from '../../core/procedures';
+import { nearestSchema } from '@fleet/domain/nearest';
+import { router, run, staffProcedure } from '../../core/procedures';
+import { findNearest } from './service';
 
-export const nearestRouter = router({});
+export const nearestRouter = router({
+  nearest: staffProcedure.input(nearestSchema).query(run(findNearest)),
+});
