@@ -29,4 +29,15 @@ export const organisation = sql`
     geometry json not null,
     created_by bigint references staff
   );
+
+  create table audit_entries (
+    id bigint generated always as identity primary key,
+    at timestamptz not null,
+    staff_id bigint references staff,
+    subject text not null,
+    subject_name text not null,
+    action text not null,
+    changes json not null
+  );
+  create index on audit_entries (subject, id);
 `;

@@ -1,7 +1,8 @@
+import type { AuditChange, AuditEvent } from '@fleet/domain/audit';
 import type { Role } from '@fleet/domain/staff';
 import type { ZoneGeometry } from '@fleet/domain/zone';
 import type { Generated } from 'kysely';
-import type { Json } from './columns';
+import type { Instant, Json } from './columns';
 
 export interface OrganisationTables {
   units: {
@@ -24,5 +25,12 @@ export interface OrganisationTables {
     unitId: string;
     geometry: Json<ZoneGeometry>;
     createdBy: string | null;
+  };
+  auditEntries: Omit<AuditEvent, 'changes'> & {
+    id: Generated<string>;
+    at: Instant;
+    /** Null for a change made on the command line. */
+    staffId: string | null;
+    changes: Json<AuditChange[]>;
   };
 }
