@@ -1,1 +1,18 @@
-export const reports = {} as const;
+export const reports = {
+  statusRequired: 'Choose a status.',
+  noteRequired: 'Note required',
+  inUseByTelemetry: 'Only the vehicle itself can report that it is in use.',
+  notInCollectionBatch:
+    'This vehicle is not in an active collection batch, so only a team lead can mark it collected.',
+  seriousReportOpen: 'Resolve the high-severity report before this vehicle returns to service.',
+  categoryRequired: 'Choose what is wrong.',
+  severityRequired: 'Choose how serious it is.',
+  photoRequired: 'Take at least one photo.',
+  photoMissing: 'A photo of this report has not reached the server. Send the report again.',
+  photoLost: 'The photos of this report are no longer on this device. Report the issue again.',
+  notAPhoto: 'This file is not a JPEG photo.',
+  photoTooLarge: 'A photo can be at most {{pixels}} px on its long side and {{kilobytes}} KB.',
+  reportAlreadyStarted: '{{name}} has already started on this report.',
+  reportAlreadyResolved: '{{name}} has already resolved this report.',
+  reportNotResolved: 'This report is still open.',
+} as const;

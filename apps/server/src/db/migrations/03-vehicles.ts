@@ -54,10 +54,12 @@ export const vehicles = sql`
     session_id uuid,
     note text,
     at timestamptz not null,
+    received_at timestamptz,
     superseded boolean not null default false,
     lat double precision,
     lon double precision,
     battery_pct smallint
   );
   create index on status_changes (vehicle_id, at);
+  create index on status_changes (vehicle_id) where cause <> 'telemetry';
 `;

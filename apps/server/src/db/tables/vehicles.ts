@@ -45,6 +45,8 @@ export interface VehiclesTables {
     note: string | null;
     /** When the work was done, which may be long before it reached the server. */
     at: Instant;
+    /** When a person's change reached the server. */
+    receivedAt: Instant | null;
     superseded: Generated<boolean>;
     lat: number | null;
     lon: number | null;

@@ -1,0 +1,24 @@
+import type { Database } from '../../db/connect';
+
+export function selectStatusChanges(db: Database, vehicleId: string) {
+  return db
+    .selectFrom('statusChanges')
+    .leftJoin('staff', 'staff.id', 'statusChanges.staffId')
+    .where('statusChanges.vehicleId', '=', vehicleId)
+    .select([
+      'statusChanges.id',
+      'statusChanges.vehicleId',
+      'statusChanges.from',
+      'statusChanges.to',
+      'statusChanges.cause',
+      'statusChanges.staffId',
+      'staff.displayName as staffName',
+      'statusChanges.note',
+      'statusChanges.at',
+      'statusChanges.receivedAt',
+      'statusChanges.superseded',
+      'statusChanges.lat',
+      'statusChanges.lon',
+      'statusChanges.batteryPct',
+    ]);
+}
