@@ -3,6 +3,7 @@ import { commands } from './commands';
 import { common } from './common';
 import { duty } from './duty';
 import { files } from './files';
+import { geometry } from './geometry';
 import { organisation } from './organisation';
 import { reports } from './reports';
 import { routes } from './routes';
@@ -16,6 +17,7 @@ export const refusalMessages = {
   ...auth,
   ...organisation,
   ...zones,
+  ...geometry,
   ...vehicles,
   ...reports,
   ...commands,

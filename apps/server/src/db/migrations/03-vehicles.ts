@@ -31,7 +31,9 @@ export const vehicles = sql`
     last_telemetry_at timestamptz,
     last_moving_at timestamptz,
     parked_since timestamptz,
-    zone_id bigint references zones on delete set null,
+    unlock_expires_at timestamptz,
+    -- Deferred, so that deleting a zone commits only once its vehicles have been reassigned.
+    zone_id bigint references zones deferrable initially deferred,
     unit_id bigint references units,
     holder_id bigint references staff,
     version integer not null default 1,

@@ -33,6 +33,8 @@ export interface VehiclesTables {
     inRide: boolean | null;
     batteryStatusByHand: Generated<boolean>;
     unlockedByStaff: Generated<boolean>;
+    /** Until then a staff unlock may be on its way, so a locked report does not cancel it. */
+    unlockExpiresAt: Instant | null;
   };
   statusChanges: {
     id: Generated<string>;

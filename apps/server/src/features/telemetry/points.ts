@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import { columnOf } from '../../db/column-of';
+import type { Database } from '../../db/connect';
+
+export interface NewPoint {
+  vehicleId: string;
+  /** In epoch milliseconds. */
+  ts: number;
+  lat: number | null;
+  lon: number | null;
+  speedKmh: number | null;
+  batteryPct: number | null;
+  locked: boolean | null;
+}
+
+const e6 = (degrees: number | null) => (degrees === null ? null : Math.round(degrees * 1e6));
+
+/** Of two points with the same vehicle and time, the first stays. Their partitions must exist. */
+export async function insertPoints(db: Database, points: readonly NewPoint[]): Promise<void> {
+  await sql`
+    insert into telemetry_points (vehicle_id, ts, lat_e6, lon_e6, speed_kmh, battery_pct, locked)
+    select
+      unnest(${columnOf(points, 'bigint', (point) => point.vehicleId)}),
+      to_timestamp(unnest(${columnOf(points, 'bigint', (point) => point.ts)}) / 1000::float8),
+      unnest(${columnOf(points, 'integer', (point) => e6(point.lat))}),
+      unnest(${columnOf(points, 'integer', (point) => e6(point.lon))}),
+      unnest(${columnOf(points, 'real', (point) => point.speedKmh)}),
+      unnest(${columnOf(points, 'smallint', (point) => point.batteryPct)}),
+      unnest(${columnOf(points, 'boolean', (point) => point.locked)})
+    on conflict do nothing
+  `.execute(db);
+}
+
+/**
+ * A vehicle's points from one instant to another, oldest first, with no scope applied. The index
+ * is probed once for every ten minutes, so the caller limits the span.
+ */
+export function selectPoints(db: Database, vehicleId: string, from: string, to: string) {
+  const bin = (instant: unknown) => sql`date_bin('10 minutes', ${instant}::timestamptz, 'epoch')`;
+  const bins = sql`array(select generate_series(${bin(from)}, ${to}, '10 minutes'))`;
+  return db
+    .selectFrom('telemetryPoints')
+    .select([
+      'ts',
+      sql<number | null>`lat_e6 / 1e6::float8`.as('lat'),
+      sql<number | null>`lon_e6 / 1e6::float8`.as('lon'),
+      'batteryPct',
+      'speedKmh',
+      'locked',
+    ])
+    .where(bin(sql.ref('ts')), '=', sql`any(${bins})`)
+    .where('vehicleId', '=', vehicleId)
+    .where('ts', '>=', from)
+    .where('ts', '<=', to)
+    .orderBy('ts');
+}
