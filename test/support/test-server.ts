@@ -65,7 +65,10 @@ export async function startTestServer({ env = {}, ports = {}, webRoot = undefine
 
     async stop() {
       await Promise.all(clients.map((each) => each.close()));
-      await http.close();
+      const closing = http.close();
+      // A browser keeps spare connections open, which a graceful stop would wait for.
+      http.server.closeAllConnections();
+      await closing;
       if (!('DATA_DIR' in env)) await rm(config.DATA_DIR, { recursive: true, force: true });
     },
   };

@@ -29,9 +29,15 @@ export type VehicleUpdate = [
   lastTelemetryAtSeconds: number | null,
 ];
 
+export interface FleetChanges {
+  vehicles?: Vehicle[];
+  updates?: VehicleUpdate[];
+  removedIds?: string[];
+}
+
+/** A large snapshot comes in parts, all but the last with `more`. */
 export type FleetMessage =
-  | { type: 'snapshot'; vehicles: Vehicle[] }
-  | { type: 'changes'; vehicles?: Vehicle[]; updates?: VehicleUpdate[]; removedIds?: string[] };
+  { type: 'snapshot'; vehicles: Vehicle[]; more?: true } | ({ type: 'changes' } & FleetChanges);
 
 export function toUpdate(vehicle: Vehicle): VehicleUpdate {
   return [

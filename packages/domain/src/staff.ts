@@ -1,6 +1,8 @@
 export const roles = ['operator', 'lead', 'admin'] as const;
 export type Role = (typeof roles)[number];
 
+export const sessionHours = 12;
+
 export interface Staff {
   id: string;
   email: string;

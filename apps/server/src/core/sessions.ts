@@ -1,10 +1,9 @@
 import { refuse, type Refusal } from '@fleet/domain/refusal';
+import { sessionHours } from '@fleet/domain/staff';
 import { addHours } from 'date-fns/addHours';
 import { jwtVerify, SignJWT } from 'jose';
 import type { App } from '../app';
 import { loadActor, type Actor } from './actor';
-
-const sessionHours = 12;
 
 const signingKey = ({ config }: App) => new TextEncoder().encode(config.SESSION_SECRET);
 

@@ -33,7 +33,18 @@ export async function trpcRoutes(http: FastifyInstance, app: App, router: AnyTRP
     },
   });
 
-  await http.register(websocket, { options: { maxPayload: maxSocketMessageBytes } });
+  await http.register(websocket, {
+    options: {
+      maxPayload: maxSocketMessageBytes,
+      // Only snapshots are this large, and they shrink about tenfold.
+      perMessageDeflate: {
+        threshold: 32 * 1024,
+        serverNoContextTakeover: true,
+        clientNoContextTakeover: true,
+        zlibDeflateOptions: { level: 3 },
+      },
+    },
+  });
   http.get('/trpc', { websocket: true }, (socket, request) => {
     getWSConnectionHandler({
       wss: http.websocketServer,

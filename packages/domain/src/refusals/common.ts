@@ -11,4 +11,6 @@ export const common = {
   unreadableText: 'This text has a character that cannot be stored.',
   invalidEmail: 'Enter an e-mail address such as name@company.com.',
   tooManyRequests: 'Too many tries. Wait a few minutes and try again.',
+  notSaved: 'This device could not store your work. Free some space and try again.',
+  other: '{{text}}',
 } as const;

@@ -9,6 +9,9 @@ export type VehicleChange =
   | { id: string; isUpdate: true; before: Vehicle; after: Vehicle }
   | { id: string; isUpdate: false; before?: Vehicle; after?: Vehicle };
 
+/** One huge message would look like silence to a phone's heartbeat on a weak signal. */
+const snapshotPartSize = 1000;
+
 function focusTest({ viewport, vehicleIds }: Focus) {
   const followed = new Set(vehicleIds);
   return (vehicle: Vehicle) =>
@@ -36,9 +39,13 @@ export class FleetWatch {
     this.isInFocus = focusTest(focus);
   }
 
-  snapshot(): FleetMessage {
+  snapshot(): FleetMessage[] {
     const vehicles = [...this.fleet.vehicles()].filter((each) => seesVehicle(this.actor, each));
-    return { type: 'snapshot', vehicles };
+    const parts: FleetMessage[] = [];
+    while (vehicles.length > snapshotPartSize) {
+      parts.push({ type: 'snapshot', vehicles: vehicles.splice(-snapshotPartSize), more: true });
+    }
+    return [...parts, { type: 'snapshot', vehicles }];
   }
 
   hear(changes: VehicleChange[]): void {

@@ -27,7 +27,7 @@ export async function* watchFleet(
       } else {
         watch = new FleetWatch(actor, app.fleet, focus);
         app.fleet.watches.set(key, watch);
-        yield watch.snapshot();
+        yield* watch.snapshot();
       }
     }
   } finally {

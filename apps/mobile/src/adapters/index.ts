@@ -1,0 +1,17 @@
+import { randomUUID } from 'expo-crypto';
+import type { Ports } from '../ports';
+import { cacheStorage } from './cache-storage';
+import { deviceNetwork } from './network';
+import { queueStorage } from './queue-storage';
+import { sessionStorage } from './session-storage';
+
+/** A phone is told its server when it is built. A browser uses the one that served the page. */
+export function realPorts(serverUrl?: string): Ports {
+  return {
+    newId: randomUUID,
+    network: deviceNetwork(serverUrl),
+    sessionStorage,
+    cacheStorage: cacheStorage(),
+    queueStorage: queueStorage(),
+  };
+}

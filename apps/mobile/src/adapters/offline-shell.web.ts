@@ -1,0 +1,3 @@
+export function keepAppForOffline(): void {
+  if (isSecureContext) navigator.serviceWorker.register('/service-worker.js').catch(console.warn);
+}

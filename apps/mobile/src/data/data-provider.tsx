@@ -1,0 +1,24 @@
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { useStore } from 'zustand';
+import { RootContext, type Root } from './root';
+
+export function DataProvider({ ports, account, children }: PropsWithChildren<Root>) {
+  const root = useMemo(() => ({ ports, account }), [ports, account]);
+  const { status, client } = useStore(account.state);
+
+  // Offline, a query pauses and shows what it has, instead of failing.
+  useEffect(() => {
+    onlineManager.setOnline(client?.connection.state.getState().status !== 'offline');
+    return client?.connection.state.subscribe((connection) =>
+      onlineManager.setOnline(connection.status !== 'offline'),
+    );
+  }, [client]);
+
+  if (status === 'restoring') return null;
+  return (
+    <RootContext value={root}>
+      <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
+    </RootContext>
+  );
+}

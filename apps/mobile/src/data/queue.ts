@@ -1,0 +1,30 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { refuse, type Refusal } from '@fleet/domain/refusal';
+import type { Work } from '../sync/actions/index';
+import { useClient } from './root';
+
+/** Stores the work and sends it when it can. On a refusal, show it and keep the form filled. */
+export function useEnqueue(): (work: Work) => Refusal | undefined {
+  const { queue } = useClient();
+  return useCallback(
+    (work) => {
+      try {
+        queue.add(work);
+        return undefined;
+      } catch {
+        return refuse('notSaved');
+      }
+    },
+    [queue],
+  );
+}
+
+/** Oldest first, to lay over what the server has sent. */
+export function useUnsentActions() {
+  return useStore(useClient().queue.state, ({ unsent }) => unsent);
+}
+
+export function useActionsNeedingAttention() {
+  return useStore(useClient().queue.state, ({ needsAttention }) => needsAttention);
+}

@@ -1,0 +1,49 @@
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+/** The keychain, where there is one. */
+export interface SessionStorage {
+  read(): Promise<string | null>;
+  write(session: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Holds only what the server can send again. */
+export interface CacheStorage {
+  entries(): Promise<[key: string, value: string][]>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Holds work that exists nowhere else. `set` has stored the value when it returns, or it throws. */
+export interface QueueStorage {
+  keys(): string[];
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  /** Another browser tab has written. */
+  onOutsideChange(listener: () => void): Unsubscribe;
+  /** Runs the work while no other browser tab does. */
+  exclusively<T>(work: () => Promise<T>): Promise<T>;
+}
+
+export interface Network {
+  serverUrl: string;
+  fetch: (url: string, init?: RequestInit) => Promise<Response>;
+  WebSocket: typeof WebSocket;
+  /** False when the device loses its link. True when it gains one or the app comes to the front. */
+  onChange(listener: (mayBeOnline: boolean) => void): Unsubscribe;
+}
+
+/** All that the app needs of the device. An entry point hands them to `start`. */
+export interface Ports {
+  newId: () => string;
+  network: Network;
+  sessionStorage: SessionStorage;
+  cacheStorage: CacheStorage;
+  queueStorage: QueueStorage;
+  /** Drawn over every screen. */
+  Overlay?: ComponentType;
+}

@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { DataProvider } from './data/data-provider';
+import type { Ports } from './ports';
+import { Account } from './sync/account';
+
+const routes = require.context('./app', true, /\.tsx$/);
+
+export function start(ports: Ports): void {
+  const account = new Account(ports);
+  void account.restore();
+
+  function App() {
+    return (
+      <DataProvider ports={ports} account={account}>
+        <ExpoRoot context={routes} />
+      </DataProvider>
+    );
+  }
+  registerRootComponent(App);
+}

@@ -1,0 +1,16 @@
+import type { ActionKind } from './action-kind';
+
+/** By procedure name. Phones store these names, so never rename one. */
+export const actionKinds = {};
+
+export type ActionName = keyof typeof actionKinds;
+
+export type BodyOf<Name extends ActionName> =
+  (typeof actionKinds)[Name] extends ActionKind<infer Body> ? Body : never;
+
+/** A kind with its body, which narrow together. */
+export type Work = { [Name in ActionName]: { kind: Name; body: BodyOf<Name> } }[ActionName];
+
+export function kindOf({ kind }: Work): ActionKind<Work['body']> {
+  return actionKinds[kind];
+}

@@ -1,0 +1,62 @@
+import type { Refusal } from '@fleet/domain/refusal';
+import type { Staff } from '@fleet/domain/staff';
+import type { AppRouter } from '@fleet/server/router';
+import type { QueryClient } from '@tanstack/react-query';
+import { createTRPCOptionsProxy, type TRPCOptionsProxy } from '@trpc/tanstack-react-query';
+import type { Ports } from '../ports';
+import { httpAccess } from './api';
+import { Cache } from './cache';
+import { FleetFeed } from './fleet-feed';
+import { FleetStore } from './fleet-store';
+import { LiveConnection } from './live-connection';
+import { followChanges, keepQueries } from './query-cache';
+import { ActionQueue } from './queue/action-queue';
+
+export interface Session {
+  token: string;
+  /** The person as they were at sign-in. */
+  me: Staff;
+  /** By the phone's own clock, so that it holds however wrong that clock is. */
+  endsAt: number;
+}
+
+/** Everything that one signed-in person's app knows, and its ways to the server. */
+export interface Client extends ReturnType<typeof httpAccess> {
+  ports: Ports;
+  session: Session;
+  queryClient: QueryClient;
+  trpc: TRPCOptionsProxy<AppRouter>;
+  cache: Cache;
+  connection: LiveConnection;
+  fleet: FleetStore;
+  feed: FleetFeed;
+  queue: ActionQueue;
+  close(): void;
+}
+
+export async function openClient(
+  parts: Pick<Client, 'ports' | 'session' | 'queryClient'>,
+  onSessionEnd: (why: Refusal) => void,
+): Promise<Client> {
+  const { ports, session, queryClient } = parts;
+  const credentials = { token: session.token, onSessionEnd };
+  const http = httpAccess(ports.network, credentials);
+  const trpc = createTRPCOptionsProxy<AppRouter>({ client: http.api, queryClient });
+  const cache = await Cache.open(ports.cacheStorage);
+  const connection = new LiveConnection(ports.network, credentials);
+  const fleet = new FleetStore();
+  const feed = new FleetFeed(fleet, cache);
+  const context = { ...parts, ...http, trpc, cache, connection, fleet, feed };
+  const queue = new ActionQueue(context);
+
+  const stops = [
+    () => cache.close(),
+    keepQueries(queryClient, cache),
+    followChanges(queryClient, connection),
+    feed.follow(connection, ports.newId),
+    queue.open(),
+    () => connection.close(),
+  ];
+  connection.open();
+  return { ...context, queue, close: () => stops.forEach((stop) => stop()) };
+}

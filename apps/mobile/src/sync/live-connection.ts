@@ -1,0 +1,127 @@
+import { sessionEndedCloseCode } from '@fleet/domain/fleet-feed';
+import { isRefusalCode, Refusal } from '@fleet/domain/refusal';
+import { createTRPCClient, createWSClient, wsLink, type TRPCWebSocketClient } from '@trpc/client';
+import type { Unsubscribable } from '@trpc/server/observable';
+import { createStore } from 'zustand/vanilla';
+import type { Network, Unsubscribe } from '../ports';
+import type { Api, Credentials } from './api';
+import { backoffMs } from './backoff';
+
+const pingAfterMs = 4000;
+const silenceLimitMs = 12_000;
+const retryLimitMs = 15_000;
+
+export interface ConnectionState {
+  /** It is `connecting` only until the first attempt has an outcome. */
+  status: 'connecting' | 'online' | 'offline';
+  socket?: Api;
+}
+
+/**
+ * The WebSocket, which also decides whether the app is offline. Each attempt has a new tRPC client:
+ * its own reconnection waits for a silent socket to close, and cannot be hurried.
+ */
+export class LiveConnection {
+  readonly state = createStore<ConnectionState>(() => ({ status: 'connecting' }));
+
+  private attempt?: TRPCWebSocketClient;
+  /** The next attempt while there is no socket, and the silence limit while there is one. */
+  private timer?: ReturnType<typeof setTimeout>;
+  private heardAt = 0;
+  private failures = 0;
+  private stopWatchingNetwork?: Unsubscribe;
+
+  constructor(
+    private readonly network: Network,
+    private readonly credentials: Credentials,
+  ) {}
+
+  open(): void {
+    this.connect();
+    this.stopWatchingNetwork = this.network.onChange((mayBeOnline) => {
+      if (!mayBeOnline) this.drop();
+      else if (!this.attempt || Date.now() - this.heardAt > 2 * pingAfterMs) this.connect();
+    });
+  }
+
+  close(): void {
+    this.stopWatchingNetwork?.();
+    this.hangUp();
+  }
+
+  /** Subscribes on the present socket and on each later one. */
+  whileOnline(subscribe: (socket: Api) => Unsubscribable): Unsubscribe {
+    let subscription: Unsubscribable | undefined;
+    const follow = ({ socket }: ConnectionState, before?: ConnectionState) => {
+      if (socket === before?.socket) return;
+      subscription?.unsubscribe();
+      subscription = socket && subscribe(socket);
+    };
+    follow(this.state.getState());
+    const stopFollowing = this.state.subscribe(follow);
+    return () => {
+      stopFollowing();
+      subscription?.unsubscribe();
+    };
+  }
+
+  /** Gives the socket up, and tries again soon. */
+  readonly drop = (): void => {
+    this.hangUp();
+    this.state.setState({ status: 'offline' });
+    this.timer = setTimeout(() => this.connect(), backoffMs(++this.failures, retryLimitMs));
+  };
+
+  private connect(): void {
+    this.hangUp();
+    const attempt = createWSClient({
+      url: `${this.network.serverUrl.replace(/^http/, 'ws')}/trpc`,
+      WebSocket: this.network.WebSocket,
+      connectionParams: { token: this.credentials.token },
+      keepAlive: { enabled: true, intervalMs: pingAfterMs, pongTimeoutMs: 10 * silenceLimitMs },
+      onOpen: () => {
+        if (this.attempt === attempt) this.opened(attempt);
+      },
+      onClose: (event) => {
+        if (this.attempt === attempt) this.closed(event);
+      },
+      onError: () => {
+        if (this.attempt === attempt) this.drop();
+      },
+    });
+    this.attempt = attempt;
+    this.heard();
+  }
+
+  private opened(attempt: TRPCWebSocketClient): void {
+    const openedAt = Date.now();
+    attempt.connection?.ws.addEventListener('message', () => {
+      if (this.attempt !== attempt) return;
+      this.heard();
+      // A server that accepts sockets and then fails them must not reset the backoff.
+      if (this.heardAt - openedAt > pingAfterMs) this.failures = 0;
+    });
+    const socket: Api = createTRPCClient({ links: [wsLink({ client: attempt })] });
+    this.state.setState({ status: 'online', socket });
+  }
+
+  private closed({ code, reason = '' }: { code?: number; reason?: string } = {}): void {
+    this.drop();
+    if (code === sessionEndedCloseCode && isRefusalCode(reason)) {
+      this.credentials.onSessionEnd?.(new Refusal(reason));
+    }
+  }
+
+  private heard(): void {
+    this.heardAt = Date.now();
+    clearTimeout(this.timer);
+    this.timer = setTimeout(this.drop, silenceLimitMs);
+  }
+
+  private hangUp(): void {
+    clearTimeout(this.timer);
+    this.state.setState({ socket: undefined });
+    void this.attempt?.close();
+    this.attempt = undefined;
+  }
+}

@@ -1,0 +1,4 @@
+import { realPorts } from '@fleet/mobile/src/adapters/index';
+import { start } from '@fleet/mobile/src/start';
+
+start(realPorts());
