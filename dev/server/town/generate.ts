@@ -14,8 +14,9 @@ export interface Town {
   roads: Road[];
   addresses: Address[];
   river: { name: string; course: Position[]; outline: Outline; shores: Outline };
-  parks: { name?: string; middle: Position; outline: Outline }[];
+  parks: { name?: string; large: boolean; middle: Position; outline: Outline }[];
   ponds: Outline[];
+  woods: Outline[];
   districts: { name: string; bank: Bank; outline: Outline }[];
   /** Only the base map needs these, so they are built when it asks. */
   buildings(): Outline[];
@@ -33,19 +34,31 @@ function riverBand(halfWidth: number): Outline {
   return outlineOf([corner(-1, -1), corner(1, -1), corner(1, 1), corner(-1, 1)]);
 }
 
+/** A rounded, uneven shape that is longest along the axis. */
+function patch(axis: plane.Line, size: number): Outline {
+  const rim = Array.from({ length: 60 }, (_, index) => {
+    const turn = (index / 30) * Math.PI;
+    const radius = size * (1 + 0.17 * Math.sin(3 * turn + size) + 0.06 * Math.sin(5 * turn - size));
+    return plane.pointOn(axis, 1.6 * radius * Math.cos(turn), radius * Math.sin(turn));
+  });
+  return outlineOf(rim);
+}
+
+const isLarge = (park: plane.Plot) => plane.area(park) > 150_000;
+
+/** Off centre, which leaves room for the park's name. */
 function pondIn(park: plane.Plot): Outline {
   const axis = { ...plane.longestEdge(park), origin: plane.middle(park) };
   const size = Math.sqrt(plane.area(park)) / 9;
-  const shore = Array.from({ length: 40 }, (_, index) => {
-    const turn = (index / 20) * Math.PI;
-    const radius = size * (1 + 0.18 * Math.sin(3 * turn + size));
-    return plane.pointOn(
-      axis,
-      1.6 * radius * Math.cos(turn) + size,
-      radius * Math.sin(turn) - size,
-    );
+  return patch({ ...axis, origin: plane.pointOn(axis, 1.4 * size, -1.4 * size) }, size);
+}
+
+function woodsAroundTown(random: Random): Outline[] {
+  return Array.from({ length: 36 }, () => {
+    const outwards = { origin: [0, 0], angle: random.between(0, 2 * Math.PI) } as const;
+    const origin = plane.pointOn(outwards, random.between(2700, 6500));
+    return patch({ origin, angle: random.between(0, Math.PI) }, random.between(180, 560));
   });
-  return outlineOf(shore);
 }
 
 function districtsOf(bank: Bank): Town['districts'] {
@@ -74,10 +87,15 @@ export function generateTown(): Town {
     },
     parks: parks.map(({ name, plot }) => ({
       name,
+      large: isLarge(plot),
       middle: onEarth(plane.middle(plot)),
       outline: outlineOf(plot),
     })),
-    ponds: parks.filter(({ plot }) => plane.area(plot) > 150_000).map(({ plot }) => pondIn(plot)),
+    ponds: parks
+      .map(({ plot }) => plot)
+      .filter(isLarge)
+      .map(pondIn),
+    woods: woodsAroundTown(new Random(seed)),
     districts: [...districtsOf('north'), ...districtsOf('south')],
     buildings() {
       const random = new Random(seed);
