@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+// A phone has no page around the app: nothing to style, and no tab to close.
+
+export const PageStyles: () => ReactNode = () => null;
+
+export const useUnloadWarning: (warn: boolean) => void = () => undefined;

@@ -1,0 +1,81 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+import { makeStyles, space, useTheme } from './theme';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  /** Badges and figures, which are pressed with the row. */
+  trailing?: ReactNode;
+  /** Keys of their own, beside the row: one control may not hold another. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+}
+
+export function Row(props: RowProps) {
+  const { title, subtitle, icon, leading, trailing, action, onPress, children } = props;
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading ??
+        (icon && <IconTile icon={icon} fill={colors.accentWash} onFill={colors.accent} />)}
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? (
+          <Text variant="small" tone="inkMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing && <View style={styles.beside}>{trailing}</View>}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+        >
+          {content}
+          {!action && <Icon icon={ChevronRight} tone="outline" size={20} />}
+        </Pressable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action && <View style={[styles.beside, styles.action]}>{action}</View>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  // The rule hangs above the row, so a panel clips the first one and shows those between rows.
+  row: { flexDirection: 'row', marginTop: -1, borderTopWidth: 1, borderColor: colors.line },
+  content: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    outlineOffset: -3,
+  },
+  pressed: { backgroundColor: colors.sunken },
+  words: { flex: 1, gap: 2 },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  action: { paddingRight: space.md },
+}));

@@ -1,0 +1,100 @@
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { floating, makeStyles, radius, space } from './theme';
+
+export interface OverlayProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/**
+ * A Modal, unlike a portal, keeps the React contexts of the screen that opened it. It also holds
+ * the focus, and answers Escape and Android's Back.
+ */
+export function Overlay({ title, onClose, children }: OverlayProps) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.overlay} onAccessibilityEscape={onClose}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+export function SheetTitle({ title, onClose }: OverlayProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.title}>
+      <Text role="heading" aria-level={2} variant="title">
+        {title}
+      </Text>
+      <IconButton kind="quiet" label={t('common.close')} icon={X} onPress={onClose} />
+    </View>
+  );
+}
+
+export function Grip() {
+  return <View style={useStyles().grip} />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/** By default the library presents a whole sheet as one slider, which hides the controls in it. */
+export const bottomSheetDefaults = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  backgroundComponent: Background,
+  animationConfigs: { duration: 220 },
+  keyboardBlurBehavior: 'restore',
+} as const;
+
+const useStyles = makeStyles(({ colors }) => ({
+  overlay: { flex: 1, justifyContent: 'center' },
+  scrim: { backgroundColor: colors.scrim, cursor: 'auto' },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  grip: {
+    width: 44,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.line,
+  },
+  background: {
+    ...floating,
+    pointerEvents: 'none',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+}));

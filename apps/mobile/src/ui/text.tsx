@@ -1,0 +1,31 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { typography, useTheme, type ColorName } from './theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  tone?: ColorName;
+  centered?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'ink', centered, style, ...rest }: Props) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        styles.text,
+        styles[variant],
+        centered && styles.centered,
+        { color: colors[tone] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,34 @@
+import { toast as show } from 'burnt';
+import { Toaster } from 'burnt/web';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { radius, typography, useTheme } from './theme';
+
+const haptics = { done: 'success', error: 'error', none: 'none' } as const;
+
+const toastOf = (preset: keyof typeof haptics, seconds: number) => (title: string) => {
+  show({ title, preset, haptic: haptics[preset], duration: seconds, from: 'top' });
+  // Android and browsers read a toast aloud by themselves.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+};
+
+export const toast = {
+  done: toastOf('done', 3),
+  info: toastOf('none', 3),
+  error: toastOf('error', 6),
+};
+
+/** Where toasts appear in a browser. Phones draw their own. */
+export function ToastHost() {
+  const { colors } = useTheme();
+  const style = {
+    fontFamily: typography.strong.fontFamily,
+    fontSize: typography.body.fontSize,
+    gap: 14,
+    border: 'none',
+    borderRadius: radius.key,
+    background: colors.ink,
+    color: colors.ground,
+    pointerEvents: 'none',
+  } as const;
+  return <Toaster position="top-center" toastOptions={{ style }} />;
+}

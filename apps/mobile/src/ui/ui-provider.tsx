@@ -1,0 +1,44 @@
+import { Archivo_500Medium } from '@expo-google-fonts/archivo/500Medium';
+import { Archivo_700Bold } from '@expo-google-fonts/archivo/700Bold';
+import { Archivo_800ExtraBold } from '@expo-google-fonts/archivo/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { I18nProvider } from '../i18n/i18n-provider';
+import { PageStyles } from './browser-page';
+import { ConfirmProvider } from './confirm';
+import { useTheme } from './theme';
+import { ToastHost } from './toast';
+
+const fonts = { Archivo_500Medium, Archivo_700Bold, Archivo_800ExtraBold };
+
+export function UiProvider({ children }: PropsWithChildren) {
+  const { colors, dark } = useTheme();
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.ground },
+    }),
+    [colors, dark],
+  );
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
+      <SafeAreaProvider>
+        <ThemeProvider value={navigationTheme}>
+          <I18nProvider>
+            <StatusBar style="light" />
+            <PageStyles />
+            <ConfirmProvider>{(fontsLoaded || fontError) && children}</ConfirmProvider>
+          </I18nProvider>
+        </ThemeProvider>
+      </SafeAreaProvider>
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}
