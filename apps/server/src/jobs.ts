@@ -1,4 +1,5 @@
 import type { Job } from './core/jobs';
 import { forgetScopeExits } from './core/scope-exits-job';
+import { removeOrphanPhotos } from './features/photos/orphans-job';
 
-export const jobs: Job[] = [forgetScopeExits];
+export const jobs: Job[] = [removeOrphanPhotos, forgetScopeExits];

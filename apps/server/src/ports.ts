@@ -11,8 +11,17 @@ export interface Geocoder {
   reverse(lat: number, lon: number): Promise<Address | null>;
 }
 
+export interface PhotoStore {
+  /** Resolves once the photo would survive a crash. */
+  put(storageId: string, jpeg: Buffer): Promise<void>;
+  get(storageId: string): Promise<Buffer>;
+  /** Removing a photo that is not there is no error. */
+  remove(storageId: string): Promise<void>;
+}
+
 /** All that the server needs of the outside world, apart from PostgreSQL. */
 export interface Ports {
   clock: Clock;
   geocoder: Geocoder;
+  photoStore: PhotoStore;
 }

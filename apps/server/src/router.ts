@@ -19,6 +19,7 @@ import { staffRouter } from './features/staff/router';
 import { statsRouter } from './features/stats/router';
 import { statusRouter } from './features/status/router';
 import { tasksRouter } from './features/tasks/router';
+import { timelineRouter } from './features/timeline/router';
 import { unitsRouter } from './features/units/router';
 import { vehiclesRouter } from './features/vehicles/router';
 import { zonesRouter } from './features/zones/router';
@@ -48,6 +49,7 @@ export const appRouter = router({
     registryRouter,
     scanRouter,
     statusRouter,
+    timelineRouter,
   ),
   zones: zonesRouter,
 });

@@ -11,6 +11,7 @@ import { connect, type Database } from './db/connect';
 import { migrate } from './db/migrate';
 import { LiveFleet } from './features/fleet/live-fleet';
 import { healthRoutes } from './features/health/routes';
+import { photoRoutes } from './features/photos/routes';
 import { jobs } from './jobs';
 import type { Ports } from './ports';
 import { appRouter } from './router';
@@ -62,5 +63,6 @@ async function addRoutes(http: FastifyInstance, app: App): Promise<void> {
   http.setErrorHandler(answerError);
   await http.register((scope) => trpcRoutes(scope, app, appRouter));
   healthRoutes(http, app);
+  photoRoutes(http, app);
   if (app.config.webRoot) await webAppRoutes(http, app.config.webRoot);
 }

@@ -1,5 +1,10 @@
+import { z } from 'zod';
+
 export const maxPhotoSidePx = 1600;
 export const maxPhotoBytes = 500_000;
+
+/** Made by the phone, so that a repeated upload is the same photo. */
+export const photoId = z.uuid().toLowerCase();
 
 export interface PhotoSize {
   width: number;

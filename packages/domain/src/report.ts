@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { id, note, text, uuid } from './fields';
 import { positionSchema } from './geo';
+import { photoId } from './photo';
+import { refuse, type Refusal } from './refusal';
 import type { VehicleStatus } from './vehicle';
 
 export const reportCategories = [
@@ -45,7 +47,7 @@ export const reportFormSchema = z.object({
   category: z.enum(reportCategories, 'categoryRequired'),
   severity: z.enum(severities, 'severityRequired'),
   description: text(maxDescriptionLength).default(''),
-  photoIds: z.array(z.uuid()).min(1, 'photoRequired').max(maxPhotosPerReport, 'tooMany'),
+  photoIds: z.array(photoId).min(1, 'photoRequired').max(maxPhotosPerReport, 'tooMany'),
 });
 
 /** Without a position, the report takes the vehicle's. */
@@ -56,12 +58,18 @@ export const createReportSchema = reportFormSchema.extend({
 });
 export type CreateReport = z.infer<typeof createReportSchema>;
 
-export const resolveReportSchema = z.object({
-  id: uuid,
-  note: note.optional(),
-  returnToService: z.boolean().optional(),
+export const reportStepSchema = z.object({ id: uuid, note: note.optional() });
+export type ReportStep = z.infer<typeof reportStepSchema>;
+
+/** A report's zone and unit are those of its vehicle. A unit includes its descendants. */
+export const reportFilterSchema = z.object({
+  status: z.enum([...reportStatuses, 'unresolved']).optional(),
+  severity: z.enum(severities).optional(),
+  vehicleId: id.optional(),
+  zoneId: id.optional(),
+  unitId: id.optional(),
 });
-export type ResolveReport = z.infer<typeof resolveReportSchema>;
+export type ReportFilter = z.infer<typeof reportFilterSchema>;
 
 /** These already keep a vehicle off the street, and say more than `needs_maintenance`. */
 const offTheStreet: ReadonlySet<VehicleStatus> = new Set([
@@ -77,4 +85,15 @@ export function statusAfterReport(status: VehicleStatus, severity: Severity): Ve
 /** A serious report keeps its vehicle in the held statuses. */
 export function isSerious({ severity, status }: Pick<IssueReport, 'severity' | 'status'>) {
   return severity === 'high' && status !== 'resolved';
+}
+
+/** `name` is whoever brought the report to its present status. */
+export function checkReportStep(
+  from: ReportStatus,
+  to: ReportStatus,
+  name: string,
+): Refusal | undefined {
+  if (to === 'open') return from === 'resolved' ? undefined : refuse('reportNotResolved');
+  if (from === 'resolved') return refuse('reportAlreadyResolved', { name });
+  return from === to ? refuse('reportAlreadyStarted', { name }) : undefined;
 }

@@ -1,11 +1,14 @@
+import { join } from 'node:path';
 import type { Config } from '../config';
 import type { Database } from '../db/connect';
 import type { Ports } from '../ports';
 import { addressTableGeocoder } from './address-table-geocoder';
+import { diskPhotoStore } from './disk-photo-store';
 
 export function realPorts(config: Config, db: Database): Ports {
   return {
     clock: { now: () => new Date() },
     geocoder: addressTableGeocoder(db),
+    photoStore: diskPhotoStore(join(config.DATA_DIR, 'photos')),
   };
 }

@@ -1,5 +1,6 @@
 import type { Database } from '../../db/connect';
 
+/** Newest first, by when the work was done. */
 export function selectStatusChanges(db: Database, vehicleId: string) {
   return db
     .selectFrom('statusChanges')
@@ -20,5 +21,7 @@ export function selectStatusChanges(db: Database, vehicleId: string) {
       'statusChanges.lat',
       'statusChanges.lon',
       'statusChanges.batteryPct',
-    ]);
+    ])
+    .orderBy('statusChanges.at', 'desc')
+    .orderBy('statusChanges.id', 'desc');
 }

@@ -28,7 +28,6 @@ export function setStatus(actor: Actor, app: App, input: SetStatus & ActionEnvel
   });
 }
 
-/** Newest first, by when the work was done. */
 export async function listStatusChanges(
   actor: Actor,
   app: App,
@@ -42,8 +41,6 @@ export async function listStatusChanges(
       query.where(sql<boolean>`(status_changes.at, status_changes.id) <
         (select at, id from status_changes where id = ${cursor} and vehicle_id = ${id})`),
     )
-    .orderBy('statusChanges.at', 'desc')
-    .orderBy('statusChanges.id', 'desc')
     .limit(pageSize + 1)
     .execute();
   return toPage(rows, pageSize);
