@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readGeoJsonZones } from './geojson-zones';
+
+const ring = [
+  [28.9, 41],
+  [29, 41],
+  [29, 41.1],
+  [28.9, 41],
+];
+const triangle = { type: 'Polygon', coordinates: [ring] };
+const feature = (properties, geometry = triangle) => ({ type: 'Feature', properties, geometry });
+const collection = (...features) => ({ type: 'FeatureCollection', features });
+const read = (json) => readGeoJsonZones(Buffer.from(JSON.stringify(json)));
+
+test('each bad zone is named with its reason, and the good ones are read', () => {
+  const inMetres = ring.map((corner) => corner.map((degrees) => degrees * 100_000));
+  const { rows, refused } = read(
+    collection(
+      feature({ name: 'Nowhere' }, null),
+      feature({ name: 'Old Town' }),
+      feature({ name: 'Blank' }, { type: 'MultiPolygon', coordinates: [] }),
+      feature({ name: 'Depot' }, { type: 'Point', coordinates: [29, 41] }),
+      feature({ name: 'Survey' }, { type: 'Polygon', coordinates: [inMetres] }),
+      null,
+    ),
+  );
+
+  expect(rows).toEqual([{ number: 2, name: 'Old Town', geometry: triangle }]);
+  expect(refused.map(({ number, name, refusal }) => [number, name, refusal.code])).toEqual([
+    [1, 'Nowhere', 'shapeMissing'],
+    [3, 'Blank', 'shapeEmpty'],
+    [4, 'Depot', 'shapeNotAnArea'],
+    [5, 'Survey', 'shapeProjected'],
+    [6, undefined, 'shapeMissing'],
+  ]);
+});
+
+test.each([
+  [{ boro_name: 'Queens', NAME: ' Astoria ' }, 'Astoria'],
+  [{ display_name: 'Üsküdar, İstanbul, Türkiye' }, 'Üsküdar'],
+  [{ name: '', DistrictName: 'Mitte' }, 'Mitte'],
+  [{ zone: 7 }, '7'],
+  [null, 'Zone 1'],
+])('the properties %j name the zone %s', (properties, name) => {
+  expect(read(collection(feature(properties))).rows).toMatchObject([{ name }]);
+});
+
+test('a single feature, a bare shape and a byte order mark are all read', () => {
+  const marked = readGeoJsonZones(Buffer.from(`\uFEFF${JSON.stringify(triangle)}`));
+  for (const reading of [read(feature({})), read(triangle), marked]) {
+    expect(reading.rows).toMatchObject([{ geometry: triangle }]);
+  }
+});
+
+test.each([
+  ['fileNotJson', Buffer.from('<kml/>')],
+  ['fileNotUtf8', Buffer.from(JSON.stringify(feature({ name: 'Köln' })), 'latin1')],
+  ['fileNotGeoJson', Buffer.from('{"type":"Topology"}')],
+  ['fileHasNoEntries', Buffer.from(JSON.stringify(collection()))],
+])('a whole file is refused as %s', (code, bytes) => {
+  expect(readGeoJsonZones(bytes)).toMatchObject({ code });
+});
+
+test('whatever a feature holds, it is either read or refused', () => {
+  fc.assert(
+    fc.property(fc.jsonValue(), fc.jsonValue(), (one, other) => {
+      const shape = { type: 'Polygon', coordinates: other };
+      const { rows, refused } = read(collection(one, feature(one, other), feature(one, shape)));
+      expect(rows.length + refused.length).toBe(3);
+    }),
+  );
+});
