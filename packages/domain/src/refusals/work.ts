@@ -1,1 +1,16 @@
-export const work = {} as const;
+export const work = {
+  chooseVehicle: 'Choose a vehicle.',
+  reasonRequired: 'Say why you are skipping it.',
+  assigneeUnavailable: 'Choose an active member of your units.',
+  vehicleHasNoUnit: 'This vehicle belongs to no unit yet. Put it in a batch instead.',
+  taskExists: '{{code}} already has an open task of this type.',
+  taskTaken: '{{name}} already has this task.',
+  taskCancelled: 'This task was cancelled or skipped.',
+  taskDone: 'This task is already done.',
+  batchNotActive: 'This batch is not active.',
+  batchNotDraft: 'This batch is no longer a draft.',
+  batchFinished: 'This batch is already completed or cancelled.',
+  batchChanged: 'Someone has just changed this batch. Check it and try again.',
+  batchFull: 'A batch holds at most {{limit}} vehicles.',
+  batchHasNoFreeVehicle: 'Every vehicle here is in another active batch or outside your zones.',
+} as const;

@@ -7,20 +7,13 @@ export const work = sql`
     unit_id bigint not null references units,
     assignee_id bigint references staff,
     status text not null check (status in ('draft', 'active', 'completed', 'cancelled')),
+    due_at timestamptz,
     created_by bigint not null references staff,
-    created_at timestamptz not null
+    created_at timestamptz not null,
+    unique (status, id)
   );
-
-  create table batch_items (
-    id bigint generated always as identity primary key,
-    batch_id bigint not null references batches,
-    vehicle_id bigint not null references vehicles,
-    "order" integer not null,
-    state text not null default 'pending' check (state in ('pending', 'done', 'skipped')),
-    skip_reason text,
-    done_at timestamptz,
-    unique (batch_id, vehicle_id)
-  );
+  create index on batches (unit_id, id);
+  create index on batches (assignee_id, id);
 
   create table tasks (
     id bigint generated always as identity primary key,
@@ -33,10 +26,45 @@ export const work = sql`
       check (status in ('open', 'accepted', 'in_progress', 'done', 'cancelled')),
     due_at timestamptz,
     batch_id bigint references batches,
+    note text,
+    origin text not null default 'lead' check (origin in ('lead', 'batch')),
     created_at timestamptz not null default now(),
     closed_at timestamptz,
+    closed_by bigint references staff,
+    close_reason text,
     check ((closed_at is not null) = (status in ('done', 'cancelled')))
   );
   create unique index tasks_one_open on tasks (vehicle_id, type) where closed_at is null;
   create index on tasks (assignee_id) where closed_at is null;
+  create index on tasks (unit_id) where closed_at is null;
+  create index on tasks (batch_id) where closed_at is null;
+  create index on tasks (due_at, id) where closed_at is null;
+  create index on tasks (closed_at) where status = 'done';
+
+  -- The foreign key keeps batch_status equal to the batch's status, so that a plain unique index
+  -- can hold a vehicle to one active batch.
+  create table batch_items (
+    id bigint generated always as identity primary key,
+    batch_id bigint not null,
+    batch_status text not null default 'active',
+    vehicle_id bigint not null references vehicles,
+    task_id bigint unique references tasks,
+    "order" integer not null,
+    state text not null default 'pending' check (state in ('pending', 'done', 'skipped')),
+    skip_reason text,
+    done_at timestamptz,
+    unique (batch_id, vehicle_id),
+    foreign key (batch_status, batch_id) references batches (status, id) on update cascade
+  );
+  create unique index batch_items_one_active on batch_items (vehicle_id)
+    where batch_status = 'active';
+
+  create table notifications (
+    id bigint generated always as identity primary key,
+    staff_id bigint not null references staff,
+    notice json not null,
+    created_at timestamptz not null,
+    read_at timestamptz
+  );
+  create index on notifications (staff_id, id);
 `;

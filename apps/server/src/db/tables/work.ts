@@ -1,37 +1,55 @@
+import type { BatchItemState, BatchStatus, BatchType } from '@fleet/domain/batch';
+import type { Notice } from '@fleet/domain/notification';
+import type { TaskOrigin, TaskStatus, TaskType } from '@fleet/domain/task';
 import type { Generated } from 'kysely';
-import type { DefaultedInstant, Instant } from './columns';
+import type { DefaultedInstant, Instant, Json } from './columns';
 
 export interface WorkTables {
   batches: {
     id: Generated<string>;
-    type: 'charging' | 'maintenance' | 'collection';
+    type: BatchType;
     unitId: string;
     assigneeId: string | null;
-    status: 'draft' | 'active' | 'completed' | 'cancelled';
+    status: BatchStatus;
+    dueAt: Instant | null;
     createdBy: string;
     createdAt: Instant;
   };
   batchItems: {
     id: Generated<string>;
     batchId: string;
+    /** Follows the batch's status by itself. */
+    batchStatus: Generated<BatchStatus>;
     vehicleId: string;
+    taskId: string | null;
     order: number;
-    state: Generated<'pending' | 'done' | 'skipped'>;
+    state: Generated<BatchItemState>;
     skipReason: string | null;
     doneAt: Instant | null;
   };
   tasks: {
     id: Generated<string>;
     vehicleId: string;
-    type: 'charge' | 'repair' | 'collect' | 'redeploy' | 'inspect';
+    type: TaskType;
     unitId: string;
     zoneId: string | null;
     assigneeId: string | null;
-    status: Generated<'open' | 'accepted' | 'in_progress' | 'done' | 'cancelled'>;
+    status: Generated<TaskStatus>;
     dueAt: Instant | null;
     batchId: string | null;
+    note: string | null;
+    origin: Generated<TaskOrigin>;
     createdAt: DefaultedInstant;
     /** When it was done or cancelled. */
     closedAt: Instant | null;
+    closedBy: string | null;
+    closeReason: string | null;
+  };
+  notifications: {
+    id: Generated<string>;
+    staffId: string;
+    notice: Json<Notice>;
+    createdAt: Instant;
+    readAt: Instant | null;
   };
 }

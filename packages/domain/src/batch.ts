@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { id, instant, text } from './fields';
+import type { Task, TaskType } from './task';
+import type { Vehicle } from './vehicle';
+
+export const batchTypes = ['charging', 'maintenance', 'collection'] as const;
+export type BatchType = (typeof batchTypes)[number];
+
+export const batchStatuses = ['draft', 'active', 'completed', 'cancelled'] as const;
+export type BatchStatus = (typeof batchStatuses)[number];
+
+export type BatchItemState = 'pending' | 'done' | 'skipped';
+
+export const taskTypeOfBatch = {
+  charging: 'charge',
+  maintenance: 'repair',
+  collection: 'collect',
+} as const satisfies Record<BatchType, TaskType>;
+
+export interface Batch {
+  id: string;
+  type: BatchType;
+  unitId: string;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  status: BatchStatus;
+  dueAt: string | null;
+  createdBy: string;
+  createdAt: string;
+  /** How many items are in each state. */
+  progress: Record<BatchItemState, number>;
+}
+
+export interface BatchItem {
+  id: string;
+  batchId: string;
+  vehicleId: string;
+  qrCode: string;
+  /** Null until the batch is active. */
+  taskId: string | null;
+  order: number;
+  state: BatchItemState;
+  /** Null on a skipped item means that its task was cancelled. */
+  skipReason: string | null;
+  doneAt: string | null;
+}
+
+export interface BatchWithItems extends Batch {
+  items: BatchItem[];
+}
+
+/** A vehicle that was left out because it is in another active batch. */
+export interface BatchConflict {
+  vehicleId: string;
+  qrCode: string;
+  /** Null when that batch is outside the person's scope. */
+  batchId: string | null;
+}
+
+/** The rows that one update of a task or a batch item touched, as they now stand. */
+export interface WorkChange {
+  task: Task;
+  item: BatchItem | null;
+  batch: Batch | null;
+  /** Only when its status changed. */
+  vehicle: Vehicle | null;
+}
+
+export const maxBatchSize = 500;
+export const maxSkipReasonLength = 200;
+
+const vehicleIds = z.array(id).min(1, 'chooseVehicle').max(maxBatchSize, 'tooMany');
+
+export const newBatchSchema = z.object({
+  type: z.enum(batchTypes),
+  unitId: z.string('required').pipe(id),
+  vehicleIds,
+  assigneeId: id.nullish(),
+  dueAt: instant.nullish(),
+  draft: z.boolean().optional(),
+});
+export type NewBatch = z.infer<typeof newBatchSchema>;
+
+export const batchAdditionSchema = z.object({ id, vehicleIds });
+export type BatchAddition = z.infer<typeof batchAdditionSchema>;
+
+export const itemOutcomeSchema = z
+  .object({ state: z.enum(['done', 'skipped']), skipReason: text(maxSkipReasonLength).nullish() })
+  .refine(({ state, skipReason }) => state === 'done' || Boolean(skipReason), {
+    error: 'reasonRequired',
+    path: ['skipReason'],
+  });
+export type ItemOutcome = z.infer<typeof itemOutcomeSchema>;
+
+/** An item is named by its id, or by its batch and its vehicle. */
+export const batchItemUpdateSchema = itemOutcomeSchema
+  .safeExtend({ id: id.optional(), batchId: id.optional(), vehicleId: id.optional() })
+  .refine((item) => item.id ?? (item.batchId && item.vehicleId), {
+    error: 'Give id, or batchId and vehicleId',
+    path: ['id'],
+  });
+export type BatchItemUpdate = z.infer<typeof batchItemUpdateSchema>;
+
+export function isFinished({ status }: Pick<Batch, 'status'>): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
+export function batchSize({ progress }: Pick<Batch, 'progress'>): number {
+  return progress.pending + progress.done + progress.skipped;
+}
