@@ -2,6 +2,7 @@ import type { Notification } from '@fleet/domain/notification';
 import { isRefusal } from '@fleet/domain/refusal';
 import type { App } from '../../app';
 import type { Database } from '../../db/connect';
+import { transaction } from '../../db/transaction';
 
 export type Notify = (
   tx: Database,
@@ -27,6 +28,13 @@ export async function notifying<T>(app: Needs, work: (notify: Notify) => Promise
   });
   if (recorded.length && !isRefusal(outcome)) void deliver(app, recorded);
   return outcome;
+}
+
+export function notifyingTransaction<T>(
+  app: Needs & Pick<App, 'db'>,
+  work: (tx: Database, notify: Notify) => Promise<T>,
+): Promise<T> {
+  return notifying(app, (notify) => transaction(app.db, (tx) => work(tx, notify)));
 }
 
 async function deliver({ notifier, log }: Needs, notifications: Notification[]) {

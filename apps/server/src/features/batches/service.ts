@@ -1,0 +1,151 @@
+/** What leads do with batches. */
+import { isFinished, maxBatchSize, type BatchAddition, type NewBatch } from '@fleet/domain/batch';
+import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
+import type { Assignment } from '@fleet/domain/task';
+import type { App } from '../../app';
+import type { Actor } from '../../core/actor';
+import { seesUnit, workInScope } from '../../core/scope';
+import type { Database } from '../../db/connect';
+import { transaction } from '../../db/transaction';
+import { notifyingTransaction } from '../notifications/notifying';
+import { checkAssignee, recipients } from '../tasks/assignee';
+import { announceWork, changeTasks, handedTo } from '../tasks/write-tasks';
+import { fillBatch, openBatch, type BatchRow } from './fill';
+import { readBatch, selectItems, withItems } from './queries';
+import { dropTasksOf } from './release';
+import { lockSelection, readConflicts } from './selection';
+import { lockBatches } from './settle';
+
+/** The batch is null when every vehicle was a conflict. */
+export function createBatch(actor: Actor, app: App, { vehicleIds, draft, ...fields }: NewBatch) {
+  return notifyingTransaction(app, async (tx, notify) => {
+    const { vehicles, isWhole } = await lockSelection(actor, tx, vehicleIds);
+    if (!isWhole || !(await leadsUnit(actor, tx, fields.unitId))) return refuse('notFound');
+    const refusal = await checkAssignee(actor, tx, fields.assigneeId);
+    if (refusal) return refusal;
+
+    const status = draft ? 'draft' : 'active';
+    const made = { createdBy: actor.id, createdAt: app.clock.now() };
+    const { batch, addedIds } = await openBatch(tx, { ...fields, ...made, status }, vehicles);
+    const conflicts = await readConflicts(actor, tx, vehicles, addedIds);
+    if (!addedIds.size) {
+      await tx.deleteFrom('batches').where('id', '=', batch.id).execute();
+      return { batch: null, conflicts };
+    }
+    await notify(tx, notices('batchAssigned', actor, batch, addedIds.size));
+    return { batch: await reread(tx, batch), conflicts };
+  });
+}
+
+export function addVehicles(actor: Actor, app: App, { id, vehicleIds }: BatchAddition) {
+  return notifyingTransaction(app, async (tx, notify) => {
+    const { vehicles, isWhole } = await lockSelection(actor, tx, vehicleIds);
+    const locked = isWhole ? await lockUnfinished(actor, tx, id) : refuse('notFound');
+    if (isRefusal(locked)) return locked;
+
+    const addedIds = await fillBatch(tx, locked, vehicles, app.clock.now());
+    const batch = await reread(tx, locked);
+    if (batch.items.length > maxBatchSize) return refuse('batchFull', { limit: maxBatchSize });
+    await notify(tx, notices('batchExtended', actor, batch, addedIds.size));
+    return { batch, conflicts: await readConflicts(actor, tx, vehicles, addedIds) };
+  });
+}
+
+/** A draft reserves nothing, so its conflicts show only now. Vehicles that have gone are dropped. */
+export function activateBatch(actor: Actor, app: App, { id }: { id: string }) {
+  return notifyingTransaction(app, async (tx, notify) => {
+    const items = await selectItems(tx).where('batchId', '=', id).execute();
+    const { vehicles } = await lockSelection(
+      actor,
+      tx,
+      items.map(({ vehicleId }) => vehicleId),
+    );
+    const draft = await lockUnfinished(actor, tx, id);
+    if (isRefusal(draft)) return draft;
+    if (draft.status !== 'draft') return refuse('batchNotDraft');
+
+    const emptied = await tx.deleteFrom('batchItems').where('batchId', '=', id).executeTakeFirst();
+    if (Number(emptied.numDeletedRows) !== items.length) return refuse('batchChanged');
+    const batch = await updateBatch(tx, draft, { status: 'active' });
+    const addedIds = await fillBatch(tx, batch, vehicles, app.clock.now());
+    if (!addedIds.size) return refuse('batchHasNoFreeVehicle');
+
+    await notify(tx, notices('batchAssigned', actor, batch, addedIds.size));
+    const conflicts = await readConflicts(actor, tx, vehicles, addedIds);
+    return { batch: await reread(tx, batch), conflicts };
+  });
+}
+
+export function assignBatch(actor: Actor, app: App, { id, assigneeId }: Assignment) {
+  return notifyingTransaction(app, async (tx, notify) => {
+    const before = await lockUnfinished(actor, tx, id);
+    if (isRefusal(before)) return before;
+    if (before.assigneeId === assigneeId) return reread(tx, before);
+    const refusal = await checkAssignee(actor, tx, assigneeId);
+    if (refusal) return refusal;
+
+    await changeTasks(tx, (eb) => eb('batchId', '=', id), handedTo(assigneeId));
+    const batch = await reread(tx, await updateBatch(tx, before, { assigneeId }));
+    await notify(tx, notices('batchAssigned', actor, batch, batch.progress.pending));
+    return batch;
+  });
+}
+
+export function cancelBatch(actor: Actor, app: App, { id }: { id: string }) {
+  return transaction(app.db, async (tx) => {
+    const batch = await lockUnfinished(actor, tx, id);
+    if (isRefusal(batch)) return batch;
+    await dropTasksOf(tx, id, actor.id, app.clock.now());
+    return reread(tx, await updateBatch(tx, batch, { status: 'cancelled' }));
+  });
+}
+
+async function leadsUnit(actor: Actor, tx: Database, unitId: string): Promise<boolean> {
+  const unit = await tx
+    .selectFrom('units')
+    .select('id')
+    .where('id', '=', unitId)
+    .executeTakeFirst();
+  return unit !== undefined && seesUnit(actor, unitId);
+}
+
+async function lockUnfinished(actor: Actor, tx: Database, id: string): Promise<BatchRow | Refusal> {
+  const batch = await lockBatches(tx)
+    .where('id', '=', id)
+    .where(workInScope(actor, 'batches'))
+    .executeTakeFirst();
+  if (!batch) return refuse('notFound');
+  return isFinished(batch) ? refuse('batchFinished') : batch;
+}
+
+async function updateBatch(
+  tx: Database,
+  before: BatchRow,
+  values: Partial<Pick<BatchRow, 'status' | 'assigneeId'>>,
+) {
+  const after = { ...before, ...values };
+  await tx.updateTable('batches').set(values).where('id', '=', before.id).execute();
+  await announceWork(tx, 'batches', [before, after]);
+  return after;
+}
+
+async function reread(tx: Database, { id }: BatchRow) {
+  return withItems(tx, await readBatch(tx, id));
+}
+
+function notices(
+  kind: 'batchAssigned' | 'batchExtended',
+  actor: Actor,
+  batch: BatchRow,
+  count: number,
+) {
+  if (batch.status !== 'active' || !count) return [];
+  const notice = {
+    kind,
+    byName: actor.displayName,
+    batchId: batch.id,
+    batchType: batch.type,
+    count,
+  };
+  return recipients(actor, batch).map((staffId) => ({ staffId, notice }));
+}

@@ -1,0 +1,42 @@
+import { maxListedTasks, type Task, type TaskFilter } from '@fleet/domain/task';
+import { sql } from 'kysely';
+import type { App } from '../../app';
+import type { Actor } from '../../core/actor';
+import { reachedUnitIds, workInScope } from '../../core/scope';
+import type { Database } from '../../db/connect';
+import { isDoneToday, selectTasks } from './queries';
+
+/** The most urgent first, so that a list which is cut short keeps them. */
+function selectOpenTasks(db: Database) {
+  return selectTasks(db)
+    .where('tasks.closedAt', 'is', null)
+    .orderBy('tasks.dueAt')
+    .orderBy('tasks.id');
+}
+
+export function listMyTasks(actor: Actor, { db }: App): Promise<Task[]> {
+  return selectOpenTasks(db)
+    .where('tasks.assigneeId', '=', actor.id)
+    .limit(maxListedTasks)
+    .execute();
+}
+
+export async function listTasks(
+  actor: Actor,
+  { db, clock }: App,
+  { vehicleId, zoneId, unitId, doneToday }: TaskFilter,
+): Promise<{ items: Task[]; truncated: boolean }> {
+  const tasks = doneToday
+    ? selectTasks(db).where(isDoneToday(clock.now())).orderBy('tasks.closedAt', 'desc')
+    : selectOpenTasks(db);
+  const unitIds = reachedUnitIds(sql`select ${unitId}::bigint`, sql.val(actor.role));
+  const rows = await tasks
+    .where(workInScope(actor, 'tasks'))
+    .where((eb) => eb.and({ vehicleId, zoneId }))
+    .$if(unitId !== undefined, (query) =>
+      query.where('tasks.unitId', '=', sql<string>`any(${unitIds})`),
+    )
+    .limit(maxListedTasks + 1)
+    .execute();
+  return { items: rows.slice(0, maxListedTasks), truncated: rows.length > maxListedTasks };
+}

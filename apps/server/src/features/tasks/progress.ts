@@ -1,0 +1,101 @@
+/** The two queued actions with which people work through tasks and batches. */
+import type { ActionEnvelope } from '@fleet/domain/action';
+import type { BatchItemUpdate, WorkChange } from '@fleet/domain/batch';
+import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
+import { canLead } from '@fleet/domain/staff';
+import { takeStep, type Task, type TaskStep, type TaskUpdate } from '@fleet/domain/task';
+import type { Vehicle } from '@fleet/domain/vehicle';
+import { sql } from 'kysely';
+import type { App } from '../../app';
+import type { Actor } from '../../core/actor';
+import { performOnce } from '../../core/receipts';
+import { seesVehicle, vehicleLatelyInScope, workInScope } from '../../core/scope';
+import type { Database } from '../../db/connect';
+import { selectBatches, selectItems } from '../batches/queries';
+import { changeStatusOf } from '../status/change-status';
+import { closeTasks } from './close-tasks';
+import { lockTask } from './lock-task';
+import { readTask } from './queries';
+import { changeTasks, withIds } from './write-tasks';
+
+export function updateTask(actor: Actor, app: App, input: TaskUpdate & ActionEnvelope) {
+  return performOnce(actor, app, input, async (tx, doneAt) => {
+    const task = await lockTask(tx, input.id, latelyInScope(actor, app));
+    return task ? advance(actor, app, tx, task, input.status, doneAt) : refuse('notFound');
+  });
+}
+
+export function updateBatchItem(actor: Actor, app: App, input: BatchItemUpdate & ActionEnvelope) {
+  return performOnce(actor, app, input, async (tx, doneAt) => {
+    const item = await findItem(actor, tx, input);
+    if (!item?.taskId) return refuse(item?.isSeen ? 'batchNotActive' : 'notFound');
+    const task = await lockTask(tx, item.taskId, latelyInScope(actor, app));
+    if (!task) return refuse('notFound');
+    if (input.state === 'done') return advance(actor, app, tx, task, 'done', doneAt);
+
+    if (task.status === 'done') return refuse('taskDone');
+    const closing = { at: doneAt, staffId: actor.id, reason: input.skipReason };
+    await closeTasks(tx, withIds([task.id]), 'cancelled', closing);
+    return readChange(actor, tx, task.id, null);
+  });
+}
+
+function latelyInScope(actor: Actor, { clock }: App) {
+  return sql<boolean>`(${workInScope(actor, 'tasks')} or ${vehicleLatelyInScope(actor, clock.now())})`;
+}
+
+function findItem(actor: Actor, tx: Database, { id, batchId, vehicleId }: BatchItemUpdate) {
+  return tx
+    .selectFrom('batchItems')
+    .innerJoin('batches', 'batches.id', 'batchItems.batchId')
+    .select(['taskId', sql<boolean | null>`${workInScope(actor, 'batches')}`.as('isSeen')])
+    .where((eb) => eb.and({ 'batchItems.id': id, batchId, vehicleId }))
+    .executeTakeFirst();
+}
+
+async function advance(
+  actor: Actor,
+  app: App,
+  tx: Database,
+  task: Task,
+  step: TaskStep,
+  doneAt: Date,
+): Promise<WorkChange | Refusal> {
+  const next = takeStep(task, step, actor, doneAt.toISOString());
+  if (isRefusal(next)) return next;
+  if (next === task) return readChange(actor, tx, task.id, null);
+
+  if (step !== 'done') {
+    await changeTasks(tx, withIds([task.id]), { status: step, assigneeId: actor.id });
+    return readChange(actor, tx, task.id, null);
+  }
+  const vehicle = await collect(actor, app, tx, task, doneAt);
+  if (isRefusal(vehicle)) return vehicle;
+  await closeTasks(tx, withIds([task.id]), 'done', { at: doneAt, staffId: actor.id });
+  return readChange(actor, tx, task.id, vehicle);
+}
+
+/** It comes before the closing, as the status rules ask for a batch that is still active. */
+async function collect(actor: Actor, app: App, tx: Database, task: Task, doneAt: Date) {
+  if (task.type !== 'collect' || (task.batchId === null && !canLead(actor))) return null;
+  const change = { vehicleId: task.vehicleId, status: 'collected' as const, doneAt };
+  const outcome = await changeStatusOf(actor, app, tx, change);
+  if (isRefusal(outcome)) return outcome;
+  return seesVehicle(actor, outcome.vehicle) ? outcome.vehicle : null;
+}
+
+async function readChange(
+  actor: Actor,
+  tx: Database,
+  taskId: string,
+  vehicle: Vehicle | null,
+): Promise<WorkChange> {
+  const task = await readTask(tx, taskId);
+  if (task.batchId === null) return { task, item: null, batch: null, vehicle };
+  const item = await selectItems(tx).where('taskId', '=', taskId).executeTakeFirst();
+  const batch = await selectBatches(tx)
+    .where('batches.id', '=', task.batchId)
+    .where(workInScope(actor, 'batches'))
+    .executeTakeFirst();
+  return { task, item: item ?? null, batch: batch ?? null, vehicle };
+}

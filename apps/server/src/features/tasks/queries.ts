@@ -1,0 +1,51 @@
+import { subHours } from 'date-fns/subHours';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Database } from '../../db/connect';
+
+/** With no scope applied. */
+export function selectTasks(db: Database) {
+  return db
+    .selectFrom('tasks')
+    .select((eb) => [
+      'tasks.id',
+      'tasks.vehicleId',
+      'tasks.type',
+      'tasks.unitId',
+      'tasks.zoneId',
+      'tasks.assigneeId',
+      'tasks.status',
+      'tasks.dueAt',
+      'tasks.batchId',
+      'tasks.note',
+      'tasks.closedAt',
+      codeOf(eb.ref('tasks.vehicleId')).as('qrCode'),
+      nameOf(eb.ref('tasks.assigneeId')).as('assigneeName'),
+    ]);
+}
+
+export function readTask(db: Database, id: string) {
+  return selectTasks(db).where('tasks.id', '=', id).executeTakeFirstOrThrow();
+}
+
+export function codeOf(vehicleId: Expression<string>) {
+  return sql<string>`(select qr_code from vehicles where vehicles.id = ${vehicleId})`;
+}
+
+export function nameOf(staffId: Expression<string | null>) {
+  return sql<string | null>`(select display_name from staff where staff.id = ${staffId})`;
+}
+
+/** Longer than any day, clock changes included. It lets the index do the first cut. */
+const longestDayHours = 27;
+
+/** A condition on `tasks`. Each task's day follows the time zone of its own unit. */
+export function isDoneToday(now: Date): Expression<SqlBool> {
+  return sql`(
+    tasks.status = 'done'
+    and tasks.closed_at > ${subHours(now, longestDayHours)}
+    and tasks.closed_at >= (
+      select date_trunc('day', ${now}::timestamptz, time_zone)
+      from units where units.id = tasks.unit_id
+    )
+  )`;
+}
