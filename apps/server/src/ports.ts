@@ -1,4 +1,5 @@
 import type { Address } from '@fleet/domain/address';
+import type { Notification } from '@fleet/domain/notification';
 
 export interface Clock {
   now(): Date;
@@ -19,9 +20,15 @@ export interface PhotoStore {
   remove(storageId: string): Promise<void>;
 }
 
+export interface Notifier {
+  /** They are already recorded, so a failure loses nothing. */
+  deliver(notifications: Notification[]): Promise<void>;
+}
+
 /** All that the server needs of the outside world, apart from PostgreSQL. */
 export interface Ports {
   clock: Clock;
   geocoder: Geocoder;
+  notifier: Notifier;
   photoStore: PhotoStore;
 }

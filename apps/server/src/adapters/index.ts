@@ -4,10 +4,12 @@ import type { Database } from '../db/connect';
 import type { Ports } from '../ports';
 import { addressTableGeocoder } from './address-table-geocoder';
 import { diskPhotoStore } from './disk-photo-store';
+import { liveNotifier } from './live-notifier';
 
 export function realPorts(config: Config, db: Database): Ports {
   return {
     clock: { now: () => new Date() },
+    notifier: liveNotifier(db),
     geocoder: addressTableGeocoder(db),
     photoStore: diskPhotoStore(join(config.DATA_DIR, 'photos')),
   };
