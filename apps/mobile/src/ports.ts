@@ -1,3 +1,4 @@
+import type { Position } from '@fleet/domain/geo';
 import type { ComponentType } from 'react';
 
 export type Unsubscribe = () => void;
@@ -37,6 +38,21 @@ export interface Network {
   onChange(listener: (mayBeOnline: boolean) => void): Unsubscribe;
 }
 
+export interface Fix extends Position {
+  accuracyM: number | null;
+}
+
+export type LocationReading = Fix | 'denied' | 'unavailable';
+
+/** How old a fix that the device remembers may be, and still be offered. */
+export const lastFixMaxAgeMs = 10 * 60_000;
+
+/** The device's position while the app is in front. */
+export interface Locator {
+  /** Asks for the permission if need be. It may never answer. */
+  watch(hear: (reading: LocationReading) => void): Unsubscribe;
+}
+
 /** All that the app needs of the device. An entry point hands them to `start`. */
 export interface Ports {
   newId: () => string;
@@ -44,6 +60,7 @@ export interface Ports {
   sessionStorage: SessionStorage;
   cacheStorage: CacheStorage;
   queueStorage: QueueStorage;
+  locator: Locator;
   /** Drawn over every screen. */
   Overlay?: ComponentType;
 }

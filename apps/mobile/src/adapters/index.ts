@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { Ports } from '../ports';
 import { cacheStorage } from './cache-storage';
+import { locator } from './locator';
 import { deviceNetwork } from './network';
 import { queueStorage } from './queue-storage';
 import { sessionStorage } from './session-storage';
@@ -13,5 +14,6 @@ export function realPorts(serverUrl?: string): Ports {
     sessionStorage,
     cacheStorage: cacheStorage(),
     queueStorage: queueStorage(),
+    locator,
   };
 }

@@ -9,6 +9,7 @@ import { Cache } from './cache';
 import { FleetFeed } from './fleet-feed';
 import { FleetStore } from './fleet-store';
 import { LiveConnection } from './live-connection';
+import { MyPositionStore } from './my-position';
 import { followChanges, keepQueries } from './query-cache';
 import { ActionQueue } from './queue/action-queue';
 
@@ -30,6 +31,7 @@ export interface Client extends ReturnType<typeof httpAccess> {
   connection: LiveConnection;
   fleet: FleetStore;
   feed: FleetFeed;
+  myPosition: MyPositionStore;
   queue: ActionQueue;
   close(): void;
 }
@@ -46,7 +48,8 @@ export async function openClient(
   const connection = new LiveConnection(ports.network, credentials);
   const fleet = new FleetStore();
   const feed = new FleetFeed(fleet, cache);
-  const context = { ...parts, ...http, trpc, cache, connection, fleet, feed };
+  const myPosition = new MyPositionStore(ports.locator);
+  const context = { ...parts, ...http, trpc, cache, connection, fleet, feed, myPosition };
   const queue = new ActionQueue(context);
 
   const stops = [
