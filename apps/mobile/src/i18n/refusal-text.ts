@@ -1,14 +1,14 @@
 import type { RefusalCode, RefusalValues } from '@fleet/domain/refusal';
 import { getI18n } from 'react-i18next';
 
-interface Worded {
+export function refusalText({
+  code,
+  values,
+}: {
   code: RefusalCode;
   values?: RefusalValues;
-  /** The server's own wording, for a code that is newer than this app. */
-  message?: string;
-}
-
-export function refusalText({ code, values = {}, message = '' }: Worded): string {
+}): string {
+  // `refuse` has already checked the values against the code, which the key's type cannot know.
   const key: string = `refusals.${code}`;
-  return getI18n().t(key, { replace: values, defaultValue: message });
+  return getI18n().t(key, { replace: values, defaultValue: code });
 }

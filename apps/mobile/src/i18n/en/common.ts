@@ -25,7 +25,7 @@ export const common = {
   failed: {
     title: 'This did not load',
     message: 'Something went wrong. Try again in a moment.',
-    stale: 'Could not update. This is the last saved copy.',
+    stale: 'Could not update. Try again',
   },
   noConnection: {
     title: 'No connection',

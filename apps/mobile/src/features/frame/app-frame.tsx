@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, useIsDesk } from '../../ui/theme';
+import { Sidebar } from './sidebar';
+
+/** Surrounds every screen behind the sign-in. */
+export function AppFrame() {
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+  const { top } = useSafeAreaInsets();
+  const [hasBanner, setHasBanner] = useState(false);
+
+  return (
+    <View style={styles.frame}>
+      {isDesk && <Sidebar />}
+      <View role="main" style={[styles.main, hasBanner && { paddingTop: top }]}>
+        <View onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}></View>
+        {/* Under a banner, the screens are already clear of the status bar. */}
+        <SafeAreaProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </SafeAreaProvider>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.housing },
+  main: { flex: 1 },
+}));

@@ -1,0 +1,60 @@
+import type { Role } from '@fleet/domain/staff';
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Boxes from 'lucide-react-native/icons/boxes';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Flag from 'lucide-react-native/icons/flag';
+import Inbox from 'lucide-react-native/icons/inbox';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapIcon from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import Scooter from 'lucide-react-native/icons/scooter';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ComponentType } from 'react';
+
+export interface Section {
+  href: `/${string}`;
+  label: Extract<ParseKeys, `common.section.${string}`>;
+  icon: LucideIcon;
+  /** Who sees it. The default is everyone. */
+  roles?: readonly Role[];
+  /** Draws a `CountBadge` of what is waiting there. */
+  Count?: ComponentType;
+}
+
+/** On a phone, these are the tabs. */
+export const mainSections: readonly Section[] = [
+  { href: '/', label: 'common.section.map', icon: MapIcon },
+  { href: '/tasks', label: 'common.section.tasks', icon: ListChecks },
+  { href: '/scan', label: 'common.section.scan', icon: ScanQrCode },
+  { href: '/route', label: 'common.section.route', icon: Route },
+];
+
+const groupNames = ['work', 'manage', 'personal'] as const;
+
+/** On a phone, these are under More. */
+const groups: Record<(typeof groupNames)[number], readonly Section[]> = {
+  work: [
+    { href: '/batches', label: 'common.section.batches', icon: Boxes },
+    { href: '/reports', label: 'common.section.reports', icon: Flag },
+    { href: '/vehicles', label: 'common.section.vehicles', icon: Scooter },
+    { href: '/stats', label: 'common.section.stats', icon: ChartColumn },
+  ],
+  manage: [],
+  personal: [
+    { href: '/inbox', label: 'common.section.inbox', icon: Inbox },
+    { href: '/queue', label: 'common.section.queue', icon: CloudUpload },
+    { href: '/profile', label: 'common.section.profile', icon: UserRound },
+  ],
+};
+
+export function sectionGroupsFor(role: Role) {
+  return groupNames
+    .map((name) => ({
+      name,
+      sections: groups[name].filter(({ roles }) => roles?.includes(role) ?? true),
+    }))
+    .filter(({ sections }) => sections.length > 0);
+}
