@@ -1,5 +1,5 @@
 import type { Position } from '@fleet/domain/geo';
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 export type Unsubscribe = () => void;
 
@@ -53,6 +53,29 @@ export interface Locator {
   watch(hear: (reading: LocationReading) => void): Unsubscribe;
 }
 
+export interface Shutter {
+  /** The address of a full-size image, which may not last. */
+  takePhoto(): Promise<string>;
+}
+
+export interface PhotoCameraProps {
+  ref: Ref<Shutter>;
+  torch: boolean;
+  onReady: () => void;
+  onError: () => void;
+}
+
+/** Each person's photos, from the shutter until their report is accepted. */
+export interface PhotoFiles {
+  /** Turns the shot upright, compresses it to the limits, and stores it where it lasts. */
+  keep(staffId: string, photoId: string, shotUri: string): Promise<void>;
+  read(staffId: string, photoId: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
+  /** An address that an image view can show. */
+  uri(staffId: string, photoId: string): Promise<string | undefined>;
+  remove(staffId: string, photoId: string): Promise<void>;
+  keptBefore(staffId: string, timeMs: number): Promise<string[]>;
+}
+
 /** All that the app needs of the device. An entry point hands them to `start`. */
 export interface Ports {
   newId: () => string;
@@ -60,6 +83,9 @@ export interface Ports {
   sessionStorage: SessionStorage;
   cacheStorage: CacheStorage;
   queueStorage: QueueStorage;
+  photoFiles: PhotoFiles;
+  /** A viewfinder that fills its parent. */
+  PhotoCamera: ComponentType<PhotoCameraProps>;
   locator: Locator;
   /** Drawn over every screen. */
   Overlay?: ComponentType;

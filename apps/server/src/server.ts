@@ -63,6 +63,6 @@ async function addRoutes(http: FastifyInstance, app: App): Promise<void> {
   http.setErrorHandler(answerError);
   await http.register((scope) => trpcRoutes(scope, app, appRouter));
   healthRoutes(http, app);
-  photoRoutes(http, app);
+  await http.register((scope) => photoRoutes(scope, app));
   if (app.config.webRoot) await webAppRoutes(http, app.config.webRoot);
 }

@@ -3,6 +3,8 @@ import type { Ports } from '../ports';
 import { cacheStorage } from './cache-storage';
 import { locator } from './locator';
 import { deviceNetwork } from './network';
+import { PhotoCamera } from './photo-camera';
+import { photoFiles } from './photo-files';
 import { queueStorage } from './queue-storage';
 import { sessionStorage } from './session-storage';
 
@@ -14,6 +16,8 @@ export function realPorts(serverUrl?: string): Ports {
     sessionStorage,
     cacheStorage: cacheStorage(),
     queueStorage: queueStorage(),
+    photoFiles: photoFiles(),
+    PhotoCamera,
     locator,
   };
 }

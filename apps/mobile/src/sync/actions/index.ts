@@ -1,7 +1,12 @@
 import type { ActionKind } from './action-kind';
+import { createReport } from './create-report';
+import { setStatus } from './set-status';
 
 /** By procedure name. Phones store these names, so never rename one. */
-export const actionKinds = {};
+export const actionKinds = {
+  'reports.create': createReport,
+  'vehicles.setStatus': setStatus,
+};
 
 export type ActionName = keyof typeof actionKinds;
 

@@ -7,14 +7,13 @@ const jpegSignature = Buffer.from([0xff, 0xd8, 0xff]);
 /** Encoding again can enlarge a photo that the phone compressed hard. */
 const qualities = [82, 65, 45, 25, 10];
 
-const tooLarge = refuse('photoTooLarge', {
+export const tooLarge = refuse('photoTooLarge', {
   pixels: maxPhotoSidePx,
   kilobytes: maxPhotoBytes / 1000,
 });
 
 /** Only the pixels are kept: turned upright, and encoded again with no metadata. */
 export async function cleanPhoto(upload: Buffer) {
-  if (upload.length > maxPhotoBytes) return tooLarge;
   // Keeps uploads away from every other decoder that sharp has.
   if (!upload.subarray(0, jpegSignature.length).equals(jpegSignature)) return refuse('notAPhoto');
 

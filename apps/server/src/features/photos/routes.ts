@@ -1,12 +1,15 @@
-import { photoId } from '@fleet/domain/photo';
+import { maxPhotoBytes, photoId } from '@fleet/domain/photo';
 import { refuse } from '@fleet/domain/refusal';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import sharp from 'sharp';
 import type { App } from '../../app';
-import { bearerToken } from '../../core/http';
-import { unlessRefused } from '../../core/refused';
+import { answerError, bearerToken } from '../../core/http';
+import { Refused, unlessRefused } from '../../core/refused';
 import { authenticate } from '../../core/sessions';
-import { findPhoto } from './service';
+import { tooLarge } from './clean-photo';
+import { findPhoto, uploadPhoto } from './service';
+
+type PhotoRequest = FastifyRequest<{ Params: { id: string }; Body: Buffer | undefined }>;
 
 const thumbnailSidePx = 320;
 
@@ -16,11 +19,29 @@ const renditions: Record<string, (jpeg: Buffer) => Buffer | Promise<Buffer>> = {
     sharp(jpeg).resize(thumbnailSidePx, thumbnailSidePx).toBuffer(),
 };
 
+/** Register it in a scope of its own: it reads every body as bytes. */
 export function photoRoutes(http: FastifyInstance, app: App): void {
+  http.removeAllContentTypeParsers();
+  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+  // A phone tries again for ever, unless it is given a refusal.
+  http.setErrorHandler((error: FastifyError, request, reply) =>
+    answerError(error.statusCode === 413 ? new Refused(tooLarge) : error, request, reply),
+  );
+
+  const readCall = async (request: PhotoRequest) => ({
+    actor: unlessRefused(await authenticate(app, bearerToken(request))),
+    id: unlessRefused(photoId.safeParse(request.params.id).data ?? refuse('notFound')),
+  });
+
+  http.put('/photos/:id', { bodyLimit: maxPhotoBytes }, async (request: PhotoRequest) => {
+    const { actor, id } = await readCall(request);
+    const upload = request.body ?? Buffer.alloc(0);
+    return unlessRefused(await uploadPhoto(actor, app, { id, upload }));
+  });
+
   for (const [path, render] of Object.entries(renditions)) {
-    http.get<{ Params: { id: string } }>(path, async (request, reply) => {
-      const actor = unlessRefused(await authenticate(app, bearerToken(request)));
-      const id = unlessRefused(photoId.safeParse(request.params.id).data ?? refuse('notFound'));
+    http.get(path, async (request: PhotoRequest, reply) => {
+      const { actor, id } = await readCall(request);
       const { storageId } = unlessRefused(await findPhoto(actor, app, { id }));
 
       // A photo never changes, but access does: a browser may keep its copy and must ask each time.

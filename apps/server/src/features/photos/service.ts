@@ -34,10 +34,10 @@ export async function reservePhotos(
 export async function uploadPhoto(
   actor: Actor,
   { db, clock, photoStore }: App,
-  { id, base64 }: { id: string; base64: string },
+  { id, upload }: { id: string; upload: Buffer },
 ) {
   if ((await countWaitingPhotos(actor, db)) >= maxWaitingPhotos) return refuse('tooManyRequests');
-  const photo = await cleanPhoto(Buffer.from(base64, 'base64'));
+  const photo = await cleanPhoto(upload);
   if (isRefusal(photo)) return photo;
 
   const { jpeg, ...measures } = photo;

@@ -1,10 +1,9 @@
 import { actionEnvelope } from '@fleet/domain/action';
 import { uuid } from '@fleet/domain/fields';
-import { photoId } from '@fleet/domain/photo';
 import { createReportSchema, reportFilterSchema, reportStepSchema } from '@fleet/domain/report';
 import { z } from 'zod';
 import { router, run, staffProcedure } from '../../core/procedures';
-import { reservePhotos, uploadPhoto } from '../photos/service';
+import { reservePhotos } from '../photos/service';
 import { createReport } from './create-report';
 import { moveReportTo } from './move-report';
 import { getReport, listReports } from './service';
@@ -13,9 +12,6 @@ export const reportsRouter = router({
   reservePhotos: staffProcedure
     .input(createReportSchema.pick({ photoIds: true }))
     .mutation(run(reservePhotos)),
-  uploadPhoto: staffProcedure
-    .input(z.object({ id: photoId, base64: z.base64('notAPhoto') }))
-    .mutation(run(uploadPhoto)),
   create: staffProcedure
     .input(createReportSchema.extend(actionEnvelope.shape))
     .mutation(run(createReport)),
