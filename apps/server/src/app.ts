@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { ChangeListener } from './core/change-listener';
 import type { Database } from './db/connect';
+import type { CommandCourier } from './features/commands/courier';
 import type { LiveFleet } from './features/fleet/live-fleet';
 import type { Ports } from './ports';
 
@@ -12,4 +13,5 @@ export interface App extends Ports {
   log: Logger;
   changes: ChangeListener;
   fleet: LiveFleet;
+  courier: CommandCourier;
 }

@@ -2,5 +2,6 @@ import type { Job } from './core/jobs';
 import { forgetScopeExits } from './core/scope-exits-job';
 import { forgetOldNotifications } from './features/notifications/cleanup-job';
 import { removeOrphanPhotos } from './features/photos/orphans-job';
+import { cleanUpTelemetry } from './features/telemetry/cleanup-job';
 
-export const jobs: Job[] = [removeOrphanPhotos, forgetScopeExits];
+export const jobs: Job[] = [cleanUpTelemetry, removeOrphanPhotos, forgetScopeExits];

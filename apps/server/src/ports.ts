@@ -1,4 +1,6 @@
 import type { Address } from '@fleet/domain/address';
+import type { DeviceCommandKind } from '@fleet/domain/command';
+import type { Refusal } from '@fleet/domain/refusal';
 import type { Notification } from '@fleet/domain/notification';
 
 export interface Clock {
@@ -25,9 +27,23 @@ export interface Notifier {
   deliver(notifications: Notification[]): Promise<void>;
 }
 
+export interface DeviceCommand {
+  commandId: string;
+  deviceId: string;
+  kind: DeviceCommandKind;
+  /** The platform must drop the command after this, as staff will have been told that it failed. */
+  expiresAt: string;
+}
+
+export interface DeviceGateway {
+  /** A refusal is definite. When it throws, the platform may or may not have the command. */
+  send(command: DeviceCommand): Promise<Refusal | undefined>;
+}
+
 /** All that the server needs of the outside world, apart from PostgreSQL. */
 export interface Ports {
   clock: Clock;
+  deviceGateway: DeviceGateway;
   geocoder: Geocoder;
   notifier: Notifier;
   photoStore: PhotoStore;

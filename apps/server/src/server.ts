@@ -9,9 +9,11 @@ import { trpcRoutes } from './core/trpc-routes';
 import { webAppRoutes } from './core/web-app-routes';
 import { connect, type Database } from './db/connect';
 import { migrate } from './db/migrate';
+import { CommandCourier } from './features/commands/courier';
 import { LiveFleet } from './features/fleet/live-fleet';
 import { healthRoutes } from './features/health/routes';
 import { photoRoutes } from './features/photos/routes';
+import { telemetryRoutes } from './features/telemetry/routes';
 import { jobs } from './jobs';
 import type { Ports } from './ports';
 import { appRouter } from './router';
@@ -32,7 +34,8 @@ export async function createServer(
   const ports = portsFor(db);
   const changes = new ChangeListener(config.DATABASE_URL, log);
   const fleet = new LiveFleet({ db, log, changes, clock: ports.clock });
-  const app: App = { ...ports, config, db, log, changes, fleet };
+  const courier = new CommandCourier({ ...ports, db, log });
+  const app: App = { ...ports, config, db, log, changes, fleet, courier };
 
   const http = Fastify({
     loggerInstance: log as FastifyBaseLogger,
@@ -44,11 +47,13 @@ export async function createServer(
   http.addHook('onClose', () => db.destroy());
   http.addHook('onClose', () => changes.close());
   http.addHook('onClose', () => fleet.close());
+  http.addHook('onClose', () => courier.close());
 
   try {
     await migrate(db);
     await changes.open();
     await fleet.open();
+    await courier.open();
     const worker = await startJobs(app, jobs);
     http.addHook('onClose', () => worker.stop());
     await addRoutes(http, app);
@@ -62,6 +67,7 @@ export async function createServer(
 async function addRoutes(http: FastifyInstance, app: App): Promise<void> {
   http.setErrorHandler(answerError);
   await http.register((scope) => trpcRoutes(scope, app, appRouter));
+  await http.register((scope) => telemetryRoutes(scope, app));
   healthRoutes(http, app);
   await http.register((scope) => photoRoutes(scope, app));
   if (app.config.webRoot) await webAppRoutes(http, app.config.webRoot);

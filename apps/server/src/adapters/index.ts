@@ -3,6 +3,7 @@ import type { Config } from '../config';
 import type { Database } from '../db/connect';
 import type { Ports } from '../ports';
 import { addressTableGeocoder } from './address-table-geocoder';
+import { httpDeviceGateway } from './http-device-gateway';
 import { diskPhotoStore } from './disk-photo-store';
 import { liveNotifier } from './live-notifier';
 
@@ -10,6 +11,7 @@ export function realPorts(config: Config, db: Database): Ports {
   return {
     clock: { now: () => new Date() },
     notifier: liveNotifier(db),
+    deviceGateway: httpDeviceGateway(config),
     geocoder: addressTableGeocoder(db),
     photoStore: diskPhotoStore(join(config.DATA_DIR, 'photos')),
   };

@@ -1,3 +1,6 @@
-import { router } from '../../core/procedures';
+import { adminProcedure, router, run } from '../../core/procedures';
+import { listUnregistered } from './service';
 
-export const devicesRouter = router({});
+export const devicesRouter = router({
+  unregistered: adminProcedure.query(run(listUnregistered)),
+});

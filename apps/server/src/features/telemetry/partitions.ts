@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 
 /** Counted from the epoch. */
-export const dayOf = (instant: Date | number) => Math.floor(Number(instant) / millisecondsInDay);
+const dayOf = (instant: Date | number) => Math.floor(Number(instant) / millisecondsInDay);
 
 const startOf = (day: number) => new Date(day * millisecondsInDay).toISOString();
 const tableOf = (day: number) =>
@@ -49,4 +49,24 @@ function withPartitions(db: Database, work: (tx: Database, existing: string[]) =
       rows.map(({ name }) => name),
     );
   });
+}
+
+/** Makes partitions on demand, and asks the database only about days that it has not met. */
+export class KnownPartitions {
+  private readonly days = new Set<number>();
+
+  constructor(private readonly db: Database) {}
+
+  async cover(points: { ts: number }[]): Promise<void> {
+    for (const { ts } of points) {
+      if (this.days.has(dayOf(ts))) continue;
+      await ensurePartitions(this.db, ts, ts);
+      this.days.add(dayOf(ts));
+    }
+  }
+
+  /** For after a fault, when the database may have been restored or a day dropped. */
+  forget(): void {
+    this.days.clear();
+  }
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { columnOf } from '../../db/column-of';
+import { columnOf, instantsOf } from '../../db/column-of';
 import type { Database } from '../../db/connect';
 
 export interface NewPoint {
@@ -20,13 +20,13 @@ export async function insertPoints(db: Database, points: readonly NewPoint[]): P
   await sql`
     insert into telemetry_points (vehicle_id, ts, lat_e6, lon_e6, speed_kmh, battery_pct, locked)
     select
-      unnest(${columnOf(points, 'bigint', (point) => point.vehicleId)}),
-      to_timestamp(unnest(${columnOf(points, 'bigint', (point) => point.ts)}) / 1000::float8),
-      unnest(${columnOf(points, 'integer', (point) => e6(point.lat))}),
-      unnest(${columnOf(points, 'integer', (point) => e6(point.lon))}),
-      unnest(${columnOf(points, 'real', (point) => point.speedKmh)}),
-      unnest(${columnOf(points, 'smallint', (point) => point.batteryPct)}),
-      unnest(${columnOf(points, 'boolean', (point) => point.locked)})
+      ${columnOf(points, 'bigint', (point) => point.vehicleId)},
+      ${instantsOf(points, (point) => point.ts)},
+      ${columnOf(points, 'integer', (point) => e6(point.lat))},
+      ${columnOf(points, 'integer', (point) => e6(point.lon))},
+      ${columnOf(points, 'real', (point) => point.speedKmh)},
+      ${columnOf(points, 'smallint', (point) => point.batteryPct)},
+      ${columnOf(points, 'boolean', (point) => point.locked)}
     on conflict do nothing
   `.execute(db);
 }

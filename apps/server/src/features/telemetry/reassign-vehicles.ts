@@ -52,7 +52,7 @@ export async function reassignVehicles(tx: Database, [west, south, east, north] 
   await sql`
     update vehicle_states
     set zone_id = moved.zone_id, unit_id = moved.unit_id, version = version + 1
-    from unnest(
+    from (select
       ${columnOf(moved, 'bigint', ({ id }) => id)},
       ${columnOf(moved, 'bigint', ({ zoneId }) => zoneId)},
       ${columnOf(moved, 'bigint', ({ unitId }) => unitId)}

@@ -1,20 +1,18 @@
-import type { Zone } from '@fleet/domain/zone';
-import { zoneLocator, type ZoneLocator } from '@fleet/domain/zone-locator';
+import type { Locate } from '@fleet/domain/telemetry-fold';
+import { zoneLocator } from '@fleet/domain/zone-locator';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 
-type Locator = ZoneLocator<Pick<Zone, 'id' | 'unitId'>>;
-
-export async function loadZoneLocator(db: Database): Promise<Locator> {
+export async function loadZoneLocator(db: Database): Promise<Locate> {
   return zoneLocator(await db.selectFrom('zones').select(['id', 'unitId', 'geometry']).execute());
 }
 
 /** This server's copy of the zones. It needs no notice, so a lost one cannot leave it old. */
 export class ZoneIndex {
-  private copy?: { revision: number; locate: Locator };
+  private copy?: { revision: number; locate: Locate };
 
   /** The zones as they are now. No server can edit them until the transaction ends. */
-  async hold(tx: Database): Promise<Locator> {
+  async hold(tx: Database): Promise<Locate> {
     const { revision } = await tx
       .selectNoFrom(sql<number>`hold_zones()`.as('revision'))
       .executeTakeFirstOrThrow();

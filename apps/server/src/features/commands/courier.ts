@@ -1,0 +1,114 @@
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
+import type { App } from '../../app';
+import type { DeviceCommand } from '../../ports';
+import { lockVehicles } from '../vehicles/queries';
+import { settleStaffUnlock } from './acknowledgements';
+import { announceResults, failedWith } from './queries';
+
+const sweepEveryMs = 500;
+const firstRetryAfterMs = 500;
+
+/** Carries commands to the IoT platform, and fails those that nobody has answered in time. */
+export class CommandCourier {
+  private readonly closing = new AbortController();
+  private readonly errands = new Set<Promise<void>>();
+
+  constructor(private readonly app: Pick<App, 'db' | 'log' | 'clock' | 'deviceGateway'>) {
+    setMaxListeners(0, this.closing.signal);
+  }
+
+  /** Deadlines live in the database and every server sweeps them, so a restart loses none. */
+  async open(): Promise<void> {
+    await this.failOverdue();
+    this.track(this.keepSweeping());
+  }
+
+  async close(): Promise<void> {
+    this.closing.abort();
+    await Promise.all(this.errands);
+  }
+
+  /** Call it after the commit: an acknowledgement can arrive before the platform's own reply. */
+  deliver(vehicleId: string, command: DeviceCommand): void {
+    this.track(this.keepTrying(vehicleId, command));
+  }
+
+  private async keepTrying(vehicleId: string, command: DeviceCommand): Promise<void> {
+    const { clock, deviceGateway } = this.app;
+    const { signal } = this.closing;
+    const isLive = () => !signal.aborted && clock.now().getTime() < Date.parse(command.expiresAt);
+    for (let tries = 0; isLive(); tries++) {
+      try {
+        const outcome = await deviceGateway.send(command);
+        // An earlier try may have got through, so only a refusal of the first is definite.
+        if (isRefusal(outcome) && tries === 0) await this.fail(vehicleId, command, outcome);
+        return;
+      } catch (err) {
+        this.warn(err, 'Could not deliver a command');
+        await this.rest(firstRetryAfterMs * 2 ** tries);
+      }
+    }
+  }
+
+  private async keepSweeping(): Promise<void> {
+    while (await this.rest(sweepEveryMs)) {
+      await this.failOverdue().catch((err: unknown) => this.warn(err, 'Could not sweep commands'));
+    }
+  }
+
+  private fail(vehicleId: string, { commandId, kind }: DeviceCommand, refusal: Refusal) {
+    return this.app.db.transaction().execute(async (tx) => {
+      await lockVehicles(tx, [vehicleId]).execute();
+      const failed = await tx
+        .updateTable('commandResults')
+        .set(failedWith(refusal))
+        .where((eb) => eb.and({ commandId, vehicleId, state: 'sent' }))
+        .returning('commandId')
+        .execute();
+      if (failed.length) await settleStaffUnlock(tx, vehicleId, kind, false);
+      await announceResults(tx, failed);
+    });
+  }
+
+  private async failOverdue(): Promise<void> {
+    const { db, clock } = this.app;
+    const overdue = db
+      .selectFrom('commandResults')
+      .innerJoin('commands', 'commands.id', 'commandId')
+      .select(['commandId', 'vehicleId'])
+      .where('state', '=', 'sent')
+      .where('expiresAt', '<', clock.now().toISOString());
+    if (!(await overdue.limit(1).executeTakeFirst())) return;
+
+    await db.transaction().execute(async (tx) => {
+      // A row that is being acknowledged is left to the next sweep, so the two cannot deadlock.
+      const free = overdue
+        .forUpdate('commandResults')
+        .skipLocked()
+        .$asTuple('commandId', 'vehicleId');
+      const failed = await tx
+        .updateTable('commandResults')
+        .set(failedWith(refuse('noResponse')))
+        .where((eb) => eb(eb.refTuple('commandId', 'vehicleId'), 'in', free))
+        .returning('commandId')
+        .execute();
+      await announceResults(tx, failed);
+    });
+  }
+
+  /** False when it was cut short by closing. */
+  private rest(ms: number): Promise<boolean> {
+    return sleep(ms, true, { signal: this.closing.signal }).catch(() => false);
+  }
+
+  private track(errand: Promise<void>): void {
+    this.errands.add(errand);
+    void errand.finally(() => this.errands.delete(errand));
+  }
+
+  private warn(err: unknown, message: string): void {
+    if (!this.closing.signal.aborted) this.app.log.warn({ err }, message);
+  }
+}
