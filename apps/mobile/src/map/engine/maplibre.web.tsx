@@ -1,0 +1,151 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { lonLat } from '@fleet/domain/geo';
+import * as MapLibre from '@vis.gl/react-maplibre';
+import { useEffect, useState } from 'react';
+import { zooms, type Camera } from '../camera';
+import {
+  cameraMoveMs,
+  pressReach,
+  type CanvasProps,
+  type MapEngine,
+  type MapImage,
+  type MarkerProps,
+} from './engine';
+
+function toCamera({ latitude, longitude, zoom }: MapLibre.ViewState): Camera {
+  return { center: { lat: latitude, lon: longitude }, zoom };
+}
+
+function Canvas({ camera, padding: { bottom = 0, left = 0 }, ...props }: CanvasProps) {
+  function press({ lngLat, point: { x, y }, target, originalEvent }: MapLibre.MapLayerMouseEvent) {
+    // A click on a marker bubbles up to the map.
+    if (originalEvent.target !== target.getCanvas()) return;
+    const reach: [MapLibre.PointLike, MapLibre.PointLike] = [
+      [x - pressReach, y - pressReach],
+      [x + pressReach, y + pressReach],
+    ];
+    props.onPress({
+      position: { lat: lngLat.lat, lon: lngLat.lng },
+      featuresIn: (id) => Promise.resolve(target.queryRenderedFeatures(reach, { layers: [id] })),
+    });
+  }
+
+  return (
+    <MapLibre.Map
+      workerUrl="/vendor/maplibre-gl-worker.mjs"
+      style={{ position: 'absolute', zIndex: 0 }}
+      locale={{ 'Map.Title': props.label }}
+      mapStyle={props.mapStyle as MapLibre.StyleSpecification}
+      initialViewState={{
+        latitude: camera.center.lat,
+        longitude: camera.center.lon,
+        zoom: camera.zoom,
+      }}
+      minZoom={zooms.world}
+      maxZoom={zooms.max}
+      maxPitch={0}
+      dragPan={props.panEnabled}
+      dragRotate={false}
+      renderWorldCopies={false}
+      fadeDuration={0}
+      attributionControl={false}
+      onMove={({ viewState }) => props.onMove(toCamera(viewState))}
+      onMoveEnd={({ viewState, originalEvent }) =>
+        props.onMoveEnd(toCamera(viewState), Boolean(originalEvent))
+      }
+      onClick={press}
+      onError={({ target, error }) => {
+        console.warn(error);
+        // A tile that fails is reported here too, but leaves the style in place.
+        if (!(target as MapLibre.MapInstance | null)?.getStyle()) props.onStyleError();
+      }}
+    >
+      <MapLibre.AttributionControl
+        position="bottom-left"
+        style={{ marginBottom: bottom, marginLeft: left }}
+      />
+      <CameraFlights camera={camera} />
+      <Images images={props.images} />
+      {props.children}
+    </MapLibre.Map>
+  );
+}
+
+function CameraFlights({ camera }: { camera: Camera }) {
+  const map = MapLibre.useMap().current?.getMap();
+  const [first] = useState(camera);
+
+  useEffect(() => {
+    map?.touchZoomRotate.disableRotation();
+    map?.keyboard.disableRotation();
+  }, [map]);
+
+  // The library loads late, so even the first camera here may be newer than the initial one.
+  useEffect(() => {
+    const duration = camera === first ? 0 : cameraMoveMs;
+    map?.flyTo({ center: lonLat(camera.center), zoom: camera.zoom, duration });
+  }, [map, camera, first]);
+
+  return null;
+}
+
+function Images({ images }: { images: MapImage[] }) {
+  const map = MapLibre.useMap().current?.getMap();
+
+  useEffect(() => {
+    if (!map) return;
+    const add = async ({ name, uri, scale }: MapImage) => {
+      const image = Object.assign(new Image(), { src: uri });
+      await image.decode();
+      if (!map.hasImage(name)) map.addImage(name, image, { pixelRatio: scale });
+    };
+    // Added ahead of need too: a missing image waits for the base map's sprite, which may hang.
+    const addAll = () => void Promise.allSettled(images.map(add));
+    addAll();
+    map.setMissingStyleImageResolver(async (name) => {
+      const image = images.find((each) => each.name === name);
+      if (image) await add(image);
+    });
+    const styleLoads = map.on('style.load', addAll);
+    return () => styleLoads.unsubscribe();
+  }, [map, images]);
+
+  return null;
+}
+
+function Marker({ position, anchor, label, onPress, children }: MarkerProps) {
+  return (
+    <MapLibre.Marker
+      latitude={position.lat}
+      longitude={position.lon}
+      anchor={anchor}
+      style={{ pointerEvents: onPress ? 'auto' : 'none' }}
+    >
+      {onPress ? (
+        <button type="button" aria-label={label} onClick={onPress} style={bareButton}>
+          {children}
+        </button>
+      ) : (
+        <div role="img" aria-label={label}>
+          {children}
+        </div>
+      )}
+    </MapLibre.Marker>
+  );
+}
+
+const bareButton = {
+  display: 'flex',
+  padding: 0,
+  border: 0,
+  background: 'none',
+  cursor: 'pointer',
+};
+
+// The two libraries describe the same style format with types from different releases.
+export const engine: MapEngine = {
+  Canvas,
+  Source: (props) => <MapLibre.Source type="geojson" {...props} />,
+  Layer: (props) => <MapLibre.Layer {...(props as MapLibre.LayerProps)} />,
+  Marker,
+};

@@ -1,0 +1,92 @@
+import type { Position } from '@fleet/domain/geo';
+import { isOffline, type Vehicle } from '@fleet/domain/vehicle';
+import { useMemo } from 'react';
+import { useFormat } from '../../i18n/format';
+import { useTheme } from '../../ui/theme';
+import { featureCollection, pointFeature } from '../features';
+import { MapLayer, MapSource } from '../map-layer';
+import { ringRadius } from '../pins/pin-art';
+import { ringOf, ringSegments, segmentImageName } from '../pins/pin-looks';
+import { alwaysShownIcon, alwaysShownText } from './symbols';
+
+type Cluster = [Vehicle & Position, ...(Vehicle & Position)[]];
+
+interface ClusterLayerProps {
+  clusters: Cluster[];
+  nowMs: number;
+  onPress: (cluster: Cluster) => void;
+}
+
+const segmentKey = (segment: number) => `segment${segment}`;
+
+/** Grows with each digit of the count. */
+const scaleFor = (count: number) => 0.66 + 0.17 * String(count).length;
+
+/** A count inside a ring that shows the share of each status. */
+export function ClusterLayer({ clusters, nowMs, onPress }: ClusterLayerProps) {
+  const { colors } = useTheme();
+  const format = useFormat();
+
+  const data = useMemo(
+    () =>
+      featureCollection(
+        clusters.map((cluster) => {
+          const ring = ringOf(
+            cluster.map((vehicle) => (isOffline(vehicle, nowMs) ? 'offline' : vehicle.status)),
+          );
+          return pointFeature(cluster[0], {
+            id: cluster[0].id,
+            count: format.number(cluster.length),
+            scale: scaleFor(cluster.length),
+            ...Object.fromEntries(ring.map((look, at) => [segmentKey(at), segmentImageName(look)])),
+          });
+        }),
+      ),
+    [clusters, nowMs, format],
+  );
+
+  return (
+    <>
+      <MapSource id="clusters" data={data}>
+        <MapLayer
+          id="clusters"
+          level="points"
+          type="circle"
+          paint={{
+            'circle-radius': ['*', ['get', 'scale'], ringRadius + 4.5],
+            'circle-color': colors.surface,
+            'circle-stroke-color': colors.line,
+            'circle-stroke-width': 1,
+          }}
+          onPress={({ properties }) => {
+            const cluster = clusters.find(([{ id }]) => id === properties?.id);
+            if (cluster) onPress(cluster);
+          }}
+        />
+        {Array.from({ length: ringSegments }, (_, segment) => (
+          <MapLayer
+            key={segment}
+            id={`cluster-${segmentKey(segment)}`}
+            level="points"
+            type="symbol"
+            layout={{
+              ...alwaysShownIcon,
+              'icon-image': ['get', segmentKey(segment)],
+              'icon-rotate': (360 * segment) / ringSegments,
+              'icon-size': ['get', 'scale'],
+            }}
+          />
+        ))}
+      </MapSource>
+      <MapSource id="cluster-counts" data={data}>
+        <MapLayer
+          id="cluster-counts"
+          level="labels"
+          type="symbol"
+          layout={{ ...alwaysShownText, 'text-field': ['get', 'count'], 'text-size': 14 }}
+          paint={{ 'text-color': colors.ink }}
+        />
+      </MapSource>
+    </>
+  );
+}

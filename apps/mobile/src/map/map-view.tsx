@@ -1,0 +1,91 @@
+import type { Position } from '@fleet/domain/geo';
+import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../ui/theme';
+import type { MapTarget, Padding, ScreenPoint, Size, Viewport } from './camera';
+import type { MapImage, MapPress } from './engine/engine';
+import { engine } from './engine/maplibre';
+import { MapContext } from './map-context';
+import { PinImages } from './pins/pin-images';
+import { offerPress, type PressTarget } from './press-targets';
+import { useCamera } from './use-camera';
+import { useMapStyle } from './use-map-style';
+
+export interface MapHandle {
+  /** Flies to a point or fits a box. Without a padding, the map's own is used. */
+  show: (target: MapTarget, padding?: Padding) => void;
+  /** For a point measured from the map's top left corner. */
+  positionAt: (point: ScreenPoint) => Position;
+  viewport: () => Viewport;
+}
+
+interface MapViewProps {
+  ref?: Ref<MapHandle>;
+  label: string;
+  initialView: MapTarget;
+  /** What floats over the map's edges. */
+  padding?: Padding;
+  /** Turn it off while a finger draws or drags something. */
+  panEnabled?: boolean;
+  /** A press that no layer and no marker took. */
+  onPress?: (position: Position) => void;
+  /** Called at the start, and whenever the map comes to rest. */
+  onViewportChange?: (viewport: Viewport, byHand: boolean) => void;
+  children?: ReactNode;
+}
+
+/** Fills its parent. */
+export function MapView(props: MapViewProps) {
+  const { colors } = useTheme();
+  const [size, setSize] = useState<Size>();
+  const [images, setImages] = useState<MapImage[]>([]);
+  const [pressTargets] = useState(() => new Set<PressTarget>());
+  const { mapStyle, dropBaseMap } = useMapStyle();
+  const { camera, viewport, show, positionAt, onMove, onMoveEnd } = useCamera(size, props);
+
+  useImperativeHandle(props.ref, () => ({ show, positionAt, viewport: viewport.getState }));
+
+  const hasPinImages = images.length > 0;
+  const enclosing = useMemo(
+    () => ({ viewport, pressTargets, hasPinImages, show }),
+    [viewport, pressTargets, hasPinImages, show],
+  );
+
+  async function press(event: MapPress) {
+    if (!(await offerPress(pressTargets, event))) props.onPress?.(event.position);
+  }
+
+  return (
+    <View
+      style={styles.frame}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that is hidden behind another measures zero in a browser.
+        if (layout.width && layout.height) setSize(layout);
+      }}
+    >
+      {size && !hasPinImages && <PinImages onDrawn={setImages} />}
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.sunken }]}>
+        {camera && mapStyle && (
+          <MapContext value={enclosing}>
+            <engine.Canvas
+              label={props.label}
+              mapStyle={mapStyle}
+              images={images}
+              camera={camera}
+              padding={props.padding ?? {}}
+              panEnabled={props.panEnabled ?? true}
+              onMove={onMove}
+              onMoveEnd={onMoveEnd}
+              onPress={(event) => void press(event)}
+              onStyleError={dropBaseMap}
+            >
+              {props.children}
+            </engine.Canvas>
+          </MapContext>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,63 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { createStore } from 'zustand';
+import {
+  cameraFor,
+  positionAt,
+  viewportOf,
+  type Camera,
+  type MapTarget,
+  type Padding,
+  type ScreenPoint,
+  type Size,
+  type Viewport,
+} from './camera';
+
+interface CameraOptions {
+  initialView: MapTarget;
+  padding?: Padding;
+  onViewportChange?: (viewport: Viewport, byHand: boolean) => void;
+}
+
+const unmeasured: Size = { width: 0, height: 0 };
+
+/** Where a map is sent, and where it now is. A target waits until the map has been measured. */
+export function useCamera(size: Size | undefined, options: CameraOptions) {
+  const { initialView, padding, onViewportChange } = options;
+  const [waiting, setWaiting] = useState<{ target: MapTarget; padding?: Padding } | undefined>({
+    target: initialView,
+  });
+  const [camera, setCamera] = useState<Camera>();
+  const [viewport] = useState(() =>
+    createStore(() => viewportOf(cameraFor(initialView, unmeasured), unmeasured)),
+  );
+
+  if (waiting && size) {
+    setCamera(cameraFor(waiting.target, size, waiting.padding ?? padding));
+    setWaiting(undefined);
+  }
+
+  const onMove = (now: Camera) => viewport.setState(viewportOf(now, size ?? unmeasured));
+
+  function onMoveEnd(now: Camera, byHand: boolean) {
+    onMove(now);
+    onViewportChange?.(viewport.getState(), byHand);
+  }
+
+  const onMeasured = useEffectEvent(() => {
+    const hasMoved = viewport.getState() !== viewport.getInitialState();
+    if (camera) onMoveEnd(hasMoved ? viewport.getState() : camera, false);
+  });
+  useEffect(() => onMeasured(), [size]);
+
+  return {
+    camera,
+    viewport,
+    onMove,
+    onMoveEnd,
+    show: useCallback(
+      (target: MapTarget, cover?: Padding) => setWaiting({ target, padding: cover }),
+      [],
+    ),
+    positionAt: (point: ScreenPoint) => positionAt(viewport.getState(), size ?? unmeasured, point),
+  };
+}
