@@ -1,5 +1,35 @@
-import { router } from '../../core/procedures';
+import { actionEnvelope } from '@fleet/domain/action';
+import {
+  batchAdditionSchema,
+  batchItemUpdateSchema,
+  batchStatuses,
+  newBatchSchema,
+} from '@fleet/domain/batch';
+import { byId } from '@fleet/domain/fields';
+import { assignmentSchema } from '@fleet/domain/task';
+import { z } from 'zod';
+import { pageInput } from '../../core/page';
+import { leadProcedure, router, run, staffProcedure } from '../../core/procedures';
+import { updateBatchItem } from '../tasks/progress';
+import { getBatch, listActiveBatches, listBatches } from './list';
+import { activateBatch, addVehicles, assignBatch, cancelBatch, createBatch } from './service';
 
-export const batchesRouter = router({});
+const statuses = z.array(z.enum(batchStatuses)).min(1).max(batchStatuses.length).optional();
 
-export const batchItemsRouter = router({});
+export const batchesRouter = router({
+  list: staffProcedure.input(pageInput.extend({ statuses }).prefault({})).query(run(listBatches)),
+  active: staffProcedure.query(run(listActiveBatches)),
+  get: staffProcedure.input(byId).query(run(getBatch)),
+
+  create: leadProcedure.input(newBatchSchema).mutation(run(createBatch)),
+  addVehicles: leadProcedure.input(batchAdditionSchema).mutation(run(addVehicles)),
+  activate: leadProcedure.input(byId).mutation(run(activateBatch)),
+  assign: leadProcedure.input(assignmentSchema).mutation(run(assignBatch)),
+  cancel: leadProcedure.input(byId).mutation(run(cancelBatch)),
+});
+
+export const batchItemsRouter = router({
+  update: staffProcedure
+    .input(batchItemUpdateSchema.safeExtend(actionEnvelope.shape))
+    .mutation(run(updateBatchItem)),
+});
