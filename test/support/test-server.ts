@@ -7,6 +7,7 @@ import { readSettings, settings } from '@fleet/server/config';
 import { startSession } from '@fleet/server/core/sessions';
 import { createServer } from '@fleet/server/server';
 import { FakeClock } from '../fakes/clock';
+import { FakeMailer } from '../fakes/mailer';
 import { apiClient } from './api-client';
 import { seeder } from './seeder';
 import { newDatabase } from './template-database';
@@ -35,6 +36,7 @@ export async function startTestServer({ env = {}, ports = {}, webRoot = undefine
   const { app, http } = await createServer(config, (db) => ({
     ...realPorts(config, db),
     clock,
+    ...(!('SMTP_URL' in env) && { mailer: new FakeMailer() }),
     ...ports,
   }));
   const url = await http.listen({ host: config.HOST, port: config.PORT });

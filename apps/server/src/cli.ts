@@ -1,8 +1,10 @@
 import { Command } from 'commander';
+import { adminCommand } from './cli/admin';
 import { importCommand } from './cli/import';
 import { exitWithAdvice } from './core/advice';
 
 const fleet = new Command('fleet').description('Set up and maintain the fleet server.');
+fleet.addCommand(adminCommand);
 fleet.addCommand(importCommand);
 
 await fleet.parseAsync().catch(exitWithAdvice);

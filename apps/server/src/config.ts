@@ -21,6 +21,11 @@ const webhookSecret = z
     `is weak: use "whsec_" and at least 24 random bytes in base64 (${makeOne})`,
   );
 
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be SHA-256 fingerprints, as in 14:6D:…:E5');
+
 /** Every setting, by the name of its environment variable. */
 export const settings = z.object({
   DATABASE_URL: z.string(required),
@@ -52,7 +57,7 @@ export const settings = z.object({
   METRICS_TOKEN: z.string().min(16, 'is weak: use at least 16 random characters').optional(),
   IOS_APP_ID: z.string().optional(),
   ANDROID_PACKAGE: z.string().optional(),
-  ANDROID_CERT_SHA256: list.default([]),
+  ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint)).default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -7,6 +7,17 @@ export interface Clock {
   now(): Date;
 }
 
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Resolves once a mail server has taken it. */
+  send(mail: Mail): Promise<void>;
+}
+
 export interface Geocoder {
   /** The best match first. */
   search(q: string): Promise<Address[]>;
@@ -45,6 +56,7 @@ export interface Ports {
   clock: Clock;
   deviceGateway: DeviceGateway;
   geocoder: Geocoder;
+  mailer: Mailer;
   notifier: Notifier;
   photoStore: PhotoStore;
 }

@@ -1,4 +1,5 @@
 import { mergeRouters, router } from './core/procedures';
+import { auditRouter } from './features/audit/router';
 import { authRouter } from './features/auth/router';
 import { batchesRouter, batchItemsRouter } from './features/batches/router';
 import { commandsRouter } from './features/commands/router';
@@ -25,6 +26,7 @@ import { vehiclesRouter } from './features/vehicles/router';
 import { zonesRouter } from './features/zones/router';
 
 export const appRouter = router({
+  audit: auditRouter,
   auth: authRouter,
   batches: batchesRouter,
   batchItems: batchItemsRouter,

@@ -9,6 +9,7 @@ import { trpcRoutes } from './core/trpc-routes';
 import { webAppRoutes } from './core/web-app-routes';
 import { connect, type Database } from './db/connect';
 import { migrate } from './db/migrate';
+import { associationRoutes } from './features/auth/association-routes';
 import { CommandCourier } from './features/commands/courier';
 import { LiveFleet } from './features/fleet/live-fleet';
 import { healthRoutes } from './features/health/routes';
@@ -69,6 +70,7 @@ async function addRoutes(http: FastifyInstance, app: App): Promise<void> {
   await http.register((scope) => trpcRoutes(scope, app, appRouter));
   await http.register((scope) => telemetryRoutes(scope, app));
   healthRoutes(http, app);
+  associationRoutes(http, app);
   await http.register((scope) => photoRoutes(scope, app));
   if (app.config.webRoot) await webAppRoutes(http, app.config.webRoot);
 }

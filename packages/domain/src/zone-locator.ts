@@ -1,13 +1,11 @@
 import { area } from '@turf/area';
-import Flatbush from 'flatbush';
 import type { Position as Vertex } from 'geojson';
 import type { Bounds, Position } from './geo';
 import type { Zone } from './zone';
+import { boundsOfEdge, edgesOf, indexOf, type Edge } from './zone-edges';
 import { polygonsOf } from './zone-geometry';
 
 export type ZoneLocator<Found> = (position: Position) => Found | undefined;
-
-type Edge = [lon1: number, lat1: number, lon2: number, lat2: number];
 
 /** Finds the zone of a position. Where zones overlap, the smallest wins, then the oldest. */
 export function zoneLocator<Found extends Pick<Zone, 'id' | 'geometry'>>(
@@ -35,7 +33,7 @@ export function zoneLocator<Found extends Pick<Zone, 'id' | 'geometry'>>(
  */
 function outline(rings: Vertex[][]) {
   const edges = rings.flatMap(edgesOf);
-  const index = indexOf(edges.map(boundsOf));
+  const index = indexOf(edges.map(boundsOfEdge));
   const bounds: Bounds = [index.minX, index.minY, index.maxX, index.maxY];
   const contains = ({ lon, lat }: Position) =>
     index.search(lon, lat, Infinity, lat, (n) => crossesRay(edges[n] as Edge, lon, lat)).length %
@@ -44,22 +42,7 @@ function outline(rings: Vertex[][]) {
   return { bounds, contains };
 }
 
-function edgesOf(ring: Vertex[]): Edge[] {
-  return ring.slice(1).map((to, n) => [ring[n]?.[0], ring[n]?.[1], to[0], to[1]] as Edge);
-}
-
-function boundsOf([lon1, lat1, lon2, lat2]: Edge): Bounds {
-  return [Math.min(lon1, lon2), Math.min(lat1, lat2), Math.max(lon1, lon2), Math.max(lat1, lat2)];
-}
-
 function crossesRay([lon1, lat1, lon2, lat2]: Edge, lon: number, lat: number): boolean {
   const spansRay = lat1 > lat !== lat2 > lat;
   return spansRay && lon < lon1 + ((lon2 - lon1) * (lat - lat1)) / (lat2 - lat1);
-}
-
-function indexOf(boxes: Bounds[]): Flatbush {
-  const index = new Flatbush(boxes.length);
-  for (const box of boxes) index.add(...box);
-  index.finish();
-  return index;
 }

@@ -6,10 +6,12 @@ import { addressTableGeocoder } from './address-table-geocoder';
 import { httpDeviceGateway } from './http-device-gateway';
 import { diskPhotoStore } from './disk-photo-store';
 import { liveNotifier } from './live-notifier';
+import { smtpMailer } from './smtp-mailer';
 
 export function realPorts(config: Config, db: Database): Ports {
   return {
     clock: { now: () => new Date() },
+    mailer: smtpMailer(config),
     notifier: liveNotifier(db),
     deviceGateway: httpDeviceGateway(config),
     geocoder: addressTableGeocoder(db),

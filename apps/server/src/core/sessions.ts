@@ -8,11 +8,15 @@ import { loadActor, type Actor } from './actor';
 const signingKey = ({ config }: App) => new TextEncoder().encode(config.SESSION_SECRET);
 
 /** For someone whose identity has just been proved. Deleting the row revokes the token. */
-export async function startSession(app: App, staff: { id: string; email: string }) {
+export async function startSession(
+  app: App,
+  staff: { id: string; email: string },
+  passkeyId?: string,
+) {
   const now = app.clock.now();
   const { id, expiresAt } = await app.db
     .insertInto('sessions')
-    .values({ staffId: staff.id, expiresAt: addHours(now, sessionHours) })
+    .values({ staffId: staff.id, passkeyId, expiresAt: addHours(now, sessionHours) })
     .returning(['id', 'expiresAt'])
     .executeTakeFirstOrThrow();
   const token = await new SignJWT({ email: staff.email })

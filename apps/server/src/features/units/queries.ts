@@ -1,13 +1,16 @@
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
 
+type MaybeId = string | null | undefined;
+export type UnitNames = ReadonlyMap<MaybeId, string>;
+
 /** The units' names by id. A unit that is found cannot be deleted before the transaction ends. */
-export async function holdUnits(tx: Database, ids: (string | null | undefined)[]) {
+export async function holdUnits(tx: Database, ids: MaybeId[]): Promise<UnitNames> {
   const units = await tx
     .selectFrom('units')
     .select(['id', 'name'])
     .where('id', '=', anyOf(ids.filter((id) => typeof id === 'string')))
     .forKeyShare()
     .execute();
-  return new Map<string | null | undefined, string>(units.map(({ id, name }) => [id, name]));
+  return new Map(units.map(({ id, name }) => [id, name]));
 }

@@ -1,0 +1,51 @@
+import type { Position as Vertex } from 'geojson';
+import { at } from './at';
+import type { Position } from './geo';
+import type { ZoneGeometry } from './zone';
+import { polygonsOf } from './zone-geometry';
+import { boundsOfEdge, edgesOf, indexOf, type Edge } from './zone-edges';
+
+/**
+ * A place where a ring crosses itself. Touching is not crossing. What `before` already had is let
+ * be, so that an imported boundary with a flaw can still be edited elsewhere.
+ */
+export function findCrossing(geometry: ZoneGeometry, before?: ZoneGeometry): Position | undefined {
+  const oldEdges = new Set(before && polygonsOf(before).flat().flatMap(edgesOf).map(String));
+  for (const ring of polygonsOf(geometry).flat()) {
+    const crossing = crossingOf(ring, (edge) => !oldEdges.has(String(edge)));
+    if (crossing) return crossing;
+  }
+  return undefined;
+}
+
+/** Turf's `kinks` tries every pair of edges, which takes seconds for a city's boundary. */
+function crossingOf(ring: Vertex[], isNew: (edge: Edge) => boolean): Position | undefined {
+  const edges = edgesOf(ring);
+  if (edges.length < 4) return undefined;
+  const index = indexOf(edges.map(boundsOfEdge));
+  for (const edge of edges.filter(isNew)) {
+    for (const near of index.search(...boundsOfEdge(edge))) {
+      const crossing = whereCrosses(edge, at(edges, near));
+      if (crossing) return crossing;
+    }
+  }
+  return undefined;
+}
+
+/** Two edges cross when each has the other's ends on opposite sides. */
+function whereCrosses(edge: Edge, other: Edge): Position | undefined {
+  const [start, end] = sidesOf(edge, other);
+  const [otherStart, otherEnd] = sidesOf(other, edge);
+  if (start * end >= 0 || otherStart * otherEnd >= 0) return undefined;
+
+  const [lon1, lat1, lon2, lat2] = edge;
+  const share = start / (start - end);
+  return { lon: lon1 + share * (lon2 - lon1), lat: lat1 + share * (lat2 - lat1) };
+}
+
+/** How far to the left of the line each end of the edge lies. */
+function sidesOf(edge: Edge, [lon1, lat1, lon2, lat2]: Edge): [number, number] {
+  const side = (lon: number, lat: number) =>
+    (lon2 - lon1) * (lat - lat1) - (lat2 - lat1) * (lon - lon1);
+  return [side(edge[0], edge[1]), side(edge[2], edge[3])];
+}

@@ -1,0 +1,20 @@
+import Flatbush from 'flatbush';
+import type { Position as Vertex } from 'geojson';
+import type { Bounds } from './geo';
+
+export type Edge = [lon1: number, lat1: number, lon2: number, lat2: number];
+
+export function edgesOf(ring: Vertex[]): Edge[] {
+  return ring.slice(1).map((to, n) => [ring[n]?.[0], ring[n]?.[1], to[0], to[1]] as Edge);
+}
+
+export function boundsOfEdge([lon1, lat1, lon2, lat2]: Edge): Bounds {
+  return [Math.min(lon1, lon2), Math.min(lat1, lat2), Math.max(lon1, lon2), Math.max(lat1, lat2)];
+}
+
+export function indexOf(boxes: Bounds[]): Flatbush {
+  const index = new Flatbush(boxes.length);
+  for (const box of boxes) index.add(...box);
+  index.finish();
+  return index;
+}
