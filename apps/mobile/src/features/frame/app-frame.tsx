@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectionBanner } from '../../parts/connection-banner';
 import { makeStyles, useIsDesk } from '../../ui/theme';
 import { Sidebar } from './sidebar';
 
@@ -16,7 +17,9 @@ export function AppFrame() {
     <View style={styles.frame}>
       {isDesk && <Sidebar />}
       <View role="main" style={[styles.main, hasBanner && { paddingTop: top }]}>
-        <View onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}></View>
+        <View onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}>
+          <ConnectionBanner />
+        </View>
         {/* Under a banner, the screens are already clear of the status bar. */}
         <SafeAreaProvider>
           <Stack screenOptions={{ headerShown: false }}>
