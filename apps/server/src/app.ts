@@ -4,6 +4,7 @@ import type { ChangeListener } from './core/change-listener';
 import type { Database } from './db/connect';
 import type { CommandCourier } from './features/commands/courier';
 import type { LiveFleet } from './features/fleet/live-fleet';
+import type { Census } from './features/stats/census';
 import type { Ports } from './ports';
 
 /** One running server, as its services see it. */
@@ -13,5 +14,6 @@ export interface App extends Ports {
   log: Logger;
   changes: ChangeListener;
   fleet: LiveFleet;
+  census: Census;
   courier: CommandCourier;
 }

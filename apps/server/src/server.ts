@@ -14,6 +14,7 @@ import { CommandCourier } from './features/commands/courier';
 import { LiveFleet } from './features/fleet/live-fleet';
 import { healthRoutes } from './features/health/routes';
 import { photoRoutes } from './features/photos/routes';
+import { Census } from './features/stats/census';
 import { telemetryRoutes } from './features/telemetry/routes';
 import { jobs } from './jobs';
 import type { Ports } from './ports';
@@ -36,7 +37,8 @@ export async function createServer(
   const changes = new ChangeListener(config.DATABASE_URL, log);
   const fleet = new LiveFleet({ db, log, changes, clock: ports.clock });
   const courier = new CommandCourier({ ...ports, db, log });
-  const app: App = { ...ports, config, db, log, changes, fleet, courier };
+  const census = new Census({ db, changes, fleet, clock: ports.clock });
+  const app: App = { ...ports, config, db, log, changes, fleet, census, courier };
 
   const http = Fastify({
     loggerInstance: log as FastifyBaseLogger,

@@ -1,1 +1,3 @@
-export const duty = {} as const;
+export const duty = {
+  offDuty: 'Your position is shared only while you are on duty on this device.',
+} as const;

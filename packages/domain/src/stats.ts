@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { id } from './fields';
+import { hasPosition } from './geo';
+import { severities, type Severity } from './report';
+import { taskTypes, type TaskType } from './task';
+import { isOffline, vehicleStatuses, type Vehicle, type VehicleStatus } from './vehicle';
+
+/** A unit includes those of its descendants that the person sees. */
+export const statsFilterSchema = z.object({ unitId: id.optional(), zoneId: id.optional() });
+export type StatsFilter = z.infer<typeof statsFilterSchema>;
+
+/** Both ends count. */
+export const batteryBuckets = [
+  { name: '0-10', min: 0, max: 10 },
+  { name: '11-20', min: 11, max: 20 },
+  { name: '21-50', min: 21, max: 50 },
+  { name: '51-100', min: 51, max: 100 },
+] as const;
+export type BatteryBucket = (typeof batteryBuckets)[number]['name'];
+
+export interface Stats {
+  /** Vehicles in zones. The figures for status, battery and offline divide up these. */
+  inZones: number;
+  byStatus: Record<VehicleStatus, number>;
+  byBattery: Record<BatteryBucket | 'unknown', number>;
+  offline: number;
+  /** Vehicles that have strayed outside every zone. */
+  outsideZones: number;
+  openReports: number;
+  openReportsBySeverity: Record<Severity, number>;
+  tasksDoneToday: number;
+  tasksDoneTodayByType: Record<TaskType, number>;
+}
+
+function zeroes<Key extends string>(keys: readonly Key[]) {
+  return Object.fromEntries(keys.map((key) => [key, 0])) as Record<Key, number>;
+}
+
+export function emptyStats(): Stats {
+  return {
+    inZones: 0,
+    byStatus: zeroes(vehicleStatuses),
+    byBattery: zeroes([...batteryBuckets.map(({ name }) => name), 'unknown']),
+    offline: 0,
+    outsideZones: 0,
+    openReports: 0,
+    openReportsBySeverity: zeroes(severities),
+    tasksDoneToday: 0,
+    tasksDoneTodayByType: zeroes(taskTypes),
+  };
+}
+
+/** A vehicle that has never given a position is neither in a zone nor outside one. */
+export function countVehicle(stats: Stats, vehicle: Vehicle, nowMs: number): void {
+  const { zoneId, status, batteryPct } = vehicle;
+  if (zoneId === null) {
+    if (hasPosition(vehicle)) stats.outsideZones += 1;
+    return;
+  }
+  const bucket = batteryBuckets.find(({ max }) => batteryPct !== null && batteryPct <= max);
+  stats.inZones += 1;
+  stats.byStatus[status] += 1;
+  stats.byBattery[bucket?.name ?? 'unknown'] += 1;
+  if (isOffline(vehicle, nowMs)) stats.offline += 1;
+}
+
+function addCounts<Key extends string>(sum: Record<Key, number>, part: Record<Key, number>) {
+  for (const key of Object.keys(part) as Key[]) sum[key] += part[key];
+}
+
+export function sumStats(parts: Iterable<Stats>): Stats {
+  const sum = emptyStats();
+  for (const part of parts) {
+    sum.inZones += part.inZones;
+    sum.offline += part.offline;
+    sum.outsideZones += part.outsideZones;
+    sum.openReports += part.openReports;
+    sum.tasksDoneToday += part.tasksDoneToday;
+    addCounts(sum.byStatus, part.byStatus);
+    addCounts(sum.byBattery, part.byBattery);
+    addCounts(sum.openReportsBySeverity, part.openReportsBySeverity);
+    addCounts(sum.tasksDoneTodayByType, part.tasksDoneTodayByType);
+  }
+  return sum;
+}
