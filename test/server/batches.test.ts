@@ -120,15 +120,12 @@ test('a draft reserves nothing, and meets its conflicts when it starts', async (
   expect((await omar.api.notifications.list.query()).items).toEqual([]);
   await expect(done(omar, draft.items[0])).rejects.toMatchObject(refusal('batchNotActive'));
   await newBatch([vehicles[0]]);
+  await lead.api.batches.removeVehicle.mutate({ id: draft.id, vehicleId: vehicles[2].id });
 
   const { batch, conflicts } = await lead.api.batches.activate.mutate({ id: draft.id });
-  expect([batch.status, codes(batch.items), codes(conflicts)]).toEqual([
-    'active',
-    ['V2', 'V3'],
-    ['V1'],
-  ]);
+  expect([batch.status, codes(batch.items), codes(conflicts)]).toEqual(['active', ['V2'], ['V1']]);
   expect((await omar.api.notifications.list.query()).items).toMatchObject([
-    { notice: { kind: 'batchAssigned', count: 2 } },
+    { notice: { kind: 'batchAssigned', count: 1 } },
   ]);
   await expect(lead.api.batches.activate.mutate({ id: hopeless.id })).rejects.toMatchObject(
     refusal('batchHasNoFreeVehicle'),

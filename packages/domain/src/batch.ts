@@ -84,6 +84,9 @@ export type NewBatch = z.infer<typeof newBatchSchema>;
 export const batchAdditionSchema = z.object({ id, vehicleIds });
 export type BatchAddition = z.infer<typeof batchAdditionSchema>;
 
+export const batchRemovalSchema = z.object({ id, vehicleId: id });
+export type BatchRemoval = z.infer<typeof batchRemovalSchema>;
+
 export const itemOutcomeSchema = z
   .object({ state: z.enum(['done', 'skipped']), skipReason: text(maxSkipReasonLength).nullish() })
   .refine(({ state, skipReason }) => state === 'done' || Boolean(skipReason), {
@@ -107,4 +110,12 @@ export function isFinished({ status }: Pick<Batch, 'status'>): boolean {
 
 export function batchSize({ progress }: Pick<Batch, 'progress'>): number {
   return progress.pending + progress.done + progress.skipped;
+}
+
+/** The batch with these as its items. It completes when none is pending. */
+export function withNewItems(batch: Batch, items: BatchItem[]): BatchWithItems {
+  const progress = { pending: 0, done: 0, skipped: 0 };
+  for (const { state } of items) progress[state] += 1;
+  const status = batch.status === 'active' && !progress.pending ? 'completed' : batch.status;
+  return { ...batch, status, progress, items };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant, note } from './fields';
 import { refuse, type Refusal } from './refusal';
-import type { Staff } from './staff';
+import { canLead, type Staff } from './staff';
 
 export const taskTypes = ['charge', 'repair', 'collect', 'redeploy', 'inspect'] as const;
 export type TaskType = (typeof taskTypes)[number];
@@ -68,6 +68,11 @@ export function isOpen({ status }: Pick<Task, 'status'>): boolean {
 
 export function isOverdue(task: Pick<Task, 'status' | 'dueAt'>, nowMs: number): boolean {
   return isOpen(task) && task.dueAt !== null && Date.parse(task.dueAt) < nowMs;
+}
+
+/** Whether Done also sets `collected`. The status rules let an operator do that only in a batch. */
+export function marksCollected(task: Pick<Task, 'type' | 'batchId'>, by: Pick<Staff, 'role'>) {
+  return task.type === 'collect' && (task.batchId !== null || canLead(by));
 }
 
 function stepsLeft(status: TaskStatus): TaskStep[] {

@@ -2,6 +2,7 @@ import { actionEnvelope } from '@fleet/domain/action';
 import {
   batchAdditionSchema,
   batchItemUpdateSchema,
+  batchRemovalSchema,
   batchStatuses,
   newBatchSchema,
 } from '@fleet/domain/batch';
@@ -12,7 +13,14 @@ import { pageInput } from '../../core/page';
 import { leadProcedure, router, run, staffProcedure } from '../../core/procedures';
 import { updateBatchItem } from '../tasks/progress';
 import { getBatch, listActiveBatches, listBatches } from './list';
-import { activateBatch, addVehicles, assignBatch, cancelBatch, createBatch } from './service';
+import {
+  activateBatch,
+  addVehicles,
+  assignBatch,
+  cancelBatch,
+  createBatch,
+  removeVehicle,
+} from './service';
 
 const statuses = z.array(z.enum(batchStatuses)).min(1).max(batchStatuses.length).optional();
 
@@ -23,6 +31,7 @@ export const batchesRouter = router({
 
   create: leadProcedure.input(newBatchSchema).mutation(run(createBatch)),
   addVehicles: leadProcedure.input(batchAdditionSchema).mutation(run(addVehicles)),
+  removeVehicle: leadProcedure.input(batchRemovalSchema).mutation(run(removeVehicle)),
   activate: leadProcedure.input(byId).mutation(run(activateBatch)),
   assign: leadProcedure.input(assignmentSchema).mutation(run(assignBatch)),
   cancel: leadProcedure.input(byId).mutation(run(cancelBatch)),

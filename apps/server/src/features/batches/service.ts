@@ -1,5 +1,12 @@
 /** What leads do with batches. */
-import { isFinished, maxBatchSize, type BatchAddition, type NewBatch } from '@fleet/domain/batch';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  isFinished,
+  maxBatchSize,
+  type BatchAddition,
+  type BatchRemoval,
+  type NewBatch,
+} from '@fleet/domain/batch';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import type { Assignment } from '@fleet/domain/task';
 import type { App } from '../../app';
@@ -51,6 +58,19 @@ export function addVehicles(actor: Actor, app: App, { id, vehicleIds }: BatchAdd
   });
 }
 
+export function removeVehicle(actor: Actor, { db }: App, { id, vehicleId }: BatchRemoval) {
+  return transaction(db, async (tx) => {
+    const draft = await lockDraft(actor, tx, id);
+    if (isRefusal(draft)) return draft;
+    await tx
+      .deleteFrom('batchItems')
+      .where((eb) => eb.and({ batchId: id, vehicleId }))
+      .execute();
+    await announceWork(tx, 'batches', [draft]);
+    return reread(tx, draft);
+  });
+}
+
 /** A draft reserves nothing, so its conflicts show only now. Vehicles that have gone are dropped. */
 export function activateBatch(actor: Actor, app: App, { id }: { id: string }) {
   return notifyingTransaction(app, async (tx, notify) => {
@@ -60,12 +80,12 @@ export function activateBatch(actor: Actor, app: App, { id }: { id: string }) {
       tx,
       items.map(({ vehicleId }) => vehicleId),
     );
-    const draft = await lockUnfinished(actor, tx, id);
+    const draft = await lockDraft(actor, tx, id);
     if (isRefusal(draft)) return draft;
-    if (draft.status !== 'draft') return refuse('batchNotDraft');
+    // Vehicles are locked before their batch, so the items had to be read before it was safe.
+    if (!isDeepStrictEqual((await reread(tx, draft)).items, items)) return refuse('batchChanged');
 
-    const emptied = await tx.deleteFrom('batchItems').where('batchId', '=', id).executeTakeFirst();
-    if (Number(emptied.numDeletedRows) !== items.length) return refuse('batchChanged');
+    await tx.deleteFrom('batchItems').where('batchId', '=', id).execute();
     const batch = await updateBatch(tx, draft, { status: 'active' });
     const addedIds = await fillBatch(tx, batch, vehicles, app.clock.now());
     if (!addedIds.size) return refuse('batchHasNoFreeVehicle');
@@ -116,6 +136,11 @@ async function lockUnfinished(actor: Actor, tx: Database, id: string): Promise<B
     .executeTakeFirst();
   if (!batch) return refuse('notFound');
   return isFinished(batch) ? refuse('batchFinished') : batch;
+}
+
+async function lockDraft(actor: Actor, tx: Database, id: string): Promise<BatchRow | Refusal> {
+  const batch = await lockUnfinished(actor, tx, id);
+  return isRefusal(batch) || batch.status === 'draft' ? batch : refuse('batchNotDraft');
 }
 
 async function updateBatch(

@@ -2,8 +2,13 @@
 import type { ActionEnvelope } from '@fleet/domain/action';
 import type { BatchItemUpdate, WorkChange } from '@fleet/domain/batch';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
-import { canLead } from '@fleet/domain/staff';
-import { takeStep, type Task, type TaskStep, type TaskUpdate } from '@fleet/domain/task';
+import {
+  marksCollected,
+  takeStep,
+  type Task,
+  type TaskStep,
+  type TaskUpdate,
+} from '@fleet/domain/task';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import { sql } from 'kysely';
 import type { App } from '../../app';
@@ -77,7 +82,7 @@ async function advance(
 
 /** It comes before the closing, as the status rules ask for a batch that is still active. */
 async function collect(actor: Actor, app: App, tx: Database, task: Task, doneAt: Date) {
-  if (task.type !== 'collect' || (task.batchId === null && !canLead(actor))) return null;
+  if (!marksCollected(task, actor)) return null;
   const change = { vehicleId: task.vehicleId, status: 'collected' as const, doneAt };
   const outcome = await changeStatusOf(actor, app, tx, change);
   if (isRefusal(outcome)) return outcome;

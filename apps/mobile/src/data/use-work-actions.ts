@@ -1,0 +1,34 @@
+import type { BatchItem, BatchType } from '@fleet/domain/batch';
+import { marksCollected, type Task, type TaskStep } from '@fleet/domain/task';
+import { useMe } from './me';
+import { useEnqueue } from './queue';
+
+type TaskRef = Pick<Task, 'id' | 'vehicleId' | 'type' | 'batchId'>;
+type ItemRef = Pick<BatchItem, 'id' | 'vehicleId' | 'taskId'>;
+
+/** Each goes through the queue, and returns a refusal only if the device could not store it. */
+export function useWorkActions() {
+  const enqueue = useEnqueue();
+  const me = useMe();
+
+  function takeStep(task: TaskRef, status: TaskStep) {
+    const { id, vehicleId } = task;
+    const collects = status === 'done' && marksCollected(task, me);
+    return enqueue({ kind: 'tasks.update', body: { id, vehicleId, status, collects } });
+  }
+
+  return {
+    takeStep,
+    complete: (task: TaskRef) => takeStep(task, 'done'),
+    completeItem: ({ id, vehicleId, taskId }: ItemRef, batchType: BatchType) =>
+      enqueue({
+        kind: 'batchItems.update',
+        body: { id, vehicleId, taskId, state: 'done', collects: batchType === 'collection' },
+      }),
+    skip: ({ id, vehicleId, taskId }: ItemRef, skipReason: string) =>
+      enqueue({
+        kind: 'batchItems.update',
+        body: { id, vehicleId, taskId, state: 'skipped', skipReason },
+      }),
+  };
+}
