@@ -1,10 +1,13 @@
 import type { ActionKind } from './action-kind';
 import { createReport } from './create-report';
 import { setStatus } from './set-status';
+import { updateBatchItem, updateTask } from './update-work';
 
 /** By procedure name. Phones store these names, so never rename one. */
 export const actionKinds = {
+  'batchItems.update': updateBatchItem,
   'reports.create': createReport,
+  'tasks.update': updateTask,
   'vehicles.setStatus': setStatus,
 };
 
