@@ -1,5 +1,8 @@
 import type { Position } from '@fleet/domain/geo';
+import type { Refusal } from '@fleet/domain/refusal';
+import type { NewPasskey, PasskeyProof } from '@fleet/domain/sign-in';
 import type { ComponentType, Ref } from 'react';
+import type { Outputs } from './sync/api';
 
 export type Unsubscribe = () => void;
 
@@ -76,6 +79,22 @@ export interface PhotoFiles {
   keptBefore(staffId: string, timeMs: number): Promise<string[]>;
 }
 
+export type PasskeyOffer = Outputs['auth']['beginEnrolment'];
+
+/** Each call opens the device's own prompt. */
+export interface Passkeys {
+  /** What a passkey made here is called in the person's list. It may be empty. */
+  deviceName: string;
+  create(offer: PasskeyOffer): Promise<NewPasskey['credential'] | Refusal>;
+  get(request: Outputs['auth']['beginSignIn']): Promise<PasskeyProof['credential'] | Refusal>;
+}
+
+export interface ExtraSignInProps {
+  /** The screen shows the refusal, or that sign-in is unavailable if it throws. */
+  signInWith: (getToken: () => Promise<string | Refusal>) => void;
+  busy: boolean;
+}
+
 /** All that the app needs of the device. An entry point hands them to `start`. */
 export interface Ports {
   newId: () => string;
@@ -87,6 +106,9 @@ export interface Ports {
   /** A viewfinder that fills its parent. */
   PhotoCamera: ComponentType<PhotoCameraProps>;
   locator: Locator;
+  passkeys: Passkeys;
+  /** A further way to sign in, drawn under the passkey form. */
+  ExtraSignIn?: ComponentType<ExtraSignInProps>;
   /** Drawn over every screen. */
   Overlay?: ComponentType;
 }

@@ -3,6 +3,7 @@ import type { Ports } from '../ports';
 import { cacheStorage } from './cache-storage';
 import { locator } from './locator';
 import { deviceNetwork } from './network';
+import { passkeys } from './passkeys';
 import { PhotoCamera } from './photo-camera';
 import { photoFiles } from './photo-files';
 import { queueStorage } from './queue-storage';
@@ -19,5 +20,6 @@ export function realPorts(serverUrl?: string): Ports {
     photoFiles: photoFiles(),
     PhotoCamera,
     locator,
+    passkeys,
   };
 }

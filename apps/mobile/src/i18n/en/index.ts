@@ -1,3 +1,4 @@
+import { admin } from './admin';
 import { auth } from './auth';
 import { batches } from './batches';
 import { common } from './common';
@@ -8,14 +9,19 @@ import { map } from './map';
 import { profile } from './profile';
 import { queue } from './queue';
 import { refusals } from './refusals';
+import { registry } from './registry';
 import { reports } from './reports';
 import { route } from './route';
 import { scan } from './scan';
+import { staff } from './staff';
 import { stats } from './stats';
 import { tasks } from './tasks';
+import { units } from './units';
 import { vehicle } from './vehicle';
+import { zones } from './zones';
 
 export const en = {
+  admin,
   auth,
   batches,
   common,
@@ -26,10 +32,14 @@ export const en = {
   profile,
   queue,
   refusals,
+  registry,
   reports,
   route,
   scan,
+  staff,
   stats,
   tasks,
+  units,
   vehicle,
+  zones,
 } as const;

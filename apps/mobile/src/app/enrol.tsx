@@ -1,0 +1,1 @@
+export { EnrolScreen as default } from '../features/sign-in/enrol-screen';

@@ -1,0 +1,42 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { useActionsNeedingAttention, useUnsentActions } from '../../data/queue';
+import { useAccount, useClient } from '../../data/root';
+import { useAttempt } from '../../data/use-attempt';
+import { Button } from '../../ui/button';
+import { useConfirm } from '../../ui/confirm';
+import { toast } from '../../ui/toast';
+
+export function SignOutButton() {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { api } = useClient();
+  const confirm = useConfirm();
+  const { run, busy } = useAttempt();
+  const count = useUnsentActions().length + useActionsNeedingAttention().length;
+
+  /** A shared phone has to be handed over whether or not there is a signal. */
+  async function signOut() {
+    await api.auth.signOut.mutate().catch(() => toast.info(t('profile.signOut.onlyHere')));
+    await account.endSession();
+  }
+
+  async function ask() {
+    const confirmed = await confirm({
+      title: t('profile.signOut.question'),
+      message: count ? t('profile.signOut.unsent', { count }) : t('profile.signOut.message'),
+      confirmLabel: t('profile.signOut.action'),
+      danger: count > 0,
+    });
+    if (confirmed) run(signOut);
+  }
+
+  return (
+    <Button
+      icon={LogOut}
+      label={t('profile.signOut.action')}
+      busy={busy}
+      onPress={() => void ask()}
+    />
+  );
+}
