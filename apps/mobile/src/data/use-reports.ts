@@ -1,0 +1,61 @@
+import type { ReportFilter } from '@fleet/domain/report';
+import type { Vehicle } from '@fleet/domain/vehicle';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { Outputs } from '../sync/api';
+import { unsentReports, withPendingResolution, type ShownReport } from '../sync/pending-reports';
+import { useUnsentActions } from './queue';
+import { useClient } from './root';
+
+export type ReportWithSteps = ShownReport & Pick<Outputs['reports']['get'], 'steps'>;
+
+/** `reports` has the queue laid over it, and holds unsent reports even if nothing has loaded. */
+export function useReports(filter: ReportFilter, enabled = true) {
+  const client = useClient();
+  const unsent = useUnsentActions();
+  const query = useInfiniteQuery(
+    client.trpc.reports.list.infiniteQueryOptions(filter, {
+      enabled,
+      getNextPageParam: ({ nextCursor }) => nextCursor,
+    }),
+  );
+
+  const sent: ShownReport[] = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const waiting = unsentReports(unsent, client).filter(({ id }) =>
+    sent.every((report) => report.id !== id),
+  );
+  const reports = [...waiting, ...sent]
+    .map((report) => withPendingResolution(report, unsent))
+    .filter((report) => hasStatus(report, filter))
+    .filter(
+      (report) => !report.isUnsent || isOf(report, client.fleet.get(report.vehicleId), filter),
+    );
+  return { query, reports };
+}
+
+export function useOpenReports(vehicleId: string | undefined) {
+  const { query, reports } = useReports({ status: 'unresolved', vehicleId }, Boolean(vehicleId));
+  return { query, reports: vehicleId ? reports : [] };
+}
+
+export function useReport(id: string) {
+  const client = useClient();
+  const unsent = useUnsentActions();
+  const waiting = unsentReports(unsent, client).find((report) => report.id === id);
+  const { data, error, isFetching, refetch } = useQuery(
+    client.trpc.reports.get.queryOptions({ id }, { enabled: !waiting }),
+  );
+  const report: ReportWithSteps | undefined = waiting ? { ...waiting, steps: [] } : data;
+  return { data: report && withPendingResolution(report, unsent), error, isFetching, refetch };
+}
+
+function hasStatus(report: ShownReport, { status }: ReportFilter): boolean {
+  if (status === 'unresolved') return report.status !== 'resolved';
+  return status === undefined || report.status === status;
+}
+
+function isOf(report: ShownReport, vehicle: Vehicle | undefined, filter: ReportFilter): boolean {
+  const facts = { ...report, zoneId: vehicle?.zoneId, unitId: vehicle?.unitId };
+  return (['severity', 'vehicleId', 'zoneId', 'unitId'] as const).every(
+    (key) => filter[key] === undefined || filter[key] === facts[key],
+  );
+}
