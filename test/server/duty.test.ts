@@ -1,5 +1,5 @@
 import { startSession } from '@fleet/server/core/sessions';
-import { endExpiredDuties } from '@fleet/server/features/duty/expiry-job';
+import { forgetExpiredSignIns } from '@fleet/server/features/auth/expiry-job';
 import { expect } from 'vitest';
 import { centre, offset } from '../support/seeder';
 import { refusal, test } from '../support/server-test';
@@ -85,6 +85,6 @@ test("the session's end hides the position at once, and the job erases it", asyn
   const team = lead.watch(lead.api.duty.team);
   await expect.poll(() => team.latest).toMatchObject([{ id: nextShift.id }]);
 
-  await endExpiredDuties.run(server.app);
+  await forgetExpiredSignIns.run(server.app);
   expect(await storedDuties(server)).toMatchObject([{ staffId: nextShift.id }]);
 });

@@ -56,6 +56,16 @@ export interface Locator {
   watch(hear: (reading: LocationReading) => void): Unsubscribe;
 }
 
+/** The device's position for as long as its person is on duty. */
+export interface DutyTracker {
+  worksInBackground: boolean;
+  /** Call it once, as the app loads and before any screen. */
+  deliverTo(receiver: (position: Position) => Promise<void>): void;
+  /** Needs the locator's permission. Android shows the notification until `stop`. */
+  start(notification: { title: string; body: string }): Promise<void>;
+  stop(): Promise<void>;
+}
+
 export interface Shutter {
   /** The address of a full-size image, which may not last. */
   takePhoto(): Promise<string>;
@@ -106,6 +116,7 @@ export interface Ports {
   /** A viewfinder that fills its parent. */
   PhotoCamera: ComponentType<PhotoCameraProps>;
   locator: Locator;
+  dutyTracker: DutyTracker;
   passkeys: Passkeys;
   /** A further way to sign in, drawn under the passkey form. */
   ExtraSignIn?: ComponentType<ExtraSignInProps>;

@@ -3,11 +3,13 @@ import { ExpoRoot } from 'expo-router';
 import { DataProvider } from './data/data-provider';
 import type { Ports } from './ports';
 import { Account } from './sync/account';
+import { sendDutyPositions } from './sync/duty-positions';
 
 const routes = require.context('./app', true, /\.tsx$/);
 
 export function start(ports: Ports): void {
   const account = new Account(ports);
+  sendDutyPositions(ports, account);
   void account.restore();
 
   function App() {

@@ -1,13 +1,11 @@
 import type { Job } from './core/jobs';
 import { forgetScopeExits } from './core/scope-exits-job';
 import { forgetExpiredSignIns } from './features/auth/expiry-job';
-import { endExpiredDuties } from './features/duty/expiry-job';
 import { forgetOldNotifications } from './features/notifications/cleanup-job';
 import { removeOrphanPhotos } from './features/photos/orphans-job';
 import { cleanUpTelemetry } from './features/telemetry/cleanup-job';
 
 export const jobs: Job[] = [
-  endExpiredDuties,
   forgetExpiredSignIns,
   cleanUpTelemetry,
   removeOrphanPhotos,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { Ports } from '../ports';
 import { cacheStorage } from './cache-storage';
+import { dutyTracker } from './duty-tracker';
 import { locator } from './locator';
 import { deviceNetwork } from './network';
 import { passkeys } from './passkeys';
@@ -20,6 +21,7 @@ export function realPorts(serverUrl?: string): Ports {
     photoFiles: photoFiles(),
     PhotoCamera,
     locator,
+    dutyTracker: dutyTracker(),
     passkeys,
   };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../parts/connection-banner';
+import { DutySharing } from '../../parts/duty-sharing';
 import { makeStyles, useIsDesk } from '../../ui/theme';
 import { Sidebar } from './sidebar';
 
@@ -15,6 +16,7 @@ export function AppFrame() {
 
   return (
     <View style={styles.frame}>
+      <DutySharing />
       {isDesk && <Sidebar />}
       <View role="main" style={[styles.main, hasBanner && { paddingTop: top }]}>
         <View onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}>

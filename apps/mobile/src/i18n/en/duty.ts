@@ -1,1 +1,20 @@
-export const duty = {} as const;
+export const duty = {
+  onDuty: 'On duty',
+  hint: {
+    off: 'Your position is not shared. On duty, your team leads see it on the map.',
+    inBackground: 'Your team leads see where you are, also while the app is closed.',
+    whileOpen: 'Your team leads see where you are while this page is open.',
+    elsewhere: 'Your position is shared from another device.',
+    leaving: 'Sharing has stopped. Your last position is erased once you have a signal.',
+    needsConnection: 'Going on duty needs a connection.',
+  },
+  shareFromHere: 'Share from this device',
+  notStarted: 'Could not go on duty. Try again.',
+  notSharing: 'Could not share your position.',
+  notification: {
+    title: 'You are on duty',
+    body: 'Your team leads see where you are. Go off duty in Profile to stop.',
+  },
+  member: '{{name}}, on duty',
+  memberSeen: '{{name}} · {{ago}}',
+} as const;

@@ -4,7 +4,6 @@ import { refuse } from '@fleet/domain/refusal';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { announce } from '../../core/changes';
-import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
 import { transaction } from '../../db/transaction';
 import { selectStaff } from '../staff/queries';
@@ -33,7 +32,7 @@ export function setDuty(actor: Actor, { db }: App, { onDuty }: { onDuty: boolean
         .onConflict((conflict) => conflict.column('staffId').doUpdateSet({ sessionId }))
         .execute();
     }
-    await announceDuty(tx, [staffId]);
+    await announceDuty(tx, staffId);
     return { onDuty, onThisDevice: onDuty };
   });
 }
@@ -60,13 +59,13 @@ export function listTeam(actor: Actor, app: App): Promise<TeamMember[]> {
 }
 
 /** `staff` is announced as well, because a Staff record says whether its person is on duty. */
-export async function announceDuty(tx: Database, staffIds: string[]): Promise<void> {
+async function announceDuty(tx: Database, staffId: string): Promise<void> {
   const memberships = await tx
     .selectFrom('staffUnits')
     .select('unitId')
-    .where('staffId', '=', anyOf(staffIds))
+    .where('staffId', '=', staffId)
     .execute();
   const unitIds = [null, ...memberships.map(({ unitId }) => unitId)];
-  await announce(tx, { topic: 'duty', staffIds, unitIds });
-  await announce(tx, { topic: 'staff', staffIds, unitIds });
+  await announce(tx, { topic: 'duty', staffIds: [staffId], unitIds });
+  await announce(tx, { topic: 'staff', staffIds: [staffId], unitIds });
 }

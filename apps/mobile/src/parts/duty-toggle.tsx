@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../data/connection';
+import { useDuty } from '../data/duty';
+import { usePorts } from '../data/root';
+import { Button } from '../ui/button';
+import { FieldError } from '../ui/field-error';
+import { Stack } from '../ui/stack';
+import { Toggle } from '../ui/toggle';
+
+export function DutyToggle() {
+  const { t } = useTranslation();
+  const { dutyTracker } = usePorts();
+  const isOffline = useIsOffline();
+  const { state, change, leave } = useDuty();
+  const onDuty = state === 'here' || state === 'elsewhere';
+  const begin = () => change.mutate({ onDuty: true });
+
+  function hint() {
+    if (state === 'elsewhere') return state;
+    if (state === 'here') return dutyTracker.worksInBackground ? 'inBackground' : 'whileOpen';
+    if (!isOffline) return 'off';
+    return state === 'leaving' ? state : 'needsConnection';
+  }
+
+  return (
+    <Stack gap="sm">
+      <Toggle
+        label={t('duty.onDuty')}
+        hint={t(`duty.hint.${hint()}`)}
+        value={onDuty || change.isPending}
+        disabled={change.isPending || (!onDuty && isOffline)}
+        onChange={onDuty ? leave : begin}
+      />
+      <FieldError message={change.isError && state !== 'here' ? t('duty.notStarted') : undefined} />
+      {state === 'elsewhere' && (
+        <Button
+          label={t('duty.shareFromHere')}
+          busy={change.isPending}
+          disabled={isOffline}
+          onPress={begin}
+        />
+      )}
+    </Stack>
+  );
+}
