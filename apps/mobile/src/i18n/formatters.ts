@@ -67,6 +67,10 @@ export function createFormatters(t: TFunction, conventions: Conventions) {
     /** Takes 0 to 100. */
     percent: (percent: number) => share(percent / 100),
     distance,
+    speed: (kmh: number) =>
+      usesMiles
+        ? t('common.unit.mph', { value: number(Math.round((kmh * 1000) / metresInMile)) })
+        : t('common.unit.kmh', { value: number(Math.round(kmh)) }),
     duration,
     ago,
     time: moments(clock),

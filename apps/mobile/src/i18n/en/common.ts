@@ -92,6 +92,8 @@ export const common = {
     kilometres: '{{value}} km',
     feet: '{{value}} ft',
     miles: '{{value}} mi',
+    kmh: '{{value}} km/h',
+    mph: '{{value}} mph',
     seconds: '{{value}} s',
     minutes: '{{value}} min',
     hours: '{{value}} h',
