@@ -38,7 +38,9 @@ export class Random {
     const result = [...items];
     for (let last = result.length - 1; last > 0; last--) {
       const other = this.integer(0, last);
-      [result[last], result[other]] = [at(result, other), at(result, last)];
+      const item = result[last] as T;
+      result[last] = result[other] as T;
+      result[other] = item;
     }
     return result;
   }

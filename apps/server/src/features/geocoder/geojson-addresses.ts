@@ -1,0 +1,50 @@
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
+import { readAddressFeature } from '@fleet/domain/address-record';
+import { pick } from 'stream-json/filters/pick.js';
+import { streamValues } from 'stream-json/streamers/stream-values.js';
+import { z } from 'zod';
+import type { AddressEntry } from './store-addresses';
+
+/** RFC 8142 puts this before each feature of a sequence. */
+const recordSeparator = '\u001e';
+
+const aFeature = z.object({ type: z.literal('Feature') });
+
+export function looksLikeJson(head: string): boolean {
+  return ['{', '[', recordSeparator].includes(head.trimStart().charAt(0));
+}
+
+/** Reads a feature collection, a bare list of features, or one feature on each line. */
+export function geoJsonAddresses(text: Readable, head: string): AsyncIterable<AddressEntry> {
+  const [firstLine = ''] = head.trimStart().split(/[\r\n]/, 1);
+  const isSequence =
+    firstLine.startsWith(recordSeparator) || aFeature.safeParse(valueOf(firstLine)).success;
+  return isSequence ? fromLines(text) : fromCollection(text);
+}
+
+async function* fromLines(input: Readable): AsyncIterable<AddressEntry> {
+  let lineNumber = 0;
+  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+    lineNumber++;
+    const json = line.replace(recordSeparator, '').trim();
+    if (json) yield { where: `Line ${lineNumber}`, reading: readAddressFeature(valueOf(json)) };
+  }
+}
+
+async function* fromCollection(text: Readable): AsyncIterable<AddressEntry> {
+  const features: AsyncIterable<{ key: number; value: unknown }> = text
+    .compose(pick.withParserAsStream({ filter: /^(features\.)?\d+$/, streamValues: false }))
+    .compose(streamValues.asStream());
+  for await (const { key, value } of features) {
+    yield { where: `Feature ${key + 1}`, reading: readAddressFeature(value) };
+  }
+}
+
+function valueOf(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}

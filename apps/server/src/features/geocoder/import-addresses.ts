@@ -1,0 +1,61 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
+import { refuse, type Refusal } from '@fleet/domain/refusal';
+import { Refused } from '../../core/refused';
+import type { Database } from '../../db/connect';
+import { csvAddresses } from './csv-addresses';
+import { geoJsonAddresses, looksLikeJson } from './geojson-addresses';
+import { unwatched, type Progress } from './progress';
+import {
+  storeAddresses,
+  type AddressCounts,
+  type AddressEntry,
+  type ImportOptions,
+} from './store-addresses';
+
+/** Enough of a file's start to tell its format. */
+const headBytes = 1_000_000;
+
+/** Adds the addresses of a GeoJSON or CSV file of any size. What is already there stays as it is. */
+export async function importAddresses(
+  db: Database,
+  file: string,
+  options: ImportOptions = {},
+): Promise<AddressCounts | Refusal> {
+  try {
+    const counts = await storeAddresses(db, entriesOf(file, options.progress), options);
+    return counts.added + counts.unchanged + counts.refused > 0 ? counts : refuse('noAddresses');
+  } catch (error) {
+    if (error instanceof Refused) return error.refusal;
+    throw error;
+  }
+}
+
+/** A fault in the file is thrown as `Refused`, which tells it apart from one in the database. */
+async function* entriesOf(file: string, progress = unwatched): AsyncIterable<AddressEntry> {
+  try {
+    const head = await text(createReadStream(file, { end: headBytes }));
+    const read = looksLikeJson(head) ? geoJsonAddresses : csvAddresses;
+    yield* read(Readable.from(textOf(file, progress)), head);
+  } catch (error) {
+    if (error instanceof Refused) throw error;
+    const { code, message } = error as NodeJS.ErrnoException;
+    throw new Refused(
+      code === 'ERR_ENCODING_INVALID_ENCODED_DATA'
+        ? refuse('addressFileNotUtf8')
+        : refuse('damagedAddressFile', { reason: message }),
+    );
+  }
+}
+
+async function* textOf(file: string, progress: Progress): AsyncIterable<string> {
+  const { size } = await stat(file);
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const bytes = createReadStream(file);
+  for await (const chunk of bytes) {
+    yield decoder.decode(chunk as Buffer, { stream: true });
+    progress('Loading addresses', bytes.bytesRead / size);
+  }
+}

@@ -1,0 +1,55 @@
+/**
+ * Ruin and recreate under simulated annealing. Each step breaks the tours up around one spot and
+ * mends them. A worse result is kept too, at first often and later rarely, which is how the search
+ * gets out of an order that no small change improves.
+ */
+import { Random } from '../random';
+import { nearestNeighbourTours } from './nearest-neighbour';
+import { allStops, legCost, totalCost, type Problem, type Tour } from './problem';
+import { reconnect } from './reconnect';
+import { recreate } from './recreate';
+import { ruin } from './ruin';
+
+/** Work is counted, not timed, so a problem has the same answer on every machine. */
+const stepsPerStop = 280;
+const reconnectRate = 0.7;
+
+/** Heat is the typical worsening that a step may keep, here as a share of the mean leg. */
+const firstHeat = 0.8;
+/** A long tour has more legs that must be right at once, so it ends colder. */
+const lastHeat = (stopCount: number) => Math.min(firstHeat, 4 / stopCount);
+
+/** A tour for each crew that together visit every stop once, at a low total cost. */
+export function solveTours(problem: Problem, seed = 1): Tour[] {
+  const random = new Random(seed);
+  const spots = allStops(problem).map((stop) => byNearnessTo(problem, stop));
+  const priced = (tours: Tour[]) => ({ tours, cost: totalCost(problem, tours) });
+
+  let current = priced(nearestNeighbourTours(problem));
+  let best = current;
+  let heat = (firstHeat * current.cost) / problem.stopCount;
+  const steps = stepsPerStop * problem.stopCount;
+  const cooling = (lastHeat(problem.stopCount) / firstHeat) ** (1 / steps);
+
+  for (let step = 0; step < steps; step++) {
+    const next = priced(varied(problem, current.tours, random.pick(spots), random));
+    const tolerance = -heat * Math.log(1 - random.fraction());
+    if (next.cost < current.cost + tolerance) current = next;
+    if (next.cost < best.cost) best = next;
+    heat *= cooling;
+  }
+  return best.tours;
+}
+
+function varied(problem: Problem, original: Tour[], nearby: number[], random: Random): Tour[] {
+  const tours = original.map((tour) => tour.slice());
+  const overflow = random.chance(reconnectRate) ? reconnect(problem, tours, nearby, random) : [];
+  recreate(problem, tours, overflow.concat(ruin(tours, nearby, random)), random);
+  return tours;
+}
+
+function byNearnessTo(problem: Problem, stop: number): number[] {
+  const apart = (other: number) =>
+    Math.min(legCost(problem, stop, other), legCost(problem, other, stop));
+  return allStops(problem).sort((a, b) => apart(a) - apart(b));
+}
