@@ -1,7 +1,9 @@
 import type { Address } from '@fleet/domain/address';
 import type { DeviceCommandKind } from '@fleet/domain/command';
+import type { Position } from '@fleet/domain/geo';
 import type { Refusal } from '@fleet/domain/refusal';
 import type { Notification } from '@fleet/domain/notification';
+import type { Plan, PlanOptions } from '@fleet/domain/route';
 
 export interface Clock {
   now(): Date;
@@ -16,6 +18,11 @@ export interface Mail {
 export interface Mailer {
   /** Resolves once a mail server has taken it. */
   send(mail: Mail): Promise<void>;
+}
+
+export interface RoutePlanner {
+  /** Visits every stop once, from the origin, and ends at the last. */
+  plan(origin: Position, stops: Position[], options?: PlanOptions): Promise<Plan>;
 }
 
 export interface Geocoder {
@@ -59,4 +66,5 @@ export interface Ports {
   mailer: Mailer;
   notifier: Notifier;
   photoStore: PhotoStore;
+  routePlanner: RoutePlanner;
 }

@@ -6,6 +6,7 @@ import { addressTableGeocoder } from './address-table-geocoder';
 import { httpDeviceGateway } from './http-device-gateway';
 import { diskPhotoStore } from './disk-photo-store';
 import { liveNotifier } from './live-notifier';
+import { roadRoutePlanner } from './road-route-planner';
 import { smtpMailer } from './smtp-mailer';
 
 export function realPorts(config: Config, db: Database): Ports {
@@ -14,6 +15,7 @@ export function realPorts(config: Config, db: Database): Ports {
     mailer: smtpMailer(config),
     notifier: liveNotifier(db),
     deviceGateway: httpDeviceGateway(config),
+    routePlanner: roadRoutePlanner(config.DATA_DIR),
     geocoder: addressTableGeocoder(db),
     photoStore: diskPhotoStore(join(config.DATA_DIR, 'photos')),
   };
