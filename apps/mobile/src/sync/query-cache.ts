@@ -1,5 +1,11 @@
 import { sessionHours } from '@fleet/domain/staff';
-import { QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
+import {
+  matchQuery,
+  QueryClient,
+  type Query,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import type { Unsubscribe } from '../ports';
 import type { Cache } from './cache';
@@ -59,10 +65,17 @@ export function keepQueries(queryClient: QueryClient, cache: Cache): Unsubscribe
   });
 }
 
+/** A query is about its router, and about any topic in its `meta.topics`. */
+function isAbout(query: Query, topic: string): boolean {
+  const { passing, topics } = query.meta ?? {};
+  if (Array.isArray(topics) && topics.includes(topic)) return true;
+  return !passing && matchQuery({ queryKey: [[topic]] }, query);
+}
+
 /** Reads a router's queries again whenever the server announces its topic. */
 export function followChanges(queryClient: QueryClient, connection: LiveConnection): Unsubscribe {
   async function readAgain(topic: string) {
-    const filter: QueryFilters = { queryKey: [[topic]], predicate: ({ meta }) => !meta?.passing };
+    const filter: QueryFilters = { predicate: (query) => isAbout(query, topic) };
     // A first fetch that is still in flight may predate the change, and invalidation spares it.
     await queryClient.cancelQueries({ ...filter, type: 'active' });
     await queryClient.invalidateQueries(filter);

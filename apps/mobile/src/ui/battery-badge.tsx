@@ -17,12 +17,12 @@ export function BatteryBadge({ percent }: { percent: number | null }) {
     percent === null ? t('common.batteryUnknown') : t('common.batteryLevel', { percent: label });
   return (
     <View accessible role="img" aria-label={spoken}>
-      <Badge label={label} {...lookOf(percent)} />
+      <Badge label={label} {...batteryLook(percent)} />
     </View>
   );
 }
 
-function lookOf(percent: number | null) {
+export function batteryLook(percent: number | null) {
   if (percent === null) return { tone: 'neutral', icon: Battery } as const;
   if (percent < emptyBelowPct) return { tone: 'danger', icon: BatteryWarning } as const;
   if (percent < lowBelowPct) return { tone: 'caution', icon: BatteryLow } as const;

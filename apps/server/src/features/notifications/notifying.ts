@@ -1,6 +1,9 @@
+import type { ActionEnvelope } from '@fleet/domain/action';
 import type { Notification } from '@fleet/domain/notification';
 import { isRefusal } from '@fleet/domain/refusal';
 import type { App } from '../../app';
+import type { Actor } from '../../core/actor';
+import { performOnce } from '../../core/receipts';
 import type { Database } from '../../db/connect';
 import { transaction } from '../../db/transaction';
 
@@ -35,6 +38,18 @@ export function notifyingTransaction<T>(
   work: (tx: Database, notify: Notify) => Promise<T>,
 ): Promise<T> {
   return notifying(app, (notify) => transaction(app.db, (tx) => work(tx, notify)));
+}
+
+/** `performOnce` for a queued action that may notify somebody. */
+export function performNotifying<T>(
+  actor: Actor,
+  app: Needs & Pick<App, 'db'>,
+  envelope: ActionEnvelope,
+  work: (tx: Database, doneAt: Date, notify: Notify) => Promise<T>,
+) {
+  return notifying(app, (notify) =>
+    performOnce(actor, app, envelope, (tx, doneAt) => work(tx, doneAt, notify)),
+  );
 }
 
 async function deliver({ notifier, log }: Needs, notifications: Notification[]) {

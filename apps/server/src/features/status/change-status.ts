@@ -1,5 +1,5 @@
 import { isBatteryStatus } from '@fleet/domain/battery';
-import { refuse, type Refusal } from '@fleet/domain/refusal';
+import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import { isSerious } from '@fleet/domain/report';
 import {
   checkStatusChange,
@@ -12,18 +12,22 @@ import type { Vehicle, VehicleStatus } from '@fleet/domain/vehicle';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import type { Database } from '../../db/connect';
+import type { Notify } from '../notifications/notifying';
 import { recordStep } from '../reports/steps';
+import { completeCollectTasks } from '../tasks/close-tasks';
 import { announceVehicles, lockVehicles, toVehicle } from '../vehicles/queries';
 import { readFacts, type Facts } from './facts';
-import { addToHistory, writeStatus } from './write-status';
+import { addToHistory, markSuperseded, writeStatus } from './write-status';
 
 interface StatusRequest extends Omit<SetStatus, 'vehicleId'> {
   vehicleIds: string[];
   /** When the person did the work. */
   doneAt: Date;
+  /** For queued work, which may overrule a colleague's change that its author never saw. */
+  notify?: Notify;
 }
 
-export interface StatusOutcome {
+interface StatusOutcome {
   /** As it now is. */
   vehicle: Vehicle;
   /** A change that was done later. It stands, and this one only joined the history. */
@@ -39,18 +43,24 @@ export async function changeStatus(actor: Actor, app: App, tx: Database, request
     request.vehicleIds.map((id) => [id, refuse('notFound')]),
   );
   const vehicles = (await lockVehicles(tx, request.vehicleIds).execute()).map(toVehicle);
+  const changedIds: string[] = [];
   for (const facts of await readFacts(actor, tx, vehicles, request.doneAt)) {
-    outcomes.set(facts.vehicle.id, await changeOne(actor, app, tx, request, facts));
+    const outcome = await changeOne(actor, app, tx, request, facts);
+    outcomes.set(facts.vehicle.id, outcome);
+    if (!isRefusal(outcome) && !outcome.supersededBy) changedIds.push(facts.vehicle.id);
+  }
+  if (request.status === 'collected') {
+    await completeCollectTasks(tx, changedIds, { at: request.doneAt, staffId: actor.id });
   }
   return outcomes;
 }
 
-/** `changeStatus` for one vehicle. */
+/** `changeStatus` for a queued action on one vehicle. */
 export async function changeStatusOf(
   actor: Actor,
   app: App,
   tx: Database,
-  { vehicleId, ...request }: SetStatus & { doneAt: Date },
+  { vehicleId, ...request }: SetStatus & { doneAt: Date; notify: Notify },
 ) {
   const outcomes = await changeStatus(actor, app, tx, { ...request, vehicleIds: [vehicleId] });
   return outcomes.get(vehicleId) ?? refuse('notFound');
@@ -60,7 +70,7 @@ async function changeOne(
   actor: Actor,
   app: App,
   tx: Database,
-  { status, note, seenStatus, resolveReportIds: named = [] }: StatusRequest,
+  { status, note, seenStatus, resolveReportIds: named = [], notify }: StatusRequest,
   { vehicle, at, standing, inActiveCollectionBatch, openReports }: Facts,
 ): Promise<StatusOutcome | Refusal> {
   const winner = standing && losesTo({ at }, standing) ? standing : undefined;
@@ -95,12 +105,17 @@ async function changeOne(
     return { vehicle, supersededBy: { status: to, staffName, at: winner.at } };
   }
 
-  if (standing && overrules({ ...change, seenStatus }, standing)) {
-    await tx
-      .updateTable('statusChanges')
-      .set({ superseded: true })
-      .where('id', '=', standing.id)
-      .execute();
+  if (notify && standing && overrules({ ...change, seenStatus }, standing)) {
+    await markSuperseded(tx, standing.id);
+    const notice = {
+      kind: 'statusSuperseded' as const,
+      byName: actor.displayName,
+      vehicleId: vehicle.id,
+      qrCode: vehicle.qrCode,
+      status: standing.to,
+      laterStatus: status,
+    };
+    await notify(tx, [{ staffId: standing.staffId, notice }]);
   }
   const state = statusByHand(vehicle, status, actor.id);
   if (state.status !== status) {

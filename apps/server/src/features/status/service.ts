@@ -5,8 +5,8 @@ import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { toPage } from '../../core/page';
-import { performOnce } from '../../core/receipts';
 import { seesVehicle, vehicleLatelyInScope } from '../../core/scope';
+import { performNotifying } from '../notifications/notifying';
 import { lockVehicles } from '../vehicles/queries';
 import { getVehicle } from '../vehicles/service';
 import { changeStatusOf } from './change-status';
@@ -15,13 +15,13 @@ import { selectStatusChanges } from './queries';
 const pageSize = 100;
 
 export function setStatus(actor: Actor, app: App, input: SetStatus & ActionEnvelope) {
-  return performOnce(actor, app, input, async (tx, doneAt) => {
+  return performNotifying(actor, app, input, async (tx, doneAt, notify) => {
     const reached = await lockVehicles(tx, [input.vehicleId])
       .where(vehicleLatelyInScope(actor, app.clock.now()))
       .executeTakeFirst();
     if (!reached) return refuse('notFound');
 
-    const outcome = await changeStatusOf(actor, app, tx, { ...input, doneAt });
+    const outcome = await changeStatusOf(actor, app, tx, { ...input, doneAt, notify });
     if (isRefusal(outcome)) return outcome;
     const { vehicle, supersededBy } = outcome;
     return { supersededBy, vehicles: seesVehicle(actor, vehicle) ? [vehicle] : [] };

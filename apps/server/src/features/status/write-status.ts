@@ -16,6 +16,14 @@ export async function addToHistory(tx: Database, vehicle: Vehicle, entry: Entry)
     .execute();
 }
 
+export async function markSuperseded(tx: Database, changeId: string): Promise<void> {
+  await tx
+    .updateTable('statusChanges')
+    .set({ superseded: true })
+    .where('id', '=', changeId)
+    .execute();
+}
+
 /** Stores the status of a locked vehicle, and returns the vehicle as it now is. */
 export async function writeStatus(
   tx: Database,

@@ -13,30 +13,37 @@ import type { Vehicle } from '@fleet/domain/vehicle';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
-import { performOnce } from '../../core/receipts';
 import { seesVehicle, vehicleLatelyInScope, workInScope } from '../../core/scope';
 import type { Database } from '../../db/connect';
 import { selectBatches, selectItems } from '../batches/queries';
+import { performNotifying, type Notify } from '../notifications/notifying';
 import { changeStatusOf } from '../status/change-status';
 import { closeTasks } from './close-tasks';
 import { lockTask } from './lock-task';
 import { readTask } from './queries';
 import { changeTasks, withIds } from './write-tasks';
 
+interface Doing {
+  doneAt: Date;
+  notify: Notify;
+}
+
 export function updateTask(actor: Actor, app: App, input: TaskUpdate & ActionEnvelope) {
-  return performOnce(actor, app, input, async (tx, doneAt) => {
+  return performNotifying(actor, app, input, async (tx, doneAt, notify) => {
     const task = await lockTask(tx, input.id, latelyInScope(actor, app));
-    return task ? advance(actor, app, tx, task, input.status, doneAt) : refuse('notFound');
+    return task
+      ? advance(actor, app, tx, task, input.status, { doneAt, notify })
+      : refuse('notFound');
   });
 }
 
 export function updateBatchItem(actor: Actor, app: App, input: BatchItemUpdate & ActionEnvelope) {
-  return performOnce(actor, app, input, async (tx, doneAt) => {
+  return performNotifying(actor, app, input, async (tx, doneAt, notify) => {
     const item = await findItem(actor, tx, input);
     if (!item?.taskId) return refuse(item?.isSeen ? 'batchNotActive' : 'notFound');
     const task = await lockTask(tx, item.taskId, latelyInScope(actor, app));
     if (!task) return refuse('notFound');
-    if (input.state === 'done') return advance(actor, app, tx, task, 'done', doneAt);
+    if (input.state === 'done') return advance(actor, app, tx, task, 'done', { doneAt, notify });
 
     if (task.status === 'done') return refuse('taskDone');
     const closing = { at: doneAt, staffId: actor.id, reason: input.skipReason };
@@ -64,7 +71,7 @@ async function advance(
   tx: Database,
   task: Task,
   step: TaskStep,
-  doneAt: Date,
+  { doneAt, notify }: Doing,
 ): Promise<WorkChange | Refusal> {
   const next = takeStep(task, step, actor, doneAt.toISOString());
   if (isRefusal(next)) return next;
@@ -74,16 +81,16 @@ async function advance(
     await changeTasks(tx, withIds([task.id]), { status: step, assigneeId: actor.id });
     return readChange(actor, tx, task.id, null);
   }
-  const vehicle = await collect(actor, app, tx, task, doneAt);
+  const vehicle = await collect(actor, app, tx, task, { doneAt, notify });
   if (isRefusal(vehicle)) return vehicle;
   await closeTasks(tx, withIds([task.id]), 'done', { at: doneAt, staffId: actor.id });
   return readChange(actor, tx, task.id, vehicle);
 }
 
 /** It comes before the closing, as the status rules ask for a batch that is still active. */
-async function collect(actor: Actor, app: App, tx: Database, task: Task, doneAt: Date) {
+async function collect(actor: Actor, app: App, tx: Database, task: Task, doing: Doing) {
   if (!marksCollected(task, actor)) return null;
-  const change = { vehicleId: task.vehicleId, status: 'collected' as const, doneAt };
+  const change = { vehicleId: task.vehicleId, status: 'collected' as const, ...doing };
   const outcome = await changeStatusOf(actor, app, tx, change);
   if (isRefusal(outcome)) return outcome;
   return seesVehicle(actor, outcome.vehicle) ? outcome.vehicle : null;
