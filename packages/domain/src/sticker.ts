@@ -10,7 +10,7 @@ export interface Sticker {
   isFleetCode: boolean;
 }
 
-const code = '([a-z0-9][\\w.-]{0,63})';
+const code = '([a-z0-9][\\w-]{0,63})';
 
 /** Reads any scanned or typed text. A pattern is a sticker's text with `{code}` in it. */
 export function readSticker(text: string, patterns: readonly string[]): Sticker {
