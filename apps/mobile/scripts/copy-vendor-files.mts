@@ -5,6 +5,7 @@ import { basename } from 'node:path';
 const files = [
   'maplibre-gl/dist/maplibre-gl-worker.mjs',
   'maplibre-gl/dist/maplibre-gl-shared.mjs',
+  'zxing-wasm/reader/zxing_reader.wasm',
 ];
 
 for (const file of files) {

@@ -66,6 +66,19 @@ export interface DutyTracker {
   stop(): Promise<void>;
 }
 
+export interface CameraPermission {
+  isGranted(): Promise<boolean>;
+  /** Shows the system's prompt, if the system still offers one. */
+  request(): Promise<boolean>;
+}
+
+export interface ScannerProps {
+  torch: boolean;
+  /** The text of each QR code in view, again for every frame. */
+  onCode: (text: string) => void;
+  onError: () => void;
+}
+
 export interface Shutter {
   /** The address of a full-size image, which may not last. */
   takePhoto(): Promise<string>;
@@ -115,6 +128,10 @@ export interface Ports {
   photoFiles: PhotoFiles;
   /** A viewfinder that fills its parent. */
   PhotoCamera: ComponentType<PhotoCameraProps>;
+  /** A viewfinder that fills its parent. */
+  Scanner: ComponentType<ScannerProps>;
+  cameraPermission: CameraPermission;
+  hapticTick: () => void;
   locator: Locator;
   dutyTracker: DutyTracker;
   passkeys: Passkeys;

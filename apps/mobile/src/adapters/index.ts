@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import type { Ports } from '../ports';
 import { cacheStorage } from './cache-storage';
+import { cameraPermission } from './camera-permission';
+import { prepareCodeDecoder } from './code-decoder';
+import { hapticTick } from './haptic-tick';
 import { dutyTracker } from './duty-tracker';
 import { locator } from './locator';
 import { deviceNetwork } from './network';
@@ -8,10 +11,12 @@ import { passkeys } from './passkeys';
 import { PhotoCamera } from './photo-camera';
 import { photoFiles } from './photo-files';
 import { queueStorage } from './queue-storage';
+import { Scanner } from './scanner';
 import { sessionStorage } from './session-storage';
 
 /** A phone is told its server when it is built. A browser uses the one that served the page. */
 export function realPorts(serverUrl?: string): Ports {
+  prepareCodeDecoder();
   return {
     newId: randomUUID,
     network: deviceNetwork(serverUrl),
@@ -20,6 +25,9 @@ export function realPorts(serverUrl?: string): Ports {
     queueStorage: queueStorage(),
     photoFiles: photoFiles(),
     PhotoCamera,
+    Scanner,
+    cameraPermission,
+    hapticTick,
     locator,
     dutyTracker: dutyTracker(),
     passkeys,

@@ -1,1 +1,77 @@
-export const scan = {} as const;
+import type { CommandKind, CommandState } from '@fleet/domain/command';
+
+export const scan = {
+  mode: { label: 'Scan mode', single: 'Single', bulk: 'Bulk' },
+  aim: 'Point at the QR code',
+  looking: 'Looking it up',
+  lookupFailed: 'Could not check this code. Scan it again.',
+  torchOn: 'Turn the torch on',
+  torchOff: 'Turn the torch off',
+  typed: {
+    open: 'Type a code',
+    label: 'Vehicle code',
+    hint: 'It is printed beside the QR code.',
+    submit: 'Use this code',
+  },
+  camera: {
+    denied: 'Camera access is off',
+    scan: 'Scanning QR codes needs the camera.',
+    photo: 'A report needs photos from the camera.',
+    allowOnPhone: 'Allow it in your phone’s settings.',
+    allowInBrowser: 'Allow it in this site’s settings, beside the address bar.',
+    broken: 'The camera did not start',
+    brokenHint: 'Close any other app that is using it, or type the code.',
+  },
+  recent: {
+    title: 'Scanned before',
+    empty: 'Scan a vehicle',
+    emptyHint: 'Its details open at once. To work on many vehicles, switch to Bulk.',
+  },
+  list: {
+    label: 'Scanned vehicles',
+    count_one: '{{count}} vehicle',
+    count_other: '{{count}} vehicles',
+    running: '{{total}} of {{limit}} · {{code}}',
+    empty: 'Scan one after another',
+    emptyHint: 'Each vehicle joins the list with a tick. Then choose a command for all of them.',
+    duplicate: '{{code}} is already in the list',
+    remove: 'Remove {{code}}',
+    clearTitle: 'Clear the list?',
+    clearMessage: 'The vehicles themselves stay as they are.',
+  },
+  bar: { addToBatch: 'Add to batch', markCollected: 'Mark collected' },
+  queue: {
+    offer: 'You can save this as a status change for each vehicle, sent once you have a signal.',
+    accept: 'Queue instead',
+  },
+  command: {
+    kind: {
+      lock: 'Lock',
+      unlock: 'Unlock',
+      alarm: 'Alarm',
+      set_status: 'Set status',
+    } satisfies Record<CommandKind, string>,
+    state: {
+      sent: 'Sent',
+      confirmed: 'Confirmed',
+      failed: 'Failed',
+    } satisfies Record<CommandState, string>,
+    tally: {
+      sent: '{{total}} waiting',
+      confirmed: '{{total}} confirmed',
+      failed: '{{total}} failed',
+    } satisfies Record<CommandState, string>,
+    ask: {
+      unlock_one: 'Unlock {{code}}?',
+      unlock_other: 'Unlock {{count}} vehicles?',
+      alarm_one: 'Sound the alarm on {{code}}?',
+      alarm_other: 'Sound the alarm on {{count}} vehicles?',
+    },
+    warning: {
+      unlock: 'Anyone can ride an unlocked vehicle away.',
+      alarm: 'It is loud, and people nearby may be asleep.',
+    },
+    retry: 'Retry',
+    unanswered: 'The server did not answer, so the command may or may not have gone out.',
+  },
+} as const;
