@@ -16,6 +16,7 @@ export interface MapHandle {
   show: (target: MapTarget, padding?: Padding) => void;
   /** For a point measured from the map's top left corner. */
   positionAt: (point: ScreenPoint) => Position;
+  zoomBy: (steps: number) => void;
   viewport: () => Viewport;
 }
 
@@ -43,7 +44,15 @@ export function MapView(props: MapViewProps) {
   const { mapStyle, dropBaseMap } = useMapStyle();
   const { camera, viewport, show, positionAt, onMove, onMoveEnd } = useCamera(size, props);
 
-  useImperativeHandle(props.ref, () => ({ show, positionAt, viewport: viewport.getState }));
+  useImperativeHandle(props.ref, () => ({
+    show,
+    positionAt,
+    viewport: viewport.getState,
+    zoomBy(steps) {
+      const { center, zoom } = viewport.getState();
+      show({ center, zoom: zoom + steps }, {});
+    },
+  }));
 
   const hasPinImages = images.length > 0;
   const enclosing = useMemo(

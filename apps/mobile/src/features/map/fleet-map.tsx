@@ -1,0 +1,141 @@
+import { hasPosition, type Bounds } from '@fleet/domain/geo';
+import type { Zone } from '@fleet/domain/zone';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocus, useVehicle } from '../../data/fleet';
+import { useZones } from '../../data/organisation';
+import { useMyPosition } from '../../data/use-my-position';
+import { MyPositionLayer } from '../../map/layers/my-position-layer';
+import { ZoneLayer } from '../../map/layers/zone-layer';
+import { MapView, type MapHandle } from '../../map/map-view';
+import { VehicleFilterChips } from '../../parts/vehicle-filter-chips';
+import { floating, space, useIsDesk } from '../../ui/theme';
+import { EmptyMapNotice } from './empty-map-notice';
+import { FleetLayer } from './fleet-layer';
+import { MapKeys } from './map-keys';
+import { MapPanels, type Listing } from './map-panels';
+import { MapSearch } from './map-search';
+import { SelectedPin } from './selected-pin';
+import { useCameraRules } from './use-camera-rules';
+import { useMapParams } from './use-map-params';
+import { useNearest } from './use-nearest';
+
+const noZones: Zone[] = [];
+
+/** About how much of the map each floating part hides. */
+const heights = { searchAndChips: 124, selectedPin: 36, summarySheet: 290, keys: 104 };
+
+export function FleetMap() {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const isInFront = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const map = useRef<MapHandle>(null);
+  const [bounds, setBounds] = useState<Bounds>();
+  const [hasMovedByHand, setHasMovedByHand] = useState(false);
+  const [listing, setListing] = useState<Listing>();
+
+  const { filter, setFilter, selectedId, select } = useMapParams();
+  const { data: zones = noZones } = useZones();
+  const me = useMyPosition().position;
+  const selected = useVehicle(selectedId);
+  const nearest = useNearest(selectedId, select);
+  useFocus(isInFront ? { viewport: bounds, vehicleIds: selected && [selected.id] } : {});
+
+  const top = insets.top + heights.searchAndChips;
+  const initialView = useCameraRules(map, {
+    zones,
+    me,
+    filter,
+    selected,
+    nearest: nearest.found,
+    hasMovedByHand,
+    selectionPadding: {
+      top: top + heights.selectedPin,
+      bottom: isDesk ? heights.keys : heights.summarySheet,
+      left: space.xxl,
+      right: space.xxl,
+    },
+  });
+
+  function deselect() {
+    Keyboard.dismiss();
+    select(undefined);
+  }
+
+  return (
+    <View style={styles.sideBySide}>
+      {/* With no inset, a banner on the dark housing is under the status bar instead of the map. */}
+      {isInFront && insets.top > 0 && <StatusBar style="auto" />}
+      <View style={styles.map}>
+        <MapView
+          ref={map}
+          label={t('map.label')}
+          initialView={initialView}
+          padding={{ top, bottom: isDesk ? 0 : space.sm }}
+          onPress={deselect}
+          onViewportChange={(viewport, byHand) => {
+            setBounds(viewport.bounds);
+            if (byHand) setHasMovedByHand(true);
+          }}
+        >
+          <ZoneLayer zones={zones} />
+          <FleetLayer
+            filter={filter}
+            selectedId={selectedId}
+            onSelect={select}
+            onSelectGroup={setListing}
+          />
+          <MyPositionLayer fix={me} />
+          {selected && hasPosition(selected) && <SelectedPin vehicle={selected} />}
+        </MapView>
+
+        <View style={[styles.top, { top: insets.top + space.md }]}>
+          <MapSearch onSelectVehicle={select}>
+            <VehicleFilterChips filter={filter} onChange={setFilter} chipStyle={floating} />
+            <EmptyMapNotice filter={filter} />
+          </MapSearch>
+        </View>
+        <MapKeys
+          isFindingNearest={nearest.isPending}
+          onNearest={({ lat, lon }) => nearest.find({ lat, lon, filter })}
+          onShowMe={(center) => map.current?.show({ center })}
+          onZoom={(steps) => map.current?.zoomBy(steps)}
+          onList={() => setListing('inView')}
+        />
+      </View>
+
+      <MapPanels
+        filter={filter}
+        bounds={bounds}
+        summary={
+          selected && {
+            vehicle: selected,
+            me,
+            isNearest: Boolean(nearest.found),
+            onClose: deselect,
+          }
+        }
+        listing={listing}
+        onCloseListing={() => setListing(undefined)}
+        onSelect={select}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flex: 1, flexDirection: 'row' },
+  map: { flex: 1 },
+  top: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,89 @@
+import { isWithin, type Bounds } from '@fleet/domain/geo';
+import type { Vehicle } from '@fleet/domain/vehicle';
+import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Sheet } from '../../ui/sheet';
+import { SummarySheet } from '../../ui/summary-sheet';
+import { Text } from '../../ui/text';
+import { makeStyles, space, useIsDesk } from '../../ui/theme';
+import { VehicleList } from './vehicle-list';
+import { VehicleSummary } from './vehicle-summary';
+
+/** Everything in view, or the vehicles with these ids. */
+export type Listing = 'inView' | string[];
+
+interface Props {
+  filter: VehicleFilter;
+  bounds: Bounds | undefined;
+  summary: ComponentProps<typeof VehicleSummary> | undefined;
+  listing: Listing | undefined;
+  onCloseListing: () => void;
+  onSelect: (id: string) => void;
+}
+
+/** The summary and the lists: a panel beside the map at a desk, and sheets over it on a phone. */
+export function MapPanels({ filter, bounds, summary, listing, onCloseListing, onSelect }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+  const isInView = (vehicle: Vehicle) => bounds !== undefined && isWithin(bounds, vehicle);
+  const summaryLabel = t('map.summary.label', { code: summary?.vehicle.qrCode ?? '' });
+
+  return (
+    <>
+      {isDesk && (
+        <View style={styles.panel}>
+          {summary && (
+            <View role="region" aria-label={summaryLabel} style={styles.summary}>
+              <VehicleSummary {...summary} />
+            </View>
+          )}
+          <ScrollView
+            role="region"
+            aria-label={t('map.list.inView')}
+            contentContainerStyle={styles.list}
+          >
+            <Text role="heading" aria-level={2} variant="title">
+              {t('map.list.inView')}
+            </Text>
+            {bounds && <VehicleList filter={filter} isListed={isInView} onSelect={onSelect} />}
+          </ScrollView>
+        </View>
+      )}
+      {!isDesk && summary && (
+        <SummarySheet open label={summaryLabel} onClose={summary.onClose}>
+          <VehicleSummary {...summary} />
+        </SummarySheet>
+      )}
+      {listing && (
+        <Sheet
+          open
+          title={t(listing === 'inView' ? 'map.list.inView' : 'map.list.here')}
+          onClose={onCloseListing}
+        >
+          <VehicleList
+            filter={filter}
+            isListed={listing === 'inView' ? isInView : ({ id }) => listing.includes(id)}
+            onSelect={(id) => {
+              onCloseListing();
+              onSelect(id);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  panel: { width: 400, borderLeftWidth: 1, borderColor: colors.line },
+  summary: {
+    padding: space.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  list: { gap: space.xs, padding: space.lg },
+}));

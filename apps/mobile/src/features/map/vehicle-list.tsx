@@ -1,0 +1,56 @@
+import type { Vehicle } from '@fleet/domain/vehicle';
+import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/format';
+import { VehicleRow } from '../../parts/vehicle-row';
+import { Button } from '../../ui/button';
+import { Panel } from '../../ui/panel';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { useMatchingVehicles } from './use-matching-vehicles';
+
+interface Props {
+  filter: VehicleFilter;
+  isListed: (vehicle: Vehicle) => boolean;
+  onSelect: (id: string) => void;
+}
+
+const pageSize = 20;
+
+const charge = ({ batteryPct }: Vehicle) => batteryPct ?? 101;
+
+/** The pins as rows, for a screen reader, a keyboard, or vehicles that stand on one spot. */
+export function VehicleList({ filter, isListed, onSelect }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [shown, setShown] = useState(pageSize);
+  const vehicles = useMatchingVehicles(filter)
+    .filter(isListed)
+    .sort((a, b) => charge(a) - charge(b));
+  const count = vehicles.length;
+
+  if (!count) return <Text tone="inkMuted">{t('map.list.empty')}</Text>;
+  return (
+    <Stack gap="md">
+      <Text variant="small" tone="inkMuted">
+        {t('map.list.count', { count, total: format.number(count) })}
+      </Text>
+      <Panel flush>
+        {vehicles.slice(0, shown).map((vehicle) => (
+          <ListedVehicle key={vehicle.id} vehicle={vehicle} onSelect={onSelect} />
+        ))}
+      </Panel>
+      {count > shown && (
+        <Button label={t('map.list.more')} onPress={() => setShown(shown + pageSize)} />
+      )}
+    </Stack>
+  );
+}
+
+const ListedVehicle = memo(function ListedVehicle({
+  vehicle,
+  onSelect,
+}: Pick<Props, 'onSelect'> & { vehicle: Vehicle }) {
+  return <VehicleRow vehicle={vehicle} onPress={() => onSelect(vehicle.id)} />;
+});

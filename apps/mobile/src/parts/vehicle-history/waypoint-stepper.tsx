@@ -1,0 +1,58 @@
+import type { Waypoint } from '@fleet/domain/history';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/format';
+import { IconButton } from '../../ui/icon-button';
+import { Inline, Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+
+interface Props {
+  waypoint: Waypoint;
+  earlier: Waypoint | undefined;
+  later: Waypoint | undefined;
+  onChoose: (moment: string) => void;
+}
+
+/** The chosen point in words, and a way along the line that needs no aim. */
+export function WaypointStepper({ waypoint, earlier, later, onChoose }: Props) {
+  const { ts, until, batteryPct, speedKmh, locked } = waypoint;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stoodS = differenceInSeconds(until, ts);
+  const hasStood = stoodS >= 60;
+
+  const facts = [
+    hasStood && t('history.stoodFor', { duration: format.duration(stoodS) }),
+    !hasStood && speedKmh !== null && format.speed(speedKmh),
+    batteryPct !== null && t('common.batteryLevel', { percent: format.percent(batteryPct) }),
+    locked !== null && t(locked ? 'history.locked' : 'history.unlocked'),
+  ];
+  const stepTo = (other: Waypoint | undefined) => ({
+    disabled: !other,
+    onPress: () => onChoose((other ?? waypoint).ts),
+  });
+
+  return (
+    <Inline style={styles.stepper}>
+      <IconButton label={t('history.earlier')} icon={ChevronLeft} {...stepTo(earlier)} />
+      <Stack grow gap="xs" role="status" aria-live="polite">
+        <Text variant="strong" centered>
+          {hasStood
+            ? t('history.stay', { from: format.dateTime(ts), until: format.time(until) })
+            : format.dateTime(ts)}
+        </Text>
+        <Text variant="small" tone="inkMuted" centered>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Stack>
+      <IconButton label={t('history.later')} icon={ChevronRight} {...stepTo(later)} />
+    </Inline>
+  );
+}
+
+// High enough for two lines of facts, so that the keys stay under the finger.
+const styles = StyleSheet.create({ stepper: { minHeight: 88, padding: space.md } });

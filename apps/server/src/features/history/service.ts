@@ -1,0 +1,34 @@
+import { hasPosition } from '@fleet/domain/geo';
+import { batteryCurve, withoutStrays, type HistoryQuestion } from '@fleet/domain/history';
+import { isRefusal } from '@fleet/domain/refusal';
+import { telemetryKeptDays } from '@fleet/domain/telemetry-message';
+import { addHours } from 'date-fns/addHours';
+import { clamp } from 'date-fns/clamp';
+import { subDays } from 'date-fns/subDays';
+import type { App } from '../../app';
+import type { Actor } from '../../core/actor';
+import { selectPoints } from '../telemetry/points';
+import { getVehicle } from '../vehicles/service';
+
+/** More than a day of one report every 5 s. */
+const pageSize = 20_000;
+
+export async function vehicleHistory(actor: Actor, app: App, { id, from, to }: HistoryQuestion) {
+  const vehicle = await getVehicle(actor, app, { id });
+  if (isRefusal(vehicle)) return vehicle;
+
+  // The query's cost grows with the span, and no point exists outside this one.
+  const now = app.clock.now();
+  const stored = { start: subDays(now, telemetryKeptDays + 1), end: addHours(now, 1) };
+  const within = (instant: string) => clamp(instant, stored).toISOString();
+  const rows = await selectPoints(app.db, id, within(from), within(to))
+    .limit(pageSize + 1)
+    .execute();
+
+  const reports = rows.slice(0, pageSize);
+  return {
+    points: withoutStrays(reports.filter(hasPosition)),
+    battery: batteryCurve(reports),
+    nextFrom: rows[pageSize]?.ts ?? null,
+  };
+}

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { id, instant } from './fields';
+import { distanceM, type Position } from './geo';
+
+export const historySchema = z.object({ id, from: instant, to: instant });
+export type HistoryQuestion = z.infer<typeof historySchema>;
+
+export interface TelemetryPoint extends Position {
+  ts: string;
+  batteryPct: number | null;
+  speedKmh: number | null;
+  locked: boolean | null;
+}
+
+export interface BatteryReading {
+  ts: string;
+  batteryPct: number;
+}
+
+type Sighting = Position & { ts: string };
+
+/** A vehicle in a van on a motorway goes no faster. */
+const topSpeedMps = 45;
+/** A fix between tall buildings can be this far out. */
+const fixErrorM = 200;
+/** A receiver that has lost its way finds it again within so many reports. */
+const longestStray = 5;
+
+function isReachable(from: Sighting, to: Sighting): boolean {
+  const seconds = (Date.parse(to.ts) - Date.parse(from.ts)) / 1000;
+  return distanceM(from, to) <= fixErrorM + topSpeedMps * seconds;
+}
+
+/** Whether the line went from `before` out to the run and came back, faster than anything can. */
+function isStray(before: Sighting, run: Sighting[], after: Sighting): boolean {
+  const backM = distanceM(before, after);
+  return (
+    isReachable(before, after) &&
+    run.every(
+      (point) =>
+        distanceM(before, point) > 2 * backM &&
+        !(isReachable(before, point) && isReachable(point, after)),
+    )
+  );
+}
+
+/** A jump that does not come back stays: the vehicle may have been carried while switched off. */
+export function withoutStrays<Point extends Sighting>(points: Point[]): Point[] {
+  const kept: Point[] = [];
+  let resumeAt = 0;
+  for (const [at, point] of points.entries()) {
+    if (at < resumeAt) continue;
+    const before = kept.at(-1);
+    if (before && distanceM(before, point) > fixErrorM) {
+      const ahead = points.slice(at, at + longestStray + 1);
+      const strays = ahead.findIndex(
+        (after, length) => length > 0 && isStray(before, ahead.slice(0, length), after),
+      );
+      resumeAt = at + strays;
+    }
+    if (at >= resumeAt) kept.push(point);
+  }
+  return kept;
+}
+
+/** The first and the last reading at each level, which draw the same chart as all of them. */
+export function batteryCurve(points: Pick<TelemetryPoint, 'ts' | 'batteryPct'>[]) {
+  const readings = points.filter((point): point is BatteryReading => point.batteryPct !== null);
+  return readings
+    .filter(
+      ({ batteryPct }, at) =>
+        batteryPct !== readings[at - 1]?.batteryPct || batteryPct !== readings[at + 1]?.batteryPct,
+    )
+    .map(({ ts, batteryPct }): BatteryReading => ({ ts, batteryPct }));
+}
+
+/** The first report from one spot, and the time of the last before the vehicle moved on. */
+export interface Waypoint extends TelemetryPoint {
+  until: string;
+}
+
+/** A parked vehicle's GPS wanders by less. */
+const sameSpotM = 15;
+
+export function waypointsOf(points: TelemetryPoint[]): Waypoint[] {
+  const waypoints: Waypoint[] = [];
+  for (const point of points) {
+    const last = waypoints.at(-1);
+    if (last && distanceM(last, point) < sameSpotM) last.until = point.ts;
+    else waypoints.push({ ...point, until: point.ts });
+  }
+  return waypoints;
+}
