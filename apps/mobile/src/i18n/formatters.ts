@@ -25,7 +25,7 @@ export function createFormatters(t: TFunction, conventions: Conventions) {
   };
 
   const number = numbers({ maximumFractionDigits: 1 });
-  const share = numbers({ style: 'percent' });
+  const share = numbers({ style: 'percent', maximumFractionDigits: 1 });
   const clock: Intl.DateTimeFormatOptions = {
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',

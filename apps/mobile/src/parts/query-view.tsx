@@ -47,18 +47,21 @@ export function QueryView<Data>({ query, children }: Props<Data>) {
       />
     );
   }
-  if (isOffline) {
-    return (
-      <EmptyState
-        tone="caution"
-        icon={WifiOff}
-        title={t('common.noConnection.title')}
-        message={t('common.noConnection.message')}
-      />
-    );
-  }
-  if (error && !isFetching) {
+  if (error && !isFetching && !isOffline) {
     return <ErrorState message={refusal && refusalText(refusal)} onRetry={retry} />;
   }
-  return <LoadingState />;
+  return <AwaitingData />;
+}
+
+export function AwaitingData() {
+  const { t } = useTranslation();
+  if (!useIsOffline()) return <LoadingState />;
+  return (
+    <EmptyState
+      tone="caution"
+      icon={WifiOff}
+      title={t('common.noConnection.title')}
+      message={t('common.noConnection.message')}
+    />
+  );
 }

@@ -1,0 +1,1 @@
+export { VehicleListScreen as default } from '../../../features/vehicle-list/vehicle-list-screen';
