@@ -1,0 +1,59 @@
+import { refuse } from '@fleet/domain/refusal';
+import { expect, test } from 'vitest';
+import { createI18n } from './create-i18n';
+import { createFormatters } from './formatters';
+import { refusalText } from './refusal-text';
+
+const { t } = createI18n(['xx', 'en']);
+const formatIn = (languageTag, more = {}) =>
+  createFormatters(t, { languageTag, usesMiles: false, uses24HourClock: null, ...more });
+const british = formatIn('en-GB');
+
+test('a distance changes its unit where rounding reaches a thousand', () => {
+  expect([0, 42.4, 803, 994, 996, 1234].map(british.distance)).toEqual([
+    '0 m',
+    '42 m',
+    '800 m',
+    '990 m',
+    '1 km',
+    '1.2 km',
+  ]);
+});
+
+test('a duration never shows sixty of the smaller unit', () => {
+  expect([59.4, 59.6, 3590, 3900].map(british.duration)).toEqual([
+    '59 s',
+    '1 min',
+    '1 h',
+    '1 h 5 min',
+  ]);
+});
+
+test('a moment ahead of a slow clock is "just now"', () => {
+  const ago = (minutes) => british.ago(0, minutes * 60_000);
+  expect([-3, 0.9, 59, 60, 1440, 4400].map(ago)).toEqual([
+    'just now',
+    'just now',
+    '59 min ago',
+    '1 h ago',
+    '1 day ago',
+    '3 days ago',
+  ]);
+});
+
+test("numbers, lengths and the clock follow the phone's settings", () => {
+  const evening = new Date(2026, 4, 4, 21, 5);
+  expect(formatIn('tr-TR').percent(57)).toBe('%57');
+  expect(formatIn('de-DE').distance(1234)).toBe('1,2 km');
+  expect([30, 2414].map(formatIn('en-US', { usesMiles: true }).distance)).toEqual([
+    '98 ft',
+    '1.5 mi',
+  ]);
+  expect(formatIn('en-US').time(evening)).toMatch(/^9:05\sPM$/);
+  expect(formatIn('en-US', { uses24HourClock: true }).time(evening)).toBe('21:05');
+});
+
+test("a person's words in a refusal stay words", () => {
+  const text = '<b>$t(common.save)</b> {{limit}} $&';
+  expect(refusalText(refuse('other', { text }))).toBe(text);
+});
