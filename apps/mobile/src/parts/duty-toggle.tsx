@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../data/connection';
 import { useDuty } from '../data/duty';
 import { usePorts } from '../data/root';
+import { useMyPosition } from '../data/use-my-position';
+import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { FieldError } from '../ui/field-error';
 import { Stack } from '../ui/stack';
@@ -32,6 +34,7 @@ export function DutyToggle() {
         onChange={onDuty ? leave : begin}
       />
       <FieldError message={change.isError && state !== 'here' ? t('duty.notStarted') : undefined} />
+      {state === 'here' && <NoPositionNotice />}
       {state === 'elsewhere' && (
         <Button
           label={t('duty.shareFromHere')}
@@ -41,5 +44,14 @@ export function DutyToggle() {
         />
       )}
     </Stack>
+  );
+}
+
+function NoPositionNotice() {
+  const { t } = useTranslation();
+  const { status } = useMyPosition();
+  if (status === 'found' || status === 'locating') return null;
+  return (
+    <Banner tone="caution" title={t(`map.location.${status}`)} message={t('duty.noPosition')} />
   );
 }

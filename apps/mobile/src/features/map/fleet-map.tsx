@@ -12,6 +12,7 @@ import { useMyPosition } from '../../data/use-my-position';
 import { MyPositionLayer } from '../../map/layers/my-position-layer';
 import { ZoneLayer } from '../../map/layers/zone-layer';
 import { MapView, type MapHandle } from '../../map/map-view';
+import { StaffLayer } from '../../parts/staff-layer';
 import { VehicleFilterChips } from '../../parts/vehicle-filter-chips';
 import { floating, space, useIsDesk } from '../../ui/theme';
 import { EmptyMapNotice } from './empty-map-notice';
@@ -91,6 +92,7 @@ export function FleetMap() {
             onSelectGroup={setListing}
           />
           <MyPositionLayer fix={me} />
+          <StaffLayer />
           {selected && hasPosition(selected) && <SelectedPin vehicle={selected} />}
         </MapView>
 

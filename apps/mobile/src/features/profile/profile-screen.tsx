@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../data/me';
 import { useUnitNames } from '../../data/use-unit-names';
+import { DutyToggle } from '../../parts/duty-toggle';
 import { Avatar } from '../../ui/avatar';
 import { Facts } from '../../ui/facts';
 import { Panel } from '../../ui/panel';
@@ -15,6 +16,9 @@ export function ProfileScreen() {
   return (
     <Screen title={t('common.section.profile')} back="/more">
       <IdentityPanel />
+      <Panel>
+        <DutyToggle />
+      </Panel>
       <PasskeysPanel />
       <SignOutButton />
     </Screen>

@@ -3,6 +3,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../data/live-query';
 import { useFormat } from '../../i18n/format';
+import { PlaceChips } from '../../parts/place-chips';
 import { QueryView } from '../../parts/query-view';
 import { Banner } from '../../ui/banner';
 import { Screen } from '../../ui/screen';
@@ -10,9 +11,8 @@ import { Inline, Stack } from '../../ui/stack';
 import { useIsDesk } from '../../ui/theme';
 import { BatteryChart } from './battery-chart';
 import { HeadlineFigures } from './headline-figures';
-import { useLinks } from './use-links';
-import { PlaceChips } from './place-chips';
 import { StatusChart } from './status-chart';
+import { useLinks } from './use-links';
 
 export function StatsScreen() {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ export const duty = {
   shareFromHere: 'Share from this device',
   notStarted: 'Could not go on duty. Try again.',
   notSharing: 'Could not share your position.',
+  noPosition: 'Your team leads cannot see where you are. Check that this app may use location.',
   notification: {
     title: 'You are on duty',
     body: 'Your team leads see where you are. Go off duty in Profile to stop.',

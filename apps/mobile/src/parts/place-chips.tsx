@@ -3,20 +3,22 @@ import { branchIds, inTreeOrder } from '@fleet/domain/unit-tree';
 import type { LucideIcon } from 'lucide-react-native';
 import Network from 'lucide-react-native/icons/network';
 import Pentagon from 'lucide-react-native/icons/pentagon';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits, useZones } from '../../data/organisation';
-import { Chip, ChipRow } from '../../ui/chip';
-import { ChoiceList, type Choice } from '../../ui/choice-list';
-import { SearchField } from '../../ui/search-field';
-import { Sheet } from '../../ui/sheet';
+import { useUnits, useZones } from '../data/organisation';
+import { Chip, ChipRow } from '../ui/chip';
+import { ChoiceList, type Choice } from '../ui/choice-list';
+import { SearchField } from '../ui/search-field';
+import { Sheet } from '../ui/sheet';
 
 interface Props {
   filter: StatsFilter;
   onChange: (filter: StatsFilter) => void;
+  /** Further chips, which come first. */
+  children?: ReactNode;
 }
 
-export function PlaceChips({ filter: { unitId, zoneId }, onChange }: Props) {
+export function PlaceChips({ filter: { unitId, zoneId }, onChange, children }: Props) {
   const { t } = useTranslation();
   const { data: units = [] } = useUnits();
   const { data: zones = [] } = useZones();
@@ -25,6 +27,7 @@ export function PlaceChips({ filter: { unitId, zoneId }, onChange }: Props) {
 
   return (
     <ChipRow>
+      {children}
       <PlaceChip
         icon={Network}
         title={t('stats.unit')}
