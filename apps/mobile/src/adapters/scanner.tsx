@@ -16,7 +16,7 @@ export function Scanner({ torch, onCode, onError }: ScannerProps) {
       facing="back"
       enableTorch={torch}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-      onBarcodeScanned={({ data, raw }) => latestOnCode.current(raw ?? data)}
+      onBarcodeScanned={({ data }) => latestOnCode.current(data)}
       onMountError={onError}
     />
   );

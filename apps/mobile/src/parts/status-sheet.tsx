@@ -7,7 +7,7 @@ import {
 import { isHeld, type Vehicle, type VehicleStatus } from '@fleet/domain/vehicle';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEnqueue } from '../data/queue';
+import { useQueueStatus } from '../data/use-queue-status';
 import { useStatusFacts } from '../data/use-status-facts';
 import { refusalText } from '../i18n/refusal-text';
 import { Button } from '../ui/button';
@@ -37,7 +37,7 @@ export function StatusSheet({ open, ...props }: Props) {
 
 function OpenSheet({ vehicles, onClose, onChoose }: Omit<Props, 'open'>) {
   const { t } = useTranslation();
-  const enqueue = useEnqueue();
+  const queueStatus = useQueueStatus();
   const only = vehicles.length === 1 ? vehicles[0] : undefined;
   // A command cannot resolve a report, and gets the server's answer at once.
   const { facts, seriousReports } = useStatusFacts(onChoose ? undefined : only?.id);
@@ -52,13 +52,9 @@ function OpenSheet({ vehicles, onClose, onChoose }: Omit<Props, 'open'>) {
   const toResolve = status && !isHeld(status) ? seriousReports : [];
 
   function queue(choice: StatusChoice): Refusal | undefined {
-    for (const vehicle of vehicles) {
-      const body = { ...choice, vehicleId: vehicle.id, seenStatus: vehicle.status };
-      const refusal = enqueue({ kind: 'vehicles.setStatus', body });
-      if (refusal) return refusal;
-    }
-    toast.done(t('vehicle.status.saved'));
-    return undefined;
+    const refusal = queueStatus(vehicles, choice);
+    if (!refusal) toast.done(t('vehicle.status.saved'));
+    return refusal;
   }
 
   const save = handleSubmit((values) => {

@@ -3,8 +3,6 @@ import type { CommandKind, CommandState } from '@fleet/domain/command';
 export const scan = {
   mode: { label: 'Scan mode', single: 'Single', bulk: 'Bulk' },
   aim: 'Point at the QR code',
-  looking: 'Looking it up',
-  lookupFailed: 'Could not check this code. Scan it again.',
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',
   typed: {
@@ -21,11 +19,6 @@ export const scan = {
     allowInBrowser: 'Allow it in this site’s settings, beside the address bar.',
     broken: 'The camera did not start',
     brokenHint: 'Close any other app that is using it, or type the code.',
-  },
-  recent: {
-    title: 'Scanned before',
-    empty: 'Scan a vehicle',
-    emptyHint: 'Its details open at once. To work on many vehicles, switch to Bulk.',
   },
   list: {
     label: 'Scanned vehicles',
@@ -45,17 +38,17 @@ export const scan = {
     accept: 'Queue instead',
   },
   command: {
-    kind: {
-      lock: 'Lock',
-      unlock: 'Unlock',
-      alarm: 'Alarm',
-      set_status: 'Set status',
-    } satisfies Record<CommandKind, string>,
-    state: {
-      sent: 'Sent',
-      confirmed: 'Confirmed',
-      failed: 'Failed',
-    } satisfies Record<CommandState, string>,
+    lock: 'Lock',
+    unlock: 'Unlock',
+    alarm: 'Alarm',
+    set_status: 'Set status',
+  } satisfies Record<CommandKind, string>,
+  state: {
+    sent: 'Sent',
+    confirmed: 'Confirmed',
+    failed: 'Failed',
+  } satisfies Record<CommandState, string>,
+  run: {
     tally: {
       sent: '{{total}} waiting',
       confirmed: '{{total}} confirmed',
@@ -71,7 +64,8 @@ export const scan = {
       unlock: 'Anyone can ride an unlocked vehicle away.',
       alarm: 'It is loud, and people nearby may be asleep.',
     },
+    sending: 'Sending',
+    ofOne: '{{command}}: {{state}}',
     retry: 'Retry',
-    unanswered: 'The server did not answer, so the command may or may not have gone out.',
   },
 } as const;

@@ -1,0 +1,96 @@
+import { refuse } from '@fleet/domain/refusal';
+import type { StatusChoice } from '@fleet/domain/status-change';
+import type { Vehicle } from '@fleet/domain/vehicle';
+import Layers from 'lucide-react-native/icons/layers';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../data/connection';
+import type { CommandRun } from '../../data/use-command-run';
+import { useQueueStatus } from '../../data/use-queue-status';
+import { refusalText } from '../../i18n/refusal-text';
+import { AddToBatchSheet } from '../../parts/add-to-batch-sheet';
+import { CommandOutcome } from '../../parts/command-outcome';
+import { DeviceKeys } from '../../parts/device-keys';
+import { StatusSheet } from '../../parts/status-sheet';
+import { commandIcons } from '../../ui/command-look';
+import { useConfirm } from '../../ui/confirm';
+import { PadKey } from '../../ui/pad-key';
+import { Inline, Stack } from '../../ui/stack';
+import { statusLook } from '../../ui/status';
+import { toast } from '../../ui/toast';
+
+export type BulkSheet = 'sendStatus' | 'queueStatus' | 'batch';
+
+interface Props {
+  vehicles: Vehicle[];
+  run: CommandRun;
+  sheet: BulkSheet | undefined;
+  setSheet: (sheet: BulkSheet | undefined) => void;
+}
+
+export function BulkBar({ vehicles, run, sheet, setSheet }: Props) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const isOffline = useIsOffline();
+  const queueStatus = useQueueStatus();
+  const vehicleIds = vehicles.map(({ id }) => id);
+  const disabled = run.isSending || vehicles.length === 0;
+  const needsConnection = refusalText(refuse('commandsNeedConnection'));
+
+  const offerQueue = () =>
+    confirm({
+      title: needsConnection,
+      message: t('scan.queue.offer'),
+      confirmLabel: t('scan.queue.accept'),
+    });
+
+  async function chooseStatus() {
+    if (!isOffline) setSheet('sendStatus');
+    else if (await offerQueue()) setSheet('queueStatus');
+  }
+
+  async function setStatus({ status, note }: StatusChoice) {
+    if (!isOffline) return run.send({ kind: 'set_status', vehicleIds, payload: status, note });
+    if (!(await offerQueue())) return;
+    const refusal = queueStatus(vehicles, { status, note });
+    if (refusal) toast.error(refusalText(refusal));
+    else toast.done(t('vehicle.status.saved'));
+  }
+
+  return (
+    <Stack gap="sm">
+      <CommandOutcome vehicles={vehicles} run={run} />
+      <Inline>
+        <PadKey
+          label={t('scan.command.set_status')}
+          icon={commandIcons.set_status}
+          disabled={disabled}
+          onPress={() => void chooseStatus()}
+        />
+        <PadKey
+          label={t('scan.bar.addToBatch')}
+          icon={Layers}
+          disabled={disabled}
+          onPress={() => (isOffline ? toast.error(needsConnection) : setSheet('batch'))}
+        />
+        <PadKey
+          label={t('scan.bar.markCollected')}
+          icon={statusLook.collected.icon}
+          disabled={disabled}
+          onPress={() => void setStatus({ status: 'collected' })}
+        />
+      </Inline>
+      <DeviceKeys vehicles={vehicles} run={run} />
+      <StatusSheet
+        open={sheet === 'sendStatus' || sheet === 'queueStatus'}
+        vehicles={vehicles}
+        onChoose={sheet === 'sendStatus' ? (choice) => void setStatus(choice) : undefined}
+        onClose={() => setSheet(undefined)}
+      />
+      <AddToBatchSheet
+        open={sheet === 'batch'}
+        vehicleIds={vehicleIds}
+        onClose={() => setSheet(undefined)}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,44 @@
+import { deviceCommandKinds, type DeviceCommandKind } from '@fleet/domain/command';
+import type { Vehicle } from '@fleet/domain/vehicle';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../data/connection';
+import type { CommandRun } from '../data/use-command-run';
+import { commandIcons } from '../ui/command-look';
+import { useConfirm } from '../ui/confirm';
+import { PadKey } from '../ui/pad-key';
+import { Inline } from '../ui/stack';
+
+/** Lock, Unlock and Alarm. The last two ask first. */
+export function DeviceKeys({ vehicles, run }: { vehicles: readonly Vehicle[]; run: CommandRun }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const isOffline = useIsOffline();
+
+  const isMeant = (kind: Exclude<DeviceCommandKind, 'lock'>) =>
+    confirm({
+      title: t(`scan.run.ask.${kind}`, { count: vehicles.length, code: vehicles[0]?.qrCode }),
+      message: t(`scan.run.warning.${kind}`),
+      confirmLabel: t(`scan.command.${kind}`),
+    });
+
+  async function send(kind: DeviceCommandKind) {
+    // Offline it will be refused, so there is nothing to ask.
+    if (kind === 'lock' || isOffline || (await isMeant(kind))) {
+      run.send({ kind, vehicleIds: vehicles.map(({ id }) => id) });
+    }
+  }
+
+  return (
+    <Inline>
+      {deviceCommandKinds.map((kind) => (
+        <PadKey
+          key={kind}
+          label={t(`scan.command.${kind}`)}
+          icon={commandIcons[kind]}
+          disabled={run.isSending || vehicles.length === 0}
+          onPress={() => void send(kind)}
+        />
+      ))}
+    </Inline>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Vehicle } from '@fleet/domain/vehicle';
+import { useState } from 'react';
+import { useCommandRun, type SentCommands } from '../data/use-command-run';
+import { Stack } from '../ui/stack';
+import { CommandOutcome } from './command-outcome';
+import { DeviceKeys } from './device-keys';
+
+/** Lock, Unlock and Alarm for one vehicle, with the live result. */
+export function VehicleCommands({ vehicle }: { vehicle: Vehicle }) {
+  const [sent, setSent] = useState<SentCommands>();
+  const run = useCommandRun(sent, setSent);
+  return (
+    <Stack gap="sm">
+      <DeviceKeys vehicles={[vehicle]} run={run} />
+      <CommandOutcome vehicles={[vehicle]} run={run} />
+    </Stack>
+  );
+}

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import type { Action } from './button';
+import { Icon } from './icon';
+import { Key } from './key';
+import { Text } from './text';
+import { size, space } from './theme';
+
+/** One of a row of equal keys, with its icon above its label. */
+export function PadKey({
+  label,
+  icon,
+  onPress,
+  disabled,
+}: Required<Action> & { disabled: boolean }) {
+  return (
+    <Key
+      kind="plain"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.key}
+      faceStyle={styles.face}
+    >
+      <Icon icon={icon} />
+      <Text variant="label" centered maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Key>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { flex: 1, alignSelf: 'stretch', minHeight: size.mainKey },
+  face: { flexDirection: 'column', gap: 2, paddingHorizontal: space.xs, paddingVertical: 6 },
+});
