@@ -1,23 +1,11 @@
-import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { refuse, type Refusal } from '@fleet/domain/refusal';
+import type { Refusal } from '@fleet/domain/refusal';
 import type { Work } from '../sync/actions/index';
 import { useClient } from './root';
 
 /** Stores the work and sends it when it can. On a refusal, show it and keep the form filled. */
 export function useEnqueue(): (work: Work) => Refusal | undefined {
-  const { queue } = useClient();
-  return useCallback(
-    (work) => {
-      try {
-        queue.add(work);
-        return undefined;
-      } catch {
-        return refuse('notSaved');
-      }
-    },
-    [queue],
-  );
+  return useClient().queue.add;
 }
 
 /** Oldest first, to lay over what the server has sent. */

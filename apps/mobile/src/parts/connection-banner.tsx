@@ -13,12 +13,13 @@ import { useClient } from '../data/root';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { size, space, tones, useTheme } from '../ui/theme';
+import { useQueueToasts } from './use-queue-toasts';
 
 /** Work that goes out at once should not make the screen jump. */
 const quietForMs = 3000;
 
 /** What the banner has to say, if anything. */
-export function useConnectionNews() {
+function useConnectionNews() {
   const isOffline = useIsOffline();
   const unsent = useUnsentActions();
   const attention = useActionsNeedingAttention().length;
@@ -41,6 +42,7 @@ export function ConnectionBanner() {
   const { colors } = useTheme();
   const { updatedAt } = useClient().feed;
   const news = useConnectionNews();
+  useQueueToasts();
   if (!news) return null;
 
   const { isOffline, attention, unsent } = news;

@@ -1,11 +1,11 @@
-import type { Refusal } from '@fleet/domain/refusal';
+import { refuse, type Refusal } from '@fleet/domain/refusal';
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../ports';
 import type { ActionContext } from '../actions/action-kind';
 import { kindOf, type Work } from '../actions/index';
 import { backoffMs } from '../backoff';
 import { endsSession, refusalOf } from '../failure';
-import { QueueStore, type QueuedAction } from './queue-store';
+import { QueueStore, type Entry, type QueuedAction } from './queue-store';
 
 const retryLimitMs = 60_000;
 
@@ -47,11 +47,9 @@ export class ActionQueue {
     };
   }
 
-  /** Throws if the device cannot store the work. Nothing is shown or sent before it is stored. */
-  add(work: Work): void {
-    this.store.append({ ...work, id: this.context.ports.newId(), createdAt: Date.now() });
-    this.changed();
-  }
+  /** Nothing is shown or sent before it is stored. */
+  readonly add = (work: Work): Refusal | undefined =>
+    this.append({ ...work, id: this.context.ports.newId(), createdAt: Date.now() });
 
   /** Lets the entries behind a stuck one go first. Only a person decides that. */
   setAside(action: QueuedAction): void {
@@ -60,13 +58,11 @@ export class ActionQueue {
     this.sendNow();
   }
 
-  resend(action: QueuedAction): void {
+  resend(action: QueuedAction): Refusal | undefined {
     const { key, attempts, hold, ...entry } = action;
     // A refused id would get its refusal again. One that was set aside may have arrived.
     const id = hold?.why === 'refused' ? this.context.ports.newId() : entry.id;
-    this.store.append({ ...entry, id });
-    this.store.remove(action);
-    this.changed();
+    return this.append({ ...entry, id }, action);
   }
 
   dismiss(action: QueuedAction): Promise<void> {
@@ -78,6 +74,17 @@ export class ActionQueue {
     clearTimeout(this.retry);
     this.retry = undefined;
     void this.drain();
+  }
+
+  private append(entry: Entry, replaced?: QueuedAction): Refusal | undefined {
+    try {
+      this.store.append(entry);
+    } catch {
+      return refuse('notSaved');
+    }
+    if (replaced) this.store.remove(replaced);
+    this.changed();
+    return undefined;
   }
 
   private changed(): void {
