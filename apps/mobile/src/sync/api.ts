@@ -21,6 +21,17 @@ export interface Credentials {
   onSessionEnd?: (why: Refusal) => void;
 }
 
+function noticeSessionEnd(error: unknown, credentials?: Credentials) {
+  const refusal = refusalOf(error);
+  if (refusal && endsSession(refusal)) credentials?.onSessionEnd?.(refusal);
+}
+
+export function sessionLink(credentials?: Credentials): TRPCLink<AppRouter> {
+  return () =>
+    ({ op, next }) =>
+      next(op).pipe(tap({ error: (error) => noticeSessionEnd(error, credentials) }));
+}
+
 /** The server over HTTP: `api` for procedures, and `request` for files. */
 export function httpAccess(network: Network, credentials?: Credentials) {
   const authorization = credentials && { authorization: `Bearer ${credentials.token}` };
@@ -40,19 +51,9 @@ export function httpAccess(network: Network, credentials?: Credentials) {
       });
   }
 
-  function noticeSessionEnd(error: unknown) {
-    const refusal = refusalOf(error);
-    if (refusal && endsSession(refusal)) credentials?.onSessionEnd?.(refusal);
-  }
-
-  const sessionLink: TRPCLink<AppRouter> =
-    () =>
-    ({ op, next }) =>
-      next(op).pipe(tap({ error: noticeSessionEnd }));
-
   const api: Api = createTRPCClient({
     links: [
-      sessionLink,
+      sessionLink(credentials),
       httpLink({
         url: `${network.serverUrl}/trpc`,
         fetch: (url, init) => send(url as string, init as Request, callTimeoutMs),
@@ -65,7 +66,7 @@ export function httpAccess(network: Network, credentials?: Credentials) {
     const response = await send(network.serverUrl + path, init, fileTimeoutMs);
     if (response.ok) return response;
     const error = new HttpError((await response.json()) as ErrorBody);
-    noticeSessionEnd(error);
+    noticeSessionEnd(error, credentials);
     throw error;
   }
 

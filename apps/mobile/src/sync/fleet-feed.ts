@@ -7,6 +7,7 @@ import type { FleetStore } from './fleet-store';
 import type { LiveConnection } from './live-connection';
 
 const cacheKey = 'fleet';
+const newerRowsKey = 'fleet/newer';
 const saveEveryMs = 30_000;
 
 interface CachedFleet {
@@ -30,6 +31,7 @@ export class FleetFeed {
     const cached = cache.read(cacheKey) as CachedFleet | undefined;
     if (cached) fleet.replace(cached.vehicles);
     this.updatedAt = cached?.updatedAt;
+    fleet.refresh(this.newerRows());
   }
 
   follow(connection: LiveConnection, newId: () => string): Unsubscribe {
@@ -80,7 +82,17 @@ export class FleetFeed {
       updatedAt: this.updatedAt,
       vehicles: this.fleet.confirmedVehicles(),
     };
-    await this.cache.write(cacheKey, cached);
+    await Promise.all([this.cache.write(cacheKey, cached), this.cache.remove(newerRowsKey)]);
+  }
+
+  /** Keeps one row at once, without the cost of writing the whole fleet. */
+  async saveVehicle(id: string): Promise<void> {
+    const rows = this.fleet.confirmedVehicles().filter((vehicle) => vehicle.id === id);
+    await this.cache.write(newerRowsKey, [...this.newerRows(), ...rows]);
+  }
+
+  private newerRows(): Vehicle[] {
+    return (this.cache.read(newerRowsKey) ?? []) as Vehicle[];
   }
 
   private focus(): Focus {

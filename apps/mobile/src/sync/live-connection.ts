@@ -1,10 +1,8 @@
-import { sessionEndedCloseCode } from '@fleet/domain/fleet-feed';
-import { isRefusalCode, Refusal } from '@fleet/domain/refusal';
 import { createTRPCClient, createWSClient, wsLink, type TRPCWebSocketClient } from '@trpc/client';
 import type { Unsubscribable } from '@trpc/server/observable';
 import { createStore } from 'zustand/vanilla';
 import type { Network, Unsubscribe } from '../ports';
-import type { Api, Credentials } from './api';
+import { sessionLink, type Api, type Credentials } from './api';
 import { backoffMs } from './backoff';
 
 const pingAfterMs = 4000;
@@ -74,6 +72,9 @@ export class LiveConnection {
 
   private connect(): void {
     this.hangUp();
+    const lost = () => {
+      if (this.attempt === attempt) this.drop();
+    };
     const attempt = createWSClient({
       url: `${this.network.serverUrl.replace(/^http/, 'ws')}/trpc`,
       WebSocket: this.network.WebSocket,
@@ -82,12 +83,8 @@ export class LiveConnection {
       onOpen: () => {
         if (this.attempt === attempt) this.opened(attempt);
       },
-      onClose: (event) => {
-        if (this.attempt === attempt) this.closed(event);
-      },
-      onError: () => {
-        if (this.attempt === attempt) this.drop();
-      },
+      onClose: lost,
+      onError: lost,
     });
     this.attempt = attempt;
     this.heard();
@@ -101,15 +98,10 @@ export class LiveConnection {
       // A server that accepts sockets and then fails them must not reset the backoff.
       if (this.heardAt - openedAt > pingAfterMs) this.failures = 0;
     });
-    const socket: Api = createTRPCClient({ links: [wsLink({ client: attempt })] });
+    const socket: Api = createTRPCClient({
+      links: [sessionLink(this.credentials), wsLink({ client: attempt })],
+    });
     this.state.setState({ status: 'online', socket });
-  }
-
-  private closed({ code, reason = '' }: { code?: number; reason?: string } = {}): void {
-    this.drop();
-    if (code === sessionEndedCloseCode && isRefusalCode(reason)) {
-      this.credentials.onSessionEnd?.(new Refusal(reason));
-    }
   }
 
   private heard(): void {

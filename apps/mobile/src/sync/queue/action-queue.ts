@@ -130,7 +130,7 @@ export class ActionQueue {
     try {
       const remark = await kindOf(action).send(action.body, envelope, this.context);
       // Once the entry is gone, only the cache can show its effect after a restart.
-      await this.context.feed.save();
+      await this.context.feed.saveVehicle(action.body.vehicleId);
       await this.forget(action);
       if (remark) this.state.setState({ news: { action, refusal: remark, isAccepted: true } });
     } catch (error) {
