@@ -13,6 +13,7 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Scooter from 'lucide-react-native/icons/scooter';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentType } from 'react';
+import { QueueCount } from '../../parts/queue-count';
 
 export interface Section {
   href: `/${string}`;
@@ -45,7 +46,7 @@ const groups: Record<(typeof groupNames)[number], readonly Section[]> = {
   manage: [],
   personal: [
     { href: '/inbox', label: 'common.section.inbox', icon: Inbox },
-    { href: '/queue', label: 'common.section.queue', icon: CloudUpload },
+    { href: '/queue', label: 'common.section.queue', icon: CloudUpload, Count: QueueCount },
     { href: '/profile', label: 'common.section.profile', icon: UserRound },
   ],
 };
