@@ -1,4 +1,5 @@
 import type { Position } from '@fleet/domain/geo';
+import { shifted } from './metres';
 import { leftOf, type Line, type Plot, type Point } from './plane';
 
 export const townCentre: Position = { lat: 41.012, lon: 28.976 };
@@ -49,17 +50,6 @@ function bend(point: Point): Point {
     x + 85 * Math.sin(y / 640 + 0.6) + 16 * Math.sin((y + x / 2) / 210),
     y + 205 * nearRiver * Math.sin(x / 560 + 2.3) + 18 * Math.sin((x - y / 2) / 260 + 1),
   ];
-}
-
-const metresPerDegree = 111_195;
-
-/** The position so many metres east and north of another, to a tenth of a metre. */
-export function shifted({ lat, lon }: Position, [east, north]: Point): Position {
-  const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
-  return {
-    lat: rounded(lat + north / metresPerDegree),
-    lon: rounded(lon + east / metresPerDegree / Math.cos((lat * Math.PI) / 180)),
-  };
 }
 
 const bentCentre = bend([0, 0]);

@@ -1,0 +1,108 @@
+/** A shift that is a few hours old. */
+import { isBatteryStatus } from '@fleet/domain/battery';
+import { Random } from '@fleet/domain/random';
+import { isOffline } from '@fleet/domain/vehicle';
+import type { App } from '@fleet/server/app';
+import { addMinutes } from 'date-fns/addMinutes';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { assembleCrew, minutesAgo, type Crew, type Roster } from './crew';
+import { reportDamage } from './damage';
+import { people } from './people';
+
+const rosters: Roster[] = [
+  { unit: 'Centre', lead: people.lena, operator: people.omar },
+  { unit: 'North Bank', lead: people.lena, operator: people.priya },
+  { unit: 'South Bank', lead: people.marco, operator: people.tom },
+];
+
+const idsOf = (vehicles: { id: string }[]) => vehicles.map(({ id }) => id);
+
+function dueIn(minutes: number): string {
+  return roundToNearestMinutes(addMinutes(new Date(), minutes), { nearestTo: 15 }).toISOString();
+}
+
+async function charge({ unitId, lead, operator, take }: Crew): Promise<void> {
+  const vehicles = take(14, (each) => isBatteryStatus(each.status) && !isOffline(each, Date.now()));
+  const { batch } = await lead.api.batches.create({
+    type: 'charging',
+    unitId,
+    vehicleIds: idsOf(vehicles),
+    assigneeId: operator.id,
+    dueAt: dueIn(240),
+  });
+  for (const [index, { id }] of batch?.items.slice(0, 5).entries() ?? []) {
+    const skipped = { state: 'skipped', skipReason: 'Behind a locked gate.' } as const;
+    const outcome = index === 2 ? skipped : ({ state: 'done' } as const);
+    await operator.api.batchItems.update({ ...minutesAgo(30 - 6 * index), id, ...outcome });
+  }
+}
+
+async function collect({ unitId, lead, operator, take }: Crew): Promise<void> {
+  const vehicleIds = idsOf(take(6));
+  for (const vehicleId of vehicleIds) {
+    const note = 'The street closes for roadworks in the morning.';
+    await lead.api.vehicles.setStatus({ ...minutesAgo(0), vehicleId, status: 'to_collect', note });
+  }
+  const { batch } = await lead.api.batches.create({
+    type: 'collection',
+    unitId,
+    vehicleIds,
+    assigneeId: operator.id,
+    dueAt: dueIn(360),
+  });
+  for (const { id } of batch?.items.slice(0, 2) ?? []) {
+    await operator.api.batchItems.update({ ...minutesAgo(0), id, state: 'done' });
+  }
+}
+
+async function maintain({ unitId, lead, take }: Crew): Promise<void> {
+  const vehicleIds = idsOf(take(8));
+  await lead.api.batches.create({ type: 'maintenance', unitId, vehicleIds, draft: true });
+  for (const note of ['Pulled out of the river.', 'Frame is bent. Kept for parts.']) {
+    for (const { id: vehicleId } of take(1)) {
+      await lead.api.vehicles.setStatus({
+        ...minutesAgo(0),
+        vehicleId,
+        status: 'out_of_service',
+        note,
+      });
+    }
+  }
+}
+
+async function handOutTasks({ lead, operator, take }: Crew): Promise<void> {
+  const silent = take(3, (vehicle) => isOffline(vehicle, Date.now()));
+  for (const [index, { id: vehicleId }] of silent.entries()) {
+    const { id, assigneeId } = await lead.api.tasks.create({
+      vehicleId,
+      type: 'inspect',
+      note: 'No signal for hours. See if it is still there.',
+      assigneeId: index === 0 ? operator.id : null,
+      dueAt: dueIn(90 * index - 45),
+    });
+    if (assigneeId) await operator.api.tasks.update({ ...minutesAgo(0), id, status: 'accepted' });
+  }
+  for (const { id: vehicleId } of take(2, ({ zoneId }) => zoneId === null)) {
+    const note = 'Left beyond the ring road.';
+    await lead.api.tasks.create({ vehicleId, type: 'redeploy', note, dueAt: dueIn(180) });
+  }
+}
+
+async function goOnDuty({ operator, take }: Crew): Promise<void> {
+  await operator.api.duty.set({ onDuty: true });
+  for (const { lat, lon } of take(1)) await operator.api.duty.sharePosition({ lat, lon });
+}
+
+export async function startWork(app: App): Promise<void> {
+  const random = new Random(rosters.length);
+  for (const roster of rosters) {
+    const crew = await assembleCrew(app, roster, random);
+    await handOutTasks(crew);
+    await reportDamage(app, crew, random);
+    await charge(crew);
+    await collect(crew);
+    await maintain(crew);
+    // Omar is left for whoever tries the app to put on duty.
+    if (roster.operator !== people.omar) await goOnDuty(crew);
+  }
+}
