@@ -154,9 +154,11 @@ test('a batch’s tasks follow its assignee, and one given to another leaves it'
   const { taskId } = batch.items[0];
   await omar.api.tasks.update.mutate({ ...action(), id: taskId, status: 'in_progress' });
 
+  const dueAt = server.clock.now().toISOString();
+  await lead.api.batches.setDue.mutate({ id: batch.id, dueAt });
   await lead.api.batches.assign.mutate({ id: batch.id, assigneeId: pia.id });
   expect(await openTasks(lead)).toMatchObject(
-    Array(2).fill({ assigneeId: pia.id, status: 'open' }),
+    Array(2).fill({ assigneeId: pia.id, status: 'open', dueAt }),
   );
 
   await lead.api.tasks.assign.mutate({ id: taskId, assigneeId: omar.id });

@@ -34,7 +34,7 @@ export interface Task {
 export const maxListedTasks = 1000;
 
 export const newTaskSchema = z.object({
-  vehicleId: z.string('chooseVehicle').pipe(id),
+  vehicleId: z.string().min(1, 'chooseVehicle').pipe(id),
   type: z.enum(taskTypes),
   assigneeId: id.nullish(),
   dueAt: instant.nullish(),
@@ -46,8 +46,8 @@ export type NewTask = z.infer<typeof newTaskSchema>;
 export const assignmentSchema = z.object({ id, assigneeId: id.nullable() });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
-export const taskDueSchema = z.object({ id, dueAt: instant.nullable() });
-export type TaskDue = z.infer<typeof taskDueSchema>;
+export const dueChangeSchema = z.object({ id, dueAt: instant.nullable() });
+export type DueChange = z.infer<typeof dueChangeSchema>;
 
 export const taskUpdateSchema = z.object({ id, status: z.enum(taskSteps) });
 export type TaskUpdate = z.infer<typeof taskUpdateSchema>;

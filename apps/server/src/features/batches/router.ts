@@ -7,7 +7,7 @@ import {
   newBatchSchema,
 } from '@fleet/domain/batch';
 import { byId } from '@fleet/domain/fields';
-import { assignmentSchema } from '@fleet/domain/task';
+import { assignmentSchema, dueChangeSchema } from '@fleet/domain/task';
 import { z } from 'zod';
 import { pageInput } from '../../core/page';
 import { leadProcedure, router, run, staffProcedure } from '../../core/procedures';
@@ -20,6 +20,7 @@ import {
   cancelBatch,
   createBatch,
   removeVehicle,
+  setBatchDue,
 } from './service';
 
 const statuses = z.array(z.enum(batchStatuses)).min(1).max(batchStatuses.length).optional();
@@ -34,6 +35,7 @@ export const batchesRouter = router({
   removeVehicle: leadProcedure.input(batchRemovalSchema).mutation(run(removeVehicle)),
   activate: leadProcedure.input(byId).mutation(run(activateBatch)),
   assign: leadProcedure.input(assignmentSchema).mutation(run(assignBatch)),
+  setDue: leadProcedure.input(dueChangeSchema).mutation(run(setBatchDue)),
   cancel: leadProcedure.input(byId).mutation(run(cancelBatch)),
 });
 

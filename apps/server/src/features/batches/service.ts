@@ -8,7 +8,7 @@ import {
   type NewBatch,
 } from '@fleet/domain/batch';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
-import type { Assignment } from '@fleet/domain/task';
+import type { Assignment, DueChange } from '@fleet/domain/task';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { seesUnit, workInScope } from '../../core/scope';
@@ -111,6 +111,15 @@ export function assignBatch(actor: Actor, app: App, { id, assigneeId }: Assignme
   });
 }
 
+export function setBatchDue(actor: Actor, { db }: App, { id, dueAt }: DueChange) {
+  return transaction(db, async (tx) => {
+    const batch = await lockUnfinished(actor, tx, id);
+    if (isRefusal(batch)) return batch;
+    await changeTasks(tx, (eb) => eb('batchId', '=', id), { dueAt });
+    return reread(tx, await updateBatch(tx, batch, { dueAt }));
+  });
+}
+
 export function cancelBatch(actor: Actor, app: App, { id }: { id: string }) {
   return transaction(app.db, async (tx) => {
     const batch = await lockUnfinished(actor, tx, id);
@@ -146,7 +155,7 @@ async function lockDraft(actor: Actor, tx: Database, id: string): Promise<BatchR
 async function updateBatch(
   tx: Database,
   before: BatchRow,
-  values: Partial<Pick<BatchRow, 'status' | 'assigneeId'>>,
+  values: Partial<Pick<BatchRow, 'status' | 'assigneeId' | 'dueAt'>>,
 ) {
   const after = { ...before, ...values };
   await tx.updateTable('batches').set(values).where('id', '=', before.id).execute();

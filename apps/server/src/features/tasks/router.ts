@@ -3,7 +3,7 @@ import { byId } from '@fleet/domain/fields';
 import {
   assignmentSchema,
   newTaskSchema,
-  taskDueSchema,
+  dueChangeSchema,
   taskFilterSchema,
   taskUpdateSchema,
 } from '@fleet/domain/task';
@@ -23,6 +23,6 @@ export const tasksRouter = router({
 
   create: leadProcedure.input(newTaskSchema).mutation(run(createTask)),
   assign: leadProcedure.input(assignmentSchema).mutation(run(assignTask)),
-  setDue: leadProcedure.input(taskDueSchema).mutation(run(setTaskDue)),
+  setDue: leadProcedure.input(dueChangeSchema).mutation(run(setTaskDue)),
   cancel: leadProcedure.input(byId).mutation(run(cancelTask)),
 });

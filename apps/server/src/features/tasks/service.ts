@@ -1,6 +1,6 @@
 /** What leads do with single tasks. */
 import { isRefusal, refuse } from '@fleet/domain/refusal';
-import type { Assignment, NewTask, Task, TaskDue } from '@fleet/domain/task';
+import type { Assignment, NewTask, Task, DueChange } from '@fleet/domain/task';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { seesUnit, vehicleInScope, workInScope } from '../../core/scope';
@@ -53,7 +53,7 @@ export function assignTask(actor: Actor, app: App, { id, assigneeId }: Assignmen
   );
 }
 
-export function setTaskDue(actor: Actor, app: App, { id, dueAt }: TaskDue) {
+export function setTaskDue(actor: Actor, app: App, { id, dueAt }: DueChange) {
   return changeOpenTask(actor, app, id, (tx) => changeTasks(tx, withIds([id]), { dueAt }));
 }
 

@@ -1,0 +1,1 @@
+export { AddVehiclesScreen as default } from '../../../../features/batches/add-vehicles-screen';

@@ -1,0 +1,104 @@
+import type { BatchItem, BatchWithItems } from '@fleet/domain/batch';
+import { useRouter } from 'expo-router';
+import Boxes from 'lucide-react-native/icons/boxes';
+import Scooter from 'lucide-react-native/icons/scooter';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useVehicle } from '../../data/fleet';
+import { useFormat } from '../../i18n/format';
+import { SkipSheet } from '../../parts/skip-sheet';
+import { BatteryBadge } from '../../ui/battery-badge';
+import { DataList } from '../../ui/data-list';
+import { Row } from '../../ui/row';
+import { EmptyState } from '../../ui/states';
+import { StatusBadge, StatusMark } from '../../ui/status-badge';
+import { ItemKeys } from './item-keys';
+
+export function ItemList({ batch, header }: { batch: BatchWithItems; header: ReactNode }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const [skipping, setSkipping] = useState<BatchItem>();
+
+  const open = ({ vehicleId }: BatchItem) => router.push(`/vehicles/${vehicleId}`);
+  const keysOf = (item: BatchItem) => (
+    <ItemKeys batch={batch} item={item} onSkip={() => setSkipping(item)} />
+  );
+  const reasonOf = ({ state, skipReason }: BatchItem) =>
+    state === 'skipped' ? (skipReason ?? t('tasks.cancel.done')) : undefined;
+
+  return (
+    <>
+      <DataList
+        label={t('common.section.vehicles')}
+        header={header}
+        items={batch.items}
+        keyOf={({ id }) => id}
+        onOpen={open}
+        renderRow={(item) => (
+          <ItemRow
+            item={item}
+            reason={reasonOf(item)}
+            action={keysOf(item)}
+            onPress={() => open(item)}
+          />
+        )}
+        columns={[
+          { title: t('tasks.field.vehicle'), render: ({ qrCode }) => qrCode },
+          {
+            title: t('tasks.field.status'),
+            flex: 2,
+            render: (item) => <VehicleState item={item} />,
+          },
+          { title: t('batches.field.skipReason'), flex: 2, render: reasonOf },
+          { title: t('batches.field.progress'), flex: 1.5, render: keysOf },
+        ]}
+        empty={
+          <EmptyState
+            icon={Boxes}
+            title={t('batches.noItems.title')}
+            message={t('batches.noItems.message')}
+          />
+        }
+      />
+      <SkipSheet item={skipping} onClose={() => setSkipping(undefined)} />
+    </>
+  );
+}
+
+interface RowProps {
+  item: BatchItem;
+  reason: string | undefined;
+  action: ReactNode;
+  onPress: () => void;
+}
+
+function ItemRow({ item, reason, ...row }: RowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const vehicle = useVehicle(item.vehicleId);
+  const batteryPct = vehicle?.batteryPct ?? null;
+  const battery =
+    batteryPct === null
+      ? t('common.batteryUnknown')
+      : t('common.batteryLevel', { percent: format.percent(batteryPct) });
+  return (
+    <Row
+      {...row}
+      title={item.qrCode}
+      subtitle={reason ?? battery}
+      icon={Scooter}
+      leading={vehicle && <StatusMark status={vehicle.status} />}
+    />
+  );
+}
+
+function VehicleState({ item }: { item: BatchItem }) {
+  const vehicle = useVehicle(item.vehicleId);
+  if (!vehicle) return null;
+  return (
+    <>
+      <StatusBadge status={vehicle.status} />
+      <BatteryBadge percent={vehicle.batteryPct} />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useRouter } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../data/me';
+import { useActiveBatches } from '../../data/use-batches';
+import { useMyTasks } from '../../data/use-tasks';
+import { QueryView } from '../../parts/query-view';
+import { BatchRow } from '../../parts/work/batch-row';
+import { Panel } from '../../ui/panel';
+import { EmptyState } from '../../ui/states';
+import { TaskList } from './task-list';
+
+export function MyTasks() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const myId = useMe().id;
+  const query = useMyTasks();
+  const batches = useActiveBatches().filter(({ assigneeId }) => assigneeId === myId);
+
+  const header = batches.length > 0 && (
+    <Panel flush>
+      {batches.map((batch) => (
+        <BatchRow
+          key={batch.id}
+          batch={batch}
+          onPress={() => router.push(`/batches/${batch.id}`)}
+        />
+      ))}
+    </Panel>
+  );
+  const empty = (
+    <EmptyState
+      icon={ListChecks}
+      title={t('tasks.empty.mine.title')}
+      message={t('tasks.empty.mine.message')}
+      action={{
+        label: t('tasks.empty.showUnit'),
+        onPress: () => router.setParams({ view: 'unit' }),
+      }}
+    />
+  );
+  return (
+    <QueryView query={query}>
+      {(tasks) => <TaskList label={t('tasks.mine')} tasks={tasks} header={header} empty={empty} />}
+    </QueryView>
+  );
+}
