@@ -7,6 +7,7 @@ import { forgetRoutes } from './features/routes/forget-routes-job';
 import { cleanUpTelemetry } from './features/telemetry/cleanup-job';
 
 export const jobs: Job[] = [
+  forgetOldNotifications,
   forgetExpiredSignIns,
   cleanUpTelemetry,
   removeOrphanPhotos,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../parts/connection-banner';
 import { DutySharing } from '../../parts/duty-sharing';
+import { WorkWatcher } from '../../parts/work/work-watcher';
 import { makeStyles, useIsDesk } from '../../ui/theme';
 import { Sidebar } from './sidebar';
 
@@ -17,6 +18,7 @@ export function AppFrame() {
   return (
     <View style={styles.frame}>
       <DutySharing />
+      <WorkWatcher />
       {isDesk && <Sidebar />}
       <View role="main" style={[styles.main, hasBanner && { paddingTop: top }]}>
         <View onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}>

@@ -14,6 +14,7 @@ import Scooter from 'lucide-react-native/icons/scooter';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentType } from 'react';
 import { QueueCount } from '../../parts/queue-count';
+import { MyTaskCount, UnreadCount } from '../../parts/work/counts';
 
 export interface Section {
   href: `/${string}`;
@@ -28,7 +29,7 @@ export interface Section {
 /** On a phone, these are the tabs. */
 export const mainSections: readonly Section[] = [
   { href: '/', label: 'common.section.map', icon: MapIcon },
-  { href: '/tasks', label: 'common.section.tasks', icon: ListChecks },
+  { href: '/tasks', label: 'common.section.tasks', icon: ListChecks, Count: MyTaskCount },
   { href: '/scan', label: 'common.section.scan', icon: ScanQrCode },
   { href: '/route', label: 'common.section.route', icon: Route },
 ];
@@ -45,7 +46,7 @@ const groups: Record<(typeof groupNames)[number], readonly Section[]> = {
   ],
   manage: [],
   personal: [
-    { href: '/inbox', label: 'common.section.inbox', icon: Inbox },
+    { href: '/inbox', label: 'common.section.inbox', icon: Inbox, Count: UnreadCount },
     { href: '/queue', label: 'common.section.queue', icon: CloudUpload, Count: QueueCount },
     { href: '/profile', label: 'common.section.profile', icon: UserRound },
   ],

@@ -3,13 +3,19 @@ import Menu from 'lucide-react-native/icons/menu';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UnreadCount } from '../../parts/work/counts';
 import { Icon } from '../../ui/icon';
 import { Key } from '../../ui/key';
 import { Text } from '../../ui/text';
 import { makeStyles, radius, space } from '../../ui/theme';
 import { mainSections, type Section } from './sections';
 
-const more: Section = { href: '/more', label: 'common.section.more', icon: Menu };
+const more: Section = {
+  href: '/more',
+  label: 'common.section.more',
+  icon: Menu,
+  Count: UnreadCount,
+};
 
 /** Five labels share one line, so they grow less than other text. */
 const labelScale = 1.3;
