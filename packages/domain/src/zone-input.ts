@@ -8,6 +8,8 @@ export const zoneDetailsSchema = z.object({
   unitId: z.string('unitRequired').min(1, 'unitRequired').pipe(id),
 });
 
+export type ZoneDetails = z.infer<typeof zoneDetailsSchema>;
+
 const shape = {
   geometry: zoneGeometrySchema.optional(),
   /** One ring of `[lon, lat]`, for a zone with no holes. */

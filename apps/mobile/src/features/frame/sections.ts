@@ -6,12 +6,17 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Flag from 'lucide-react-native/icons/flag';
 import Inbox from 'lucide-react-native/icons/inbox';
+import LandPlot from 'lucide-react-native/icons/land-plot';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
+import Network from 'lucide-react-native/icons/network';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Route from 'lucide-react-native/icons/route';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Scooter from 'lucide-react-native/icons/scooter';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ComponentType } from 'react';
 import { QueueCount } from '../../parts/queue-count';
 import { MyTaskCount, UnreadCount } from '../../parts/work/counts';
@@ -34,6 +39,8 @@ export const mainSections: readonly Section[] = [
   { href: '/route', label: 'common.section.route', icon: Route },
 ];
 
+const leaders: Role[] = ['lead', 'admin'];
+
 const groupNames = ['work', 'manage', 'personal'] as const;
 
 /** On a phone, these are under More. */
@@ -44,7 +51,13 @@ const groups: Record<(typeof groupNames)[number], readonly Section[]> = {
     { href: '/vehicles', label: 'common.section.vehicles', icon: Scooter },
     { href: '/stats', label: 'common.section.stats', icon: ChartColumn },
   ],
-  manage: [],
+  manage: [
+    { href: '/zones', label: 'common.section.zones', icon: LandPlot, roles: leaders },
+    { href: '/units', label: 'common.section.units', icon: Network, roles: leaders },
+    { href: '/admin/staff', label: 'common.section.staff', icon: UsersRound, roles: leaders },
+    { href: '/admin/vehicles', label: 'common.section.registry', icon: QrCode, roles: ['admin'] },
+    { href: '/admin/audit', label: 'common.section.audit', icon: ScrollText, roles: ['admin'] },
+  ],
   personal: [
     { href: '/inbox', label: 'common.section.inbox', icon: Inbox, Count: UnreadCount },
     { href: '/queue', label: 'common.section.queue', icon: CloudUpload, Count: QueueCount },

@@ -12,6 +12,7 @@ import { useMyPosition } from '../../data/use-my-position';
 import { MyPositionLayer } from '../../map/layers/my-position-layer';
 import { ZoneLayer } from '../../map/layers/zone-layer';
 import { MapView, type MapHandle } from '../../map/map-view';
+import { SetupNotice } from '../../parts/setup-notice';
 import { StaffLayer } from '../../parts/staff-layer';
 import { VehicleFilterChips } from '../../parts/vehicle-filter-chips';
 import { floating, space, useIsDesk } from '../../ui/theme';
@@ -99,6 +100,7 @@ export function FleetMap() {
         <View style={[styles.top, { top: insets.top + space.md }]}>
           <MapSearch onSelectVehicle={select}>
             <VehicleFilterChips filter={filter} onChange={setFilter} chipStyle={floating} />
+            <SetupNotice />
             <EmptyMapNotice filter={filter} />
           </MapSearch>
         </View>

@@ -1,1 +1,22 @@
-export const units = {} as const;
+export const units = {
+  new: 'New unit',
+  empty: {
+    title: 'No units yet',
+    message: 'A unit is a city, a district or a depot. Staff and zones belong to units.',
+  },
+  name: 'Name',
+  parent: 'Part of',
+  top: 'No other unit',
+  timeZone: 'Time zone',
+  timeZoneHint: 'It decides when the unit’s day begins, as in Europe/Istanbul.',
+  zoneCount_one: '{{count}} zone',
+  zoneCount_other: '{{count}} zones',
+  staffCount_one: '{{count}} person',
+  staffCount_other: '{{count}} people',
+  create: 'Create unit',
+  saved: 'Unit saved',
+  delete: 'Delete unit',
+  deleteQuestion: 'Delete {{name}}?',
+  deleteMessage: 'Its staff stay, and leave the unit. This cannot be undone.',
+  deleted: 'Unit deleted',
+} as const;

@@ -1,6 +1,7 @@
 import { at } from '@fleet/domain/at';
 import { isRefusal, refuse } from '@fleet/domain/refusal';
 import type { Correction, Registration } from '@fleet/domain/registration';
+import { readSticker } from '@fleet/domain/sticker';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import type { Database } from '../../db/connect';
@@ -18,12 +19,17 @@ export function vehicleFacts(vehicle: Registration, unitNames: UnitNames) {
   return { qrCode, iotDeviceId, type, model, unit: unitNames.get(unitId) };
 }
 
+/** A sticker's whole address is stored as the code inside it, which is what Scan looks for. */
+function withBareCode<Row extends Registration>({ config }: App, row: Row): Row {
+  return { ...row, qrCode: readSticker(row.qrCode, config.QR_PATTERNS).code };
+}
+
 export function registerVehicle(actor: Actor, app: App, input: Registration) {
   return transaction(app.db, async (tx) => {
     const units = await holdUnits(tx, [input.unitId]);
     if (input.unitId && !units.has(input.unitId)) return refuse('notFound');
 
-    const vehicle = at(await registerVehicles(tx, [input]), 0);
+    const vehicle = at(await registerVehicles(tx, [withBareCode(app, input)]), 0);
     if (isRefusal(vehicle)) return vehicle;
     await audit(tx, authorOf(actor, app), [
       auditEvent('vehicle', vehicle.qrCode, { after: vehicleFacts(vehicle, units) }),
@@ -37,7 +43,7 @@ export function correctVehicle(actor: Actor, app: App, correction: Correction) {
   return transaction(app.db, async (tx) => {
     const before = await lockedVehicle(tx, correction.id);
     if (!before) return refuse('notFound');
-    const after = { ...before, ...correction };
+    const after = withBareCode(app, { ...before, ...correction });
     const { id, qrCode, iotDeviceId, type, model, unitId } = after;
 
     const units = await holdUnits(tx, [before.unitId, unitId]);

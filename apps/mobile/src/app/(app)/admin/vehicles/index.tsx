@@ -1,0 +1,1 @@
+export { RegistryScreen as default } from '../../../../features/registry/registry-screen';

@@ -1,0 +1,59 @@
+import type { Registration } from '@fleet/domain/registration';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import { useState } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { usePorts } from '../../data/root';
+import { CodeScanner } from '../../parts/code-scanner/code-scanner';
+import { FormField } from '../../ui/form-field';
+import { IconButton } from '../../ui/icon-button';
+import { Sheet } from '../../ui/sheet';
+import { Inline, Stack } from '../../ui/stack';
+import { radius, space, typography } from '../../ui/theme';
+
+interface Props {
+  control: Control<Registration>;
+  name: 'qrCode' | 'iotDeviceId';
+  label: string;
+  hint: string;
+  scanLabel: string;
+  /** From the text of a QR code to the field's value. */
+  read: (text: string) => string;
+}
+
+export function ScannableField({ scanLabel, read, ...field }: Props) {
+  const { hapticTick } = usePorts();
+  const { onChange } = useController(field).field;
+  const [isScanning, setIsScanning] = useState(false);
+
+  function take(text: string) {
+    hapticTick();
+    onChange(read(text));
+    setIsScanning(false);
+    return Promise.resolve(undefined);
+  }
+
+  return (
+    <>
+      <Inline align="flex-start">
+        <Stack grow>
+          <FormField {...field} autoCapitalize="none" autoComplete="off" autoCorrect={false} />
+        </Stack>
+        <IconButton
+          icon={ScanQrCode}
+          label={scanLabel}
+          onPress={() => setIsScanning(true)}
+          style={styles.key}
+        />
+      </Inline>
+      <Sheet open={isScanning} title={scanLabel} onClose={() => setIsScanning(false)}>
+        <CodeScanner onText={take} style={styles.viewfinder} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { width: 52, height: 52, marginTop: typography.label.lineHeight + space.xs },
+  viewfinder: { minHeight: 400, borderRadius: radius.key },
+});
