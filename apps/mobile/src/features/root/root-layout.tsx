@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router';
 import { useIsSignedIn } from '../../data/me';
+import { usePorts } from '../../data/root';
 import { UiProvider } from '../../ui/ui-provider';
 
 export function RootLayout() {
   const isSignedIn = useIsSignedIn();
+  const { Overlay } = usePorts();
   return (
     <UiProvider>
       <Stack screenOptions={{ headerShown: false }}>
@@ -15,6 +17,7 @@ export function RootLayout() {
           <Stack.Screen name="enrol" />
         </Stack.Protected>
       </Stack>
+      {Overlay && <Overlay />}
     </UiProvider>
   );
 }
