@@ -20,7 +20,7 @@ const askAgainMs = 3000;
 const isWaiting = (command?: Command) => command?.results.some(({ state }) => state === 'sent');
 
 /** Sends a command and follows each vehicle's result. The caller keeps what was sent. */
-export function useCommandRun(sent: SentCommands | undefined, keep: (sent: SentCommands) => void) {
+export function useCommandRun(sent: SentCommands | undefined, keep: (sent?: SentCommands) => void) {
   const { trpc, queryClient } = useClient();
   const isOffline = useIsOffline();
   const [triedOffline, setTriedOffline] = useState(false);
@@ -44,6 +44,7 @@ export function useCommandRun(sent: SentCommands | undefined, keep: (sent: SentC
 
   function send(request: CommandRequest, earlierIds: string[] = []) {
     if (isOffline) return setTriedOffline(true);
+    if (earlierIds.length === 0) keep(undefined);
     sending.mutate(request, {
       onSuccess(command) {
         queryClient.setQueryData(trpc.commands.get.queryKey({ id: command.id }), command);
@@ -62,6 +63,12 @@ export function useCommandRun(sent: SentCommands | undefined, keep: (sent: SentC
       ? refuse('commandsNeedConnection')
       : sending.error && (refusalOf(sending.error) ?? refuse('commandUnanswered')),
     send: (request: CommandRequest) => send(request),
+    /** For when newer work makes the results misleading. */
+    forget() {
+      setTriedOffline(false);
+      sending.reset();
+      keep(undefined);
+    },
     retry(vehicleIds: string[]) {
       if (sent && !sending.isPending) send({ ...sent.request, vehicleIds }, sent.ids);
     },

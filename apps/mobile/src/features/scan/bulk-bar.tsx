@@ -1,7 +1,7 @@
 import { refuse } from '@fleet/domain/refusal';
 import type { StatusChoice } from '@fleet/domain/status-change';
 import type { Vehicle } from '@fleet/domain/vehicle';
-import Layers from 'lucide-react-native/icons/layers';
+import Boxes from 'lucide-react-native/icons/boxes';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../data/connection';
 import type { CommandRun } from '../../data/use-command-run';
@@ -36,12 +36,15 @@ export function BulkBar({ vehicles, run, sheet, setSheet }: Props) {
   const disabled = run.isSending || vehicles.length === 0;
   const needsConnection = refusalText(refuse('commandsNeedConnection'));
 
-  const offerQueue = () =>
-    confirm({
+  async function offerQueue() {
+    const isAccepted = await confirm({
       title: needsConnection,
       message: t('scan.queue.offer'),
       confirmLabel: t('scan.queue.accept'),
     });
+    if (isAccepted) run.forget();
+    return isAccepted;
+  }
 
   async function chooseStatus() {
     if (!isOffline) setSheet('sendStatus');
@@ -68,7 +71,7 @@ export function BulkBar({ vehicles, run, sheet, setSheet }: Props) {
         />
         <PadKey
           label={t('scan.bar.addToBatch')}
-          icon={Layers}
+          icon={Boxes}
           disabled={disabled}
           onPress={() => (isOffline ? toast.error(needsConnection) : setSheet('batch'))}
         />

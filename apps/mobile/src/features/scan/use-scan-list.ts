@@ -39,7 +39,7 @@ export function useScanList() {
     vehicles,
     sent,
     setMode: (next: ScanMode) => store.setState({ mode: next }),
-    setSent: (next: SentCommands) => store.setState({ sent: next }),
+    setSent: (next?: SentCommands) => store.setState({ sent: next }),
     clear: () => store.setState({ vehicleIds: [], sent: undefined }),
     remove: (id: string) =>
       store.setState({ vehicleIds: vehicleIds.filter((each) => each !== id) }),
