@@ -4,6 +4,12 @@ import sharp from 'sharp';
 export const plainImage = (width = 64, height = 48) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
 
+/** As hard to compress as gravel at night. */
+export const grainyImage = (width: number, height: number) =>
+  sharp({
+    create: { width, height, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 50 } },
+  });
+
 export const testPhoto = () => plainImage().jpeg().toBuffer();
 
 export function fetchPhoto(server, person, path: string, { headers = {}, ...init } = {}) {
