@@ -109,7 +109,11 @@ export const batches = {
     selectAll: 'Select {{total}}',
     clear: 'Clear selection',
     inBatch: 'In a batch',
-    noMatch: { title: 'No vehicles match', message: 'Widen the filters to see more.' },
+    noMatch: {
+      title: 'No vehicles match',
+      message: 'Widen the filters to see more.',
+      action: 'Show all vehicles',
+    },
     nothing: {
       title: 'Nothing selected',
       message:

@@ -55,7 +55,7 @@ export function MatchingList({
         icon={Funnel}
         title={t('batches.pick.noMatch.title')}
         message={t('batches.pick.noMatch.message')}
-        action={{ label: t('tasks.clearFilters'), onPress: () => selection.setFilter({}) }}
+        action={{ label: t('batches.pick.noMatch.action'), onPress: () => selection.setFilter({}) }}
       />
     );
   }
