@@ -4,7 +4,7 @@ import { useAddVehicles } from '../../parts/work/use-add-vehicles';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
-import { batchHref } from './conflict-notice';
+import { batchHref } from '../../parts/work/conflict-notice';
 import { PickerScreen } from './picker/picker-screen';
 import { useSelection } from './picker/use-selection';
 

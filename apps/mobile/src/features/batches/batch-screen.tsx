@@ -15,7 +15,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { BatchSummary } from './batch-summary';
-import { ConflictNotice, skippedParam } from './conflict-notice';
+import { ConflictNotice, skippedParam } from '../../parts/work/conflict-notice';
 import { ItemList } from './item-list';
 
 export function BatchScreen() {

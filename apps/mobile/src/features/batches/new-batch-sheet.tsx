@@ -23,7 +23,7 @@ import { Panel } from '../../ui/panel';
 import { Row } from '../../ui/row';
 import { schemaResolver } from '../../ui/schema-resolver';
 import { Sheet } from '../../ui/sheet';
-import { batchHref, ConflictNotice, skippedParam } from './conflict-notice';
+import { batchHref, ConflictNotice, skippedParam } from '../../parts/work/conflict-notice';
 
 interface Props {
   type: BatchType;

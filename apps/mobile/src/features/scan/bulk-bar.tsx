@@ -1,9 +1,13 @@
+import type { BatchConflict } from '@fleet/domain/batch';
 import { refuse } from '@fleet/domain/refusal';
+import { canLead } from '@fleet/domain/staff';
 import type { StatusChoice } from '@fleet/domain/status-change';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import Boxes from 'lucide-react-native/icons/boxes';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../data/connection';
+import { useMe } from '../../data/me';
 import type { CommandRun } from '../../data/use-command-run';
 import { useQueueStatus } from '../../data/use-queue-status';
 import { refusalText } from '../../i18n/refusal-text';
@@ -11,6 +15,7 @@ import { AddToBatchSheet } from '../../parts/add-to-batch-sheet';
 import { CommandOutcome } from '../../parts/command-outcome';
 import { DeviceKeys } from '../../parts/device-keys';
 import { StatusSheet } from '../../parts/status-sheet';
+import { ConflictNotice, skippedParam } from '../../parts/work/conflict-notice';
 import { commandIcons } from '../../ui/command-look';
 import { useConfirm } from '../../ui/confirm';
 import { PadKey } from '../../ui/pad-key';
@@ -32,7 +37,10 @@ export function BulkBar({ vehicles, run, sheet, setSheet }: Props) {
   const confirm = useConfirm();
   const isOffline = useIsOffline();
   const queueStatus = useQueueStatus();
+  const me = useMe();
+  const [conflicts, setConflicts] = useState<BatchConflict[]>([]);
   const vehicleIds = vehicles.map(({ id }) => id);
+  const skipped = conflicts.filter(({ vehicleId }) => vehicleIds.includes(vehicleId));
   const disabled = run.isSending || vehicles.length === 0;
   const needsConnection = refusalText(refuse('commandsNeedConnection'));
 
@@ -59,8 +67,15 @@ export function BulkBar({ vehicles, run, sheet, setSheet }: Props) {
     else toast.done(t('vehicle.status.saved'));
   }
 
+  function chooseBatch() {
+    if (!canLead(me)) toast.error(refusalText(refuse('leadsOnly')));
+    else if (isOffline) toast.error(needsConnection);
+    else setSheet('batch');
+  }
+
   return (
     <Stack gap="sm">
+      <ConflictNotice skipped={skippedParam(skipped)} />
       <CommandOutcome vehicles={vehicles} run={run} />
       <Inline>
         <PadKey
@@ -73,7 +88,7 @@ export function BulkBar({ vehicles, run, sheet, setSheet }: Props) {
           label={t('scan.bar.addToBatch')}
           icon={Boxes}
           disabled={disabled}
-          onPress={() => (isOffline ? toast.error(needsConnection) : setSheet('batch'))}
+          onPress={chooseBatch}
         />
         <PadKey
           label={t('scan.bar.markCollected')}
@@ -92,6 +107,7 @@ export function BulkBar({ vehicles, run, sheet, setSheet }: Props) {
       <AddToBatchSheet
         open={sheet === 'batch'}
         vehicleIds={vehicleIds}
+        onAdded={setConflicts}
         onClose={() => setSheet(undefined)}
       />
     </Stack>

@@ -1,4 +1,5 @@
 import { maxCommandVehicles } from '@fleet/domain/command';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,7 +7,8 @@ import { useFocus } from '../../data/fleet';
 import { useClient } from '../../data/root';
 import type { SentCommands } from '../../data/use-command-run';
 
-export type ScanMode = 'single' | 'bulk';
+const scanModes = ['single', 'bulk'] as const;
+type ScanMode = (typeof scanModes)[number];
 
 interface Kept {
   mode: ScanMode;
@@ -28,7 +30,10 @@ export function useScanList() {
   );
   useEffect(() => store.subscribe((kept) => void cache.write(cacheKey, kept)), [store, cache]);
 
-  const { mode, vehicleIds, sent } = useStore(store);
+  const { mode: lastMode, vehicleIds, sent } = useStore(store);
+  const router = useRouter();
+  const params = useLocalSearchParams();
+  const mode = scanModes.find((each) => each === params.mode) ?? lastMode;
   const inScope = useShallow((ids: string[]) => ids.flatMap((id) => fleet.get(id) ?? []));
   const vehicles = useSyncExternalStore(fleet.subscribe, () => inScope(vehicleIds));
   useFocus({ vehicleIds });
@@ -38,7 +43,10 @@ export function useScanList() {
     /** In the order of scanning. */
     vehicles,
     sent,
-    setMode: (next: ScanMode) => store.setState({ mode: next }),
+    setMode: (next: ScanMode) => {
+      store.setState({ mode: next });
+      router.setParams({ mode: next });
+    },
     setSent: (next?: SentCommands) => store.setState({ sent: next }),
     clear: () => store.setState({ vehicleIds: [], sent: undefined }),
     remove: (id: string) =>
@@ -46,10 +54,10 @@ export function useScanList() {
 
     /** It reads the store itself, as one frame can bring several codes before the next render. */
     add(id: string): 'added' | 'duplicate' | 'full' {
-      const ids = store.getState().vehicleIds;
+      const ids = store.getState().vehicleIds.filter(fleet.get);
       if (ids.includes(id)) return 'duplicate';
       if (ids.length >= maxCommandVehicles) return 'full';
-      store.setState({ vehicleIds: [...ids, id] });
+      store.setState({ mode, vehicleIds: [...ids, id] });
       return 'added';
     },
   };
