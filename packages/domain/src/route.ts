@@ -67,14 +67,18 @@ export function stopsInOrder(plan: Plan, destinations: Destination[]): RouteStop
   return plan.map(({ stop, leg }, order) => ({ ...at(destinations, stop), order, leg }));
 }
 
-/** The legs, end to end, as one. */
-export function joinLegs(legs: Leg[]): Leg {
+export function totalsOf(legs: Leg[]): Omit<Leg, 'polyline'> {
   return {
     distanceM: legs.reduce((sum, leg) => sum + leg.distanceM, 0),
     durationS: legs.reduce((sum, leg) => sum + leg.durationS, 0),
-    polyline: encodeLine(legs.flatMap((leg) => decodeLine(leg.polyline))),
     estimated: legs.some((leg) => leg.estimated),
   };
+}
+
+/** The legs, end to end, as one. */
+export function joinLegs(legs: Leg[]): Leg {
+  const points = legs.flatMap((leg) => decodeLine(leg.polyline));
+  return { ...totalsOf(legs), polyline: encodeLine(points) };
 }
 
 export function encodeLine(points: Position[]): string {

@@ -1,0 +1,37 @@
+import { useRouter } from 'expo-router';
+import RouteIcon from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
+import { useMyPosition } from '../../data/use-my-position';
+import { useMyTasks } from '../../data/use-tasks';
+import { LocationNotice } from '../../parts/location-notice';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+
+export function NoRouteScreen({ onRouteTasks }: { onRouteTasks: () => void }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const count = useMyTasks().data?.length ?? 0;
+  const { status } = useMyPosition();
+  const throughTasks = (
+    <Button
+      kind="trigger"
+      label={t('route.empty.throughTasks')}
+      icon={RouteIcon}
+      disabled={status === 'denied'}
+      onPress={onRouteTasks}
+    />
+  );
+
+  return (
+    <Screen title={t('common.section.route')} back={false} footer={count > 0 && throughTasks}>
+      <LocationNotice />
+      <EmptyState
+        icon={RouteIcon}
+        title={t('route.empty.title')}
+        message={count > 0 ? t('route.empty.withTasks', { count }) : t('route.empty.withoutTasks')}
+        action={{ label: t('route.empty.batches'), onPress: () => router.push('/batches') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Leg } from '@fleet/domain/route';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/format';
+
+/** "1.2 km · 4 min" */
+export function useLegText() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return ({ distanceM, durationS }: Pick<Leg, 'distanceM' | 'durationS'>) =>
+    t('route.totals', {
+      distance: format.distance(distanceM),
+      duration: format.duration(durationS),
+    });
+}
