@@ -11,6 +11,7 @@ import {
   type ActiveRoute,
   type Job,
 } from '../../sync/route/active-route';
+import { useOpenJobs } from './use-open-jobs';
 
 export type Drive = ReturnType<typeof useDrive>;
 
@@ -55,7 +56,7 @@ export function useDrive(route: ActiveRoute) {
 /** A task that is open though marked done here was refused by the server, and is wanted again. */
 function isSetAside({ outcomes }: ActiveRoute, job: Job): boolean {
   const outcome = outcomes[jobKey(job)];
-  return job.task ? outcome === 'skipped' : Object.values(outcomes).some(Boolean);
+  return job.task ? outcome === 'skipped' : outcome !== undefined;
 }
 
 /** Renders again when one of these vehicles changes, and has the server send such changes at once. */

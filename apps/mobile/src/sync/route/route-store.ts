@@ -54,23 +54,17 @@ export class RouteStore {
   /** Plans the next stops of the source's open jobs, from where the person is now. */
   async plan(source: RouteSource, openJobs: Job[], origin: Position): Promise<void> {
     const destinations = destinationsOf(source, openJobs, this.parts.fleet.get);
+    // Noted before the wait, so that work done during it is not taken back.
+    const reopened = openJobs.map(jobKey).filter((key) => this.outcomesFrom(source)[key]);
     const stops = await this.request(origin, oneRouteOf(destinations, origin), false);
     if (!stops) return;
 
     const jobs = openJobs.filter((job) => stops.some((stop) => stop.vehicleId === job.vehicleId));
-    this.state.setState(({ route, interrupted }) => {
-      const earlier = [route, interrupted].filter((each) => each !== undefined);
-      const same = earlier.find(
-        (each) => each.source.kind === source.kind && each.source.id === source.id,
-      );
-      const unfinished = earlier.find(
-        (each) => each.source.kind !== 'vehicle' && jobsLeft(each).length > 0,
-      );
-      const reopened = Object.fromEntries(jobs.map((job) => [jobKey(job), undefined]));
-      return {
-        route: { source, origin, stops, jobs, outcomes: { ...same?.outcomes, ...reopened } },
-        interrupted: source.kind === 'vehicle' ? unfinished : undefined,
-      };
+    const outcomes = Object.fromEntries(Object.entries(this.outcomesFrom(source)).filter(([key]) => !reopened.includes(key)));
+    const unfinished = this.routes().find((each) => each.source.kind !== 'vehicle' && jobsLeft(each).length > 0);
+    this.state.setState({
+      route: { source, origin, stops, jobs, outcomes },
+      interrupted: source.kind === 'vehicle' ? unfinished : undefined,
     });
     this.noticeOwnWork();
   }
@@ -117,6 +111,15 @@ export class RouteStore {
     if (request !== this.latestRequest) return undefined;
     this.state.setState({ isPlanning: false });
     return stops;
+  }
+
+  private routes(): ActiveRoute[] {
+    const { route, interrupted } = this.state.getState();
+    return [route, interrupted].filter((each) => each !== undefined);
+  }
+
+  private outcomesFrom({ kind, id }: RouteSource): ActiveRoute['outcomes'] {
+    return this.routes().find(({ source }) => source.kind === kind && source.id === id)?.outcomes ?? {};
   }
 
   private change(changesTo: (route: ActiveRoute) => Partial<ActiveRoute>): void {
