@@ -1,5 +1,6 @@
 import type { Position } from '@fleet/domain/geo';
 import type { Refusal } from '@fleet/domain/refusal';
+import type { TravelMode } from '@fleet/domain/route';
 import type { NewPasskey, PasskeyProof } from '@fleet/domain/sign-in';
 import type { ComponentType, Ref } from 'react';
 import type { Outputs } from './sync/api';
@@ -79,6 +80,12 @@ export interface ScannerProps {
   onError: () => void;
 }
 
+/** The device's own app for turn-by-turn directions. */
+export interface MapsApp {
+  /** Rejects if there is none. */
+  navigateTo(destination: Position, mode: TravelMode): Promise<void>;
+}
+
 export interface Shutter {
   /** The address of a full-size image, which may not last. */
   takePhoto(): Promise<string>;
@@ -133,6 +140,7 @@ export interface Ports {
   cameraPermission: CameraPermission;
   hapticTick: () => void;
   locator: Locator;
+  mapsApp: MapsApp;
   dutyTracker: DutyTracker;
   passkeys: Passkeys;
   /** A further way to sign in, drawn under the passkey form. */

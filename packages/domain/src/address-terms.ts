@@ -53,6 +53,20 @@ export function possibleCities(query: string): string[] {
   return all.slice(1).map((_, index) => all.slice(index + 1).join(' '));
 }
 
+const longestShortName = 10;
+
+/** Two swapped letters leave a short name almost no run of three in common with the right one. */
+export function withLettersSwapped(name: string): string[] {
+  const letters = Array.from(name);
+  if (letters.length > longestShortName) return [];
+  return letters.slice(1).map((letter, before) =>
+    letters
+      .toSpliced(before + 1, 1)
+      .toSpliced(before, 0, letter)
+      .join(''),
+  );
+}
+
 export interface AddressQuery {
   /** The whole query but for its city. */
   term: string;

@@ -26,6 +26,11 @@ export function toAddress({ lat, lon }: Position, properties: AddressFields): Ad
   return { type: 'Feature', geometry: { type: 'Point', coordinates: [lon, lat] }, properties };
 }
 
+export function positionOf({ geometry }: Address): Position {
+  const [lon, lat] = geometry.coordinates;
+  return { lat, lon };
+}
+
 /** What to look for at the kerb: "Sample Street 12", or the name of a place that has no street. */
 export function streetAddress({ properties: { name, street, housenumber } }: Address): string {
   return street ? [street, housenumber].filter(Boolean).join(' ') : (name ?? '');

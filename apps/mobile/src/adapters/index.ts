@@ -6,6 +6,7 @@ import { prepareCodeDecoder } from './code-decoder';
 import { hapticTick } from './haptic-tick';
 import { dutyTracker } from './duty-tracker';
 import { locator } from './locator';
+import { mapsApp } from './maps-app';
 import { deviceNetwork } from './network';
 import { passkeys } from './passkeys';
 import { PhotoCamera } from './photo-camera';
@@ -29,6 +30,7 @@ export function realPorts(serverUrl?: string): Ports {
     cameraPermission,
     hapticTick,
     locator,
+    mapsApp,
     dutyTracker: dutyTracker(),
     passkeys,
   };

@@ -12,6 +12,7 @@ import { LiveConnection } from './live-connection';
 import { MyPositionStore } from './my-position';
 import { followChanges, keepQueries } from './query-cache';
 import { ActionQueue } from './queue/action-queue';
+import { RouteStore } from './route/route-store';
 
 export interface Session {
   token: string;
@@ -33,6 +34,7 @@ export interface Client extends ReturnType<typeof httpAccess> {
   feed: FleetFeed;
   myPosition: MyPositionStore;
   queue: ActionQueue;
+  routes: RouteStore;
   close(): void;
 }
 
@@ -51,15 +53,17 @@ export async function openClient(
   const myPosition = new MyPositionStore(ports.locator);
   const context = { ...parts, ...http, trpc, cache, connection, fleet, feed, myPosition };
   const queue = new ActionQueue(context);
+  const routes = new RouteStore({ ...context, queue });
 
   const stops = [
     () => cache.close(),
     keepQueries(queryClient, cache),
     followChanges(queryClient, connection),
     feed.follow(connection, ports.newId),
+    routes.open(),
     queue.open(),
     () => connection.close(),
   ];
   connection.open();
-  return { ...context, queue, close: () => stops.forEach((stop) => stop()) };
+  return { ...context, queue, routes, close: () => stops.forEach((stop) => stop()) };
 }

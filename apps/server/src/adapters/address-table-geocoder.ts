@@ -1,5 +1,10 @@
 import { addressLines, addressReachM, toAddress, type Address } from '@fleet/domain/address';
-import { possibleCities, readAddressQuery, type AddressQuery } from '@fleet/domain/address-terms';
+import {
+  possibleCities,
+  readAddressQuery,
+  withLettersSwapped,
+  type AddressQuery,
+} from '@fleet/domain/address-terms';
 import { distanceM } from '@fleet/domain/geo';
 import { sql } from 'kysely';
 import type { Database } from '../db/connect';
@@ -10,9 +15,15 @@ import type { Geocoder } from '../ports';
 type Row = RoutesTables['addresses'];
 
 const maxResults = 8;
+/** A street with no more addresses than this is shown as those. A longer one is one result. */
+const fewHouses = 3;
 
-/** The loose match forgives a typo. It is slower, so it runs only when the close one finds nothing. */
-const leastSimilarities = ['0.7', '0.3'];
+/** From the strictest to the most forgiving. Each runs only if those before it found nothing. */
+const attemptsAt = (keywords: string) => [
+  { spellings: [keywords], leastSimilarity: '0.7' },
+  { spellings: withLettersSwapped(keywords), leastSimilarity: '1' },
+  { spellings: [keywords], leastSimilarity: '0.3' },
+];
 
 export function addressTableGeocoder(db: Database): Geocoder {
   return {
@@ -20,12 +31,12 @@ export function addressTableGeocoder(db: Database): Geocoder {
       const cityTerm = await cityNamedIn(db, q);
       const query = readAddressQuery(q, cityTerm);
       if (!query.keywords) return [];
-      for (const leastSimilarity of leastSimilarities) {
+      for (const { spellings, leastSimilarity } of attemptsAt(query.keywords)) {
         const rows = await transaction(db, async (tx) => {
           await sql`
             select set_config('pg_trgm.word_similarity_threshold', ${leastSimilarity}, true)
           `.execute(tx);
-          return matches(tx, query, cityTerm);
+          return matches(tx, spellings, query, cityTerm);
         });
         if (rows.length > 0) return distinct(rows.map(fromRow)).slice(0, maxResults);
       }
@@ -58,15 +69,20 @@ async function cityNamedIn(db: Database, q: string): Promise<string | undefined>
   return rows[0]?.ending;
 }
 
-/** The best streets and places first, then the house on each street, or else the street itself. */
-async function matches(tx: Database, { term, keywords, numbers }: AddressQuery, cityTerm = '') {
+/** Finds the best terms. For each come the house that was asked for, the street, and named places. */
+async function matches(
+  tx: Database,
+  spellings: string[],
+  { term, keywords, numbers }: AddressQuery,
+  cityTerm = '',
+) {
   const { rows } = await sql<Row>`
     with best as (
       select term, city_term,
         word_similarity(unaccent(${keywords}), term) + similarity(unaccent(${term}), term)
           + (city_term <> '' and city_term = unaccent(${cityTerm}))::int * 0.3 as score
       from address_terms
-      where unaccent(${keywords}) <% term
+      where term %> any(array(select unaccent(unnest(${spellings}::text[]))))
       order by score desc, term, city_term desc
       limit ${maxResults * 2}
     )
@@ -77,9 +93,14 @@ async function matches(tx: Database, { term, keywords, numbers }: AddressQuery, 
           and number_term = any(${numbers}) and number_term <> all(string_to_array(best.term, ' '))
         order by array_position(${numbers}, number_term), name_term limit 1
       ) union all (
-        select lat, lon, null, street, null, city, 0.01 from addresses
-        where street_term = best.term and city_term = best.city_term
-        order by number_term limit 1
+        with houses as (
+          select * from addresses where street_term = best.term and city_term = best.city_term
+          order by number_term limit ${fewHouses + 1}
+        )
+        (select lat, lon, null, street, null, city, 0.01 from houses offset ${fewHouses})
+        union all
+        select lat, lon, name, street, housenumber, city, 0.01 from houses
+        where (select count(*) from houses) <= ${fewHouses}
       ) union all (
         select lat, lon, name, street, housenumber, city, 0 from addresses
         where name is not null and name_term = best.term and city_term = best.city_term

@@ -1,3 +1,4 @@
+import { addressLines, positionOf, type Address } from '@fleet/domain/address';
 import { hasPosition, type Bounds } from '@fleet/domain/geo';
 import type { Zone } from '@fleet/domain/zone';
 import { useIsFocused } from 'expo-router';
@@ -11,6 +12,7 @@ import { useZones } from '../../data/organisation';
 import { useMyPosition } from '../../data/use-my-position';
 import { MyPositionLayer } from '../../map/layers/my-position-layer';
 import { ZoneLayer } from '../../map/layers/zone-layer';
+import { MapCallout } from '../../map/map-callout';
 import { MapView, type MapHandle } from '../../map/map-view';
 import { SetupNotice } from '../../parts/setup-notice';
 import { StaffLayer } from '../../parts/staff-layer';
@@ -40,6 +42,7 @@ export function FleetMap() {
   const [bounds, setBounds] = useState<Bounds>();
   const [hasMovedByHand, setHasMovedByHand] = useState(false);
   const [listing, setListing] = useState<Listing>();
+  const [address, setAddress] = useState<Address>();
 
   const { filter, setFilter, selectedId, select } = useMapParams();
   const { data: zones = noZones } = useZones();
@@ -54,6 +57,7 @@ export function FleetMap() {
     me,
     filter,
     selected,
+    address,
     nearest: nearest.found,
     hasMovedByHand,
     selectionPadding: {
@@ -67,6 +71,13 @@ export function FleetMap() {
   function deselect() {
     Keyboard.dismiss();
     select(undefined);
+    setAddress(undefined);
+  }
+
+  function showAddress(picked: Address) {
+    select(undefined);
+    // A copy, so that picking the same address again brings the map back to it.
+    setAddress({ ...picked });
   }
 
   return (
@@ -95,10 +106,13 @@ export function FleetMap() {
           <MyPositionLayer fix={me} />
           <StaffLayer />
           {selected && hasPosition(selected) && <SelectedPin vehicle={selected} />}
+          {address && (
+            <MapCallout position={positionOf(address)} text={addressLines(address)[0] ?? ''} />
+          )}
         </MapView>
 
         <View style={[styles.top, { top: insets.top + space.md }]}>
-          <MapSearch onSelectVehicle={select}>
+          <MapSearch onSelectVehicle={select} onSelectAddress={showAddress}>
             <VehicleFilterChips filter={filter} onChange={setFilter} chipStyle={floating} />
             <SetupNotice />
             <EmptyMapNotice filter={filter} />

@@ -1,35 +1,51 @@
+import type { Address } from '@fleet/domain/address';
 import type { Vehicle } from '@fleet/domain/vehicle';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useClient } from '../../data/root';
 import { VehicleRow } from '../../parts/vehicle-row';
 import { Panel } from '../../ui/panel';
-import { Row } from '../../ui/row';
 import { SearchField } from '../../ui/search-field';
 import { floating, radius } from '../../ui/theme';
+import { AddressRows } from './address-rows';
 import { findByCode } from './find-by-code';
+import { useAddressSearch } from './use-address-search';
 
 interface Props {
   onSelectVehicle: (id: string) => void;
+  onSelectAddress: (address: Address) => void;
   /** Stands under the box, and gives way to the results. */
   children: ReactNode;
 }
 
 /** Codes are found in the cache, so with no signal too. */
-export function MapSearch({ onSelectVehicle, children }: Props) {
+export function MapSearch({ onSelectVehicle, onSelectAddress, children }: Props) {
   const { t } = useTranslation();
   const { fleet } = useClient();
   const [text, setText] = useState('');
   const isSearching = text.trim() !== '';
   const vehicles = isSearching ? findByCode(fleet.all(), text) : [];
+  const search = useAddressSearch(text);
 
-  function pick(vehicle: Vehicle | undefined) {
-    if (!vehicle) return;
+  function finish() {
     setText('');
     Keyboard.dismiss();
-    onSelectVehicle(vehicle.id);
+  }
+
+  function pick({ id }: Vehicle) {
+    finish();
+    onSelectVehicle(id);
+  }
+
+  function pickAddress(address: Address) {
+    finish();
+    onSelectAddress(address);
+  }
+
+  function pickFirst() {
+    if (vehicles[0]) pick(vehicles[0]);
+    else if (search.addresses[0] && !search.isSearching) pickAddress(search.addresses[0]);
   }
 
   return (
@@ -39,7 +55,7 @@ export function MapSearch({ onSelectVehicle, children }: Props) {
         value={text}
         maxLength={120}
         onChangeText={setText}
-        onSubmitEditing={() => pick(vehicles[0])}
+        onSubmitEditing={pickFirst}
         style={styles.box}
       />
       {isSearching ? (
@@ -54,13 +70,7 @@ export function MapSearch({ onSelectVehicle, children }: Props) {
             {vehicles.map((vehicle) => (
               <VehicleRow key={vehicle.id} vehicle={vehicle} onPress={() => pick(vehicle)} />
             ))}
-            {!vehicles.length && (
-              <Row
-                icon={SearchX}
-                title={t('map.search.noVehicle')}
-                subtitle={t('map.search.noVehicleHint')}
-              />
-            )}
+            <AddressRows search={search} hasVehicles={vehicles.length > 0} onPick={pickAddress} />
           </Panel>
         </ScrollView>
       ) : (

@@ -1,3 +1,4 @@
+import { positionOf, type Address } from '@fleet/domain/address';
 import { boundsOf, hasPosition, type Position } from '@fleet/domain/geo';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
@@ -13,6 +14,8 @@ interface Scene {
   me: Position | null;
   filter: VehicleFilter;
   selected: Vehicle | undefined;
+  /** Picked from the search results. */
+  address: Address | undefined;
   /** A new object each time that Nearest finds the selected vehicle. */
   nearest: object | undefined;
   /** What covers the map while a vehicle is selected. */
@@ -22,7 +25,7 @@ interface Scene {
 
 /** Moves the camera as the selection, the filter and the first fix ask. Returns where it starts. */
 export function useCameraRules(map: RefObject<MapHandle | null>, scene: Scene): MapTarget {
-  const { zones, me, filter, selected, nearest, selectionPadding, hasMovedByHand } = scene;
+  const { zones, me, filter, selected, address, nearest, selectionPadding, hasMovedByHand } = scene;
   const { fleet } = useClient();
   const surroundings = () => ({ vehicles: fleet.all(), zones });
   const [initialView] = useState(() => firstView(surroundings(), me));
@@ -53,6 +56,9 @@ export function useCameraRules(map: RefObject<MapHandle | null>, scene: Scene): 
     send(both ? { bounds: both } : { center: selected, zoom }, selectionPadding);
   });
   useEffect(() => showSelected(), [selected?.id, nearest]);
+
+  const showAddress = useEffectEvent(() => send(address && { center: positionOf(address) }));
+  useEffect(() => showAddress(), [address]);
 
   return initialView;
 }

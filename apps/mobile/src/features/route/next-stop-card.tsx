@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { taskIcons } from '../../parts/work/looks';
 import type { LiveStop } from '../../sync/route/active-route';
 import { Badge } from '../../ui/badge';
 import { BatteryBadge } from '../../ui/battery-badge';
@@ -40,7 +41,13 @@ export function NextStopCard({ stop }: { stop: LiveStop }) {
         </Inline>
         <Inline wrap>
           <FlagBadge flag={flag} />
-          {job.task && <Badge tone="accent" label={t(`tasks.type.${job.task.type}`)} />}
+          {job.task && (
+            <Badge
+              tone="accent"
+              icon={taskIcons[job.task.type]}
+              label={t(`tasks.type.${job.task.type}`)}
+            />
+          )}
           {vehicle && <StatusBadge status={vehicle.status} />}
           {vehicle && <BatteryBadge percent={vehicle.batteryPct} />}
         </Inline>

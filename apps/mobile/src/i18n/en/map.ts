@@ -7,10 +7,13 @@ export const map = {
   zoomOut: 'Zoom out',
 
   search: {
-    label: 'Search by vehicle code',
+    label: 'Search address or vehicle code',
     results: 'Search results',
-    noVehicle: 'No vehicle with this code',
-    noVehicleHint: 'Check the sticker. Only vehicles in your zones are found.',
+    searching: 'Searching',
+    nothing: 'No address or vehicle found',
+    nothingHint: 'Check the spelling. Only vehicles in your zones are found.',
+    unavailable: 'Search unavailable',
+    unavailableHint: 'Addresses cannot be looked up now. Vehicle codes still work.',
   },
 
   filter: {

@@ -3,7 +3,7 @@ import type { Refusal } from '@fleet/domain/refusal';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { Client } from '../client';
 
-export type ActionContext = Omit<Client, 'queue' | 'close'>;
+export type ActionContext = Omit<Client, 'queue' | 'routes' | 'close'>;
 
 /** One kind of work that the queue can carry. Its body is stored as JSON and outlives upgrades. */
 export interface ActionKind<Body extends { vehicleId: string }> {
