@@ -5,7 +5,7 @@ import { useFormat } from '../../i18n/format';
 import { refusalText } from '../../i18n/refusal-text';
 import { NotSentBadge } from '../../parts/report-row';
 import { Badge } from '../../ui/badge';
-import { commandIcons, CommandStateBadge } from '../../parts/command-look';
+import { commandIcons, CommandStateBadge } from '../../ui/command-look';
 import { ReportMark, reportStatusLook } from '../../ui/report-look';
 import { Row, type RowProps } from '../../ui/row';
 import { StatusMark } from '../../ui/status-badge';
