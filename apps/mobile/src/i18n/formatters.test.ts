@@ -43,6 +43,7 @@ test('a moment ahead of a slow clock is "just now"', () => {
 
 test("numbers, lengths and the clock follow the phone's settings", () => {
   const evening = new Date(2026, 4, 4, 21, 5);
+  expect(british.time(new Date(2026, 4, 4, 0, 5))).toBe('00:05');
   expect(formatIn('tr-TR').percent(57)).toBe('%57');
   expect(formatIn('de-DE').distance(1234)).toBe('1,2 km');
   expect([30, 2414].map(formatIn('en-US', { usesMiles: true }).distance)).toEqual([

@@ -26,10 +26,14 @@ export function createFormatters(t: TFunction, conventions: Conventions) {
 
   const number = numbers({ maximumFractionDigits: 1 });
   const share = numbers({ style: 'percent', maximumFractionDigits: 1 });
+  const hour12 =
+    uses24HourClock === null
+      ? new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12
+      : !uses24HourClock;
   const clock: Intl.DateTimeFormatOptions = {
-    hour: uses24HourClock ? '2-digit' : 'numeric',
+    hour: hour12 ? 'numeric' : '2-digit',
     minute: '2-digit',
-    ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
+    hourCycle: hour12 ? 'h12' : 'h23',
   };
 
   function distance(metres: number): string {

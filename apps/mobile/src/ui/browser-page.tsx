@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-// A phone has no page around the app: nothing to style, and no tab to close.
+// A phone has no page around the app: nothing to style, and no tab to name or close.
 
 export const PageStyles: () => ReactNode = () => null;
+
+export const usePageTitle: (title: string) => void = () => undefined;
 
 export const useUnloadWarning: (warn: boolean) => void = () => undefined;

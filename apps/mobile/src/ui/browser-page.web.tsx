@@ -1,4 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import type * as native from './browser-page';
 import { useTheme } from './theme';
 
@@ -12,6 +14,18 @@ export const PageStyles: typeof native.PageStyles = () => {
       :where(:focus-visible) { outline: 3px solid ${colors.focus}; outline-offset: 2px; }
     `}</style>
   );
+};
+
+export const usePageTitle: typeof native.usePageTitle = (title) => {
+  const appName = useTranslation().t('common.appName');
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    document.title = `${title} · ${appName}`;
+    return () => {
+      document.title = appName;
+    };
+  }, [isFocused, title, appName]);
 };
 
 export const useUnloadWarning: typeof native.useUnloadWarning = (warn) => {

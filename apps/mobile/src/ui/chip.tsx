@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { Key, keyLooks } from './key';
 import { Text } from './text';
-import { size, space } from './theme';
+import { size, space, useIsDesk } from './theme';
 
 interface Props {
   label: string;
@@ -45,8 +45,9 @@ export function Chip({ label, onPress, icon, selected, opens, disabled, style }:
   );
 }
 
-/** One line of chips, which scrolls out under the screen's margins. */
+/** One line of chips to swipe through. A mouse cannot swipe, so at a desk it wraps. */
 export function ChipRow({ children }: PropsWithChildren) {
+  if (useIsDesk()) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
   face: { gap: 6, paddingHorizontal: space.md },
   label: { fontSize: 15 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.sm },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, pointerEvents: 'box-none' },
   chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

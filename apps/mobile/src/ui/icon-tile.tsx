@@ -7,12 +7,13 @@ interface Props {
   fill: string;
   onFill: string;
   size?: number;
+  rim?: string;
 }
 
-export function IconTile({ icon, fill, onFill, size = 40 }: Props) {
+export function IconTile({ icon, fill, onFill, size = 40, rim }: Props) {
   const shape = { width: size, height: size, borderRadius: size / 4, backgroundColor: fill };
   return (
-    <View style={[styles.tile, shape]}>
+    <View style={[styles.tile, shape, rim !== undefined && { borderWidth: 1, borderColor: rim }]}>
       <Icon icon={icon} color={onFill} size={Math.round(size * 0.55)} />
     </View>
   );

@@ -12,7 +12,7 @@ import { radius, useTheme, type ColorName } from './theme';
 interface KeyLook {
   ink: ColorName;
   face: ColorName;
-  /** A key with no edge lies flat, and shows its face only while pressed. */
+  /** A key with no edge lies flat, and shows its face only under a finger or a mouse. */
   edge?: ColorName;
   outlined?: boolean;
 }
@@ -55,13 +55,14 @@ export function Key({ kind, travel = 4, style, faceStyle, children, ...rest }: P
       ]}
       {...rest}
     >
-      {({ pressed }) => (
+      {({ hovered, pressed }) => (
         <>
           {edge && <View style={[styles.edge, { top: depth, backgroundColor: colors[edge] }]} />}
           <View
             style={[
               styles.face,
-              (edge ?? pressed) && { backgroundColor: colors[face] },
+              (edge ?? (hovered || pressed)) && { backgroundColor: colors[face] },
+              hovered && kind === 'plain' && { backgroundColor: colors.hover },
               edge && outlined && { borderWidth: 1, borderColor: colors[edge] },
               pressed && { transform: [{ translateY: depth }] },
               faceStyle,

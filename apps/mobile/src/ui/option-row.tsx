@@ -31,8 +31,9 @@ export function OptionRow(props: Props) {
       accessibilityHint={hint}
       disabled={disabled}
       {...(!disabled && pressedBySpaceToo(onPress))}
-      style={({ pressed }) => [
+      style={({ hovered, pressed }) => [
         styles.row,
+        hovered && styles.hovered,
         highlighted && styles.highlighted,
         pressed && styles.pressed,
       ]}
@@ -66,6 +67,7 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineOffset: -3,
   },
   highlighted: { backgroundColor: colors.accentWash },
+  hovered: { backgroundColor: colors.hover },
   pressed: { backgroundColor: colors.sunken },
   disabled: { opacity: 0.4 },
   words: { flex: 1, gap: 2 },

@@ -48,7 +48,11 @@ export function Row(props: RowProps) {
         <Pressable
           role="button"
           onPress={() => onPress()}
-          style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+          style={({ hovered, pressed }) => [
+            styles.content,
+            hovered && styles.hovered,
+            pressed && styles.pressed,
+          ]}
         >
           {content}
           {!action && <Icon icon={ChevronRight} tone="outline" size={20} />}
@@ -74,6 +78,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.md,
     outlineOffset: -3,
   },
+  hovered: { backgroundColor: colors.hover },
   pressed: { backgroundColor: colors.sunken },
   words: { flex: 1, gap: 2 },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

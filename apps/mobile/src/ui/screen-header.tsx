@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from './browser-page';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { makeStyles, space } from './theme';
@@ -23,6 +24,7 @@ export function ScreenHeader(props: HeaderProps & { column: StyleProp<ViewStyle>
   const router = useRouter();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  usePageTitle(title);
 
   return (
     <View style={[styles.housing, { paddingTop: top }]}>

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
 import { pressedBySpaceToo } from './space-bar';
 import { Text } from './text';
-import { makeStyles, radius, size, space } from './theme';
+import { makeStyles, radius, size, space, useIsDesk } from './theme';
 
 interface Props<Value> {
   label: string;
@@ -14,8 +14,9 @@ interface Props<Value> {
 
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   const styles = useStyles();
+  const maxWidth = useIsDesk() ? options.length * 240 : undefined;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, { maxWidth }]}>
       {options.map((option) => {
         const chosen = option.value === value;
         const tone = chosen ? 'onFill' : 'inkMuted';

@@ -1,4 +1,4 @@
-import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { BottomSheetBackgroundProps, BottomSheetProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -70,7 +70,10 @@ export const bottomSheetDefaults = {
   backgroundComponent: Background,
   animationConfigs: { duration: 220 },
   keyboardBlurBehavior: 'restore',
-} as const;
+  // A sideways swipe belongs to a row of chips inside the sheet.
+  activeOffsetY: [-8, 8],
+  failOffsetX: [-12, 12],
+} satisfies Partial<BottomSheetProps>;
 
 const useStyles = makeStyles(({ colors }) => ({
   overlay: { flex: 1, justifyContent: 'center' },

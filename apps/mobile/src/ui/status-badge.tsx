@@ -2,7 +2,7 @@ import type { VehicleStatus } from '@fleet/domain/vehicle';
 import { useTranslation } from 'react-i18next';
 import { Badge } from './badge';
 import { IconTile } from './icon-tile';
-import { offlineFill, statusLook } from './status';
+import { offlineFill, statusLook, statusRim } from './status';
 
 export function StatusBadge({ status }: { status: VehicleStatus }) {
   const { t } = useTranslation();
@@ -20,5 +20,5 @@ interface MarkProps {
 export function StatusMark({ status, offline, size }: MarkProps) {
   const { icon, ...look } = statusLook[status];
   const { fill, onFill } = offline ? { fill: offlineFill, onFill: '#FFFFFF' } : look;
-  return <IconTile icon={icon} fill={fill} onFill={onFill} size={size} />;
+  return <IconTile icon={icon} fill={fill} onFill={onFill} size={size} rim={statusRim} />;
 }

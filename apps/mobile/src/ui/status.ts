@@ -32,6 +32,9 @@ export const statusLook: Record<VehicleStatus, ReturnType<typeof look>> = {
 /** A vehicle that is offline keeps its icon, in white, on this grey. */
 export const offlineFill = '#76858A';
 
+/** Around a status fill, it keeps black and brown visible at night. */
+export const statusRim = '#FFFFFF40';
+
 export const vehicleTypeIcons: Record<VehicleType, LucideIcon> = {
   scooter: Scooter,
   bicycle: Bike,

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from './text';
 import { makeStyles, size, space } from './theme';
@@ -33,7 +33,6 @@ interface RowProps<Item> {
 
 export function TableRow<Item>({ item, columns, onOpen }: RowProps<Item>) {
   const styles = useStyles();
-  const [hovered, setHovered] = useState(false);
   const cells = columns.map(({ title, render, flex = 1 }, index) => {
     const content = render(item);
     return (
@@ -60,9 +59,11 @@ export function TableRow<Item>({ item, columns, onOpen }: RowProps<Item>) {
     <Pressable
       role="row"
       onPress={() => onOpen(item)}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
-      style={({ pressed }) => [styles.row, hovered && styles.hovered, pressed && styles.pressed]}
+      style={({ hovered, pressed }) => [
+        styles.row,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+      ]}
     >
       {cells}
     </Pressable>
@@ -86,6 +87,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.sunken,
   },
   cell: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  hovered: { backgroundColor: colors.ground },
+  hovered: { backgroundColor: colors.hover },
   pressed: { backgroundColor: colors.sunken },
 }));

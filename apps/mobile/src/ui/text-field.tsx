@@ -1,5 +1,5 @@
 import { FieldError } from './field-error';
-import { Stack } from './stack';
+import { Labelled } from './labelled';
 import { Text } from './text';
 import { TextInput, type InputProps } from './text-input';
 import { makeStyles, radius, size, space, typography, useTheme } from './theme';
@@ -14,10 +14,7 @@ export function TextField({ label, hint, error, style, ...input }: TextFieldProp
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <Stack gap="xs">
-      <Text aria-hidden variant="label" tone="inkMuted">
-        {label}
-      </Text>
+    <Labelled label={label}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -39,7 +36,7 @@ export function TextField({ label, hint, error, style, ...input }: TextFieldProp
           {hint}
         </Text>
       ) : null}
-    </Stack>
+    </Labelled>
   );
 }
 

@@ -1,9 +1,11 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 const lightColors = {
   ground: '#E9EFEE',
   surface: '#FFFFFF',
   sunken: '#DCE6E5',
+  hover: '#F1F6F5',
   line: '#BCCCCB',
   outline: '#6B8589',
   ink: '#082429',
@@ -37,6 +39,7 @@ const darkColors: Colors = {
   ground: '#06181C',
   surface: '#0E2A30',
   sunken: '#092126',
+  hover: '#14353C',
   line: '#27494F',
   outline: '#62868B',
   ink: '#EDF6F5',
@@ -67,8 +70,8 @@ export interface Theme {
   colors: Colors;
 }
 
-const lightTheme: Theme = { dark: false, colors: lightColors };
-const darkTheme: Theme = { dark: true, colors: darkColors };
+export const lightTheme: Theme = { dark: false, colors: lightColors };
+export const darkTheme: Theme = { dark: true, colors: darkColors };
 
 /** What a badge or a banner means: the colour of its text, and of the wash behind it. */
 export const tones = {
@@ -96,8 +99,11 @@ export const typography = {
   label: { fontFamily: 'Archivo_700Bold', fontSize: 13, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 
+/** One listener for all. In a browser, a part with its own can miss the switch to night. */
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** Builds a style sheet once for each theme, and returns the hook that picks between them. */

@@ -5,18 +5,20 @@ import { useFonts } from 'expo-font';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { I18nProvider } from '../i18n/i18n-provider';
 import { PageStyles } from './browser-page';
 import { ConfirmProvider } from './confirm';
-import { useTheme } from './theme';
+import { darkTheme, lightTheme, ThemeContext } from './theme';
 import { ToastHost } from './toast';
 
 const fonts = { Archivo_500Medium, Archivo_700Bold, Archivo_800ExtraBold };
 
 export function UiProvider({ children }: PropsWithChildren) {
-  const { colors, dark } = useTheme();
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const { colors, dark } = theme;
   const [fontsLoaded, fontError] = useFonts(fonts);
   const navigationTheme = useMemo(
     () => ({
@@ -28,17 +30,19 @@ export function UiProvider({ children }: PropsWithChildren) {
   );
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
-      <SafeAreaProvider>
-        <ThemeProvider value={navigationTheme}>
-          <I18nProvider>
-            <StatusBar style="light" />
-            <PageStyles />
-            <ConfirmProvider>{(fontsLoaded || fontError) && children}</ConfirmProvider>
-          </I18nProvider>
-        </ThemeProvider>
-      </SafeAreaProvider>
-      <ToastHost />
-    </GestureHandlerRootView>
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
+        <SafeAreaProvider>
+          <ThemeProvider value={navigationTheme}>
+            <I18nProvider>
+              <StatusBar style="light" />
+              <PageStyles />
+              <ConfirmProvider>{(fontsLoaded || fontError) && children}</ConfirmProvider>
+            </I18nProvider>
+          </ThemeProvider>
+        </SafeAreaProvider>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 }

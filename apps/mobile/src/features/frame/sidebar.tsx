@@ -1,5 +1,4 @@
 import { Link, usePathname, useSegments } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,20 +45,15 @@ function SidebarLink({ href, label, icon, Count }: Section) {
   const styles = useStyles();
   const pathname = usePathname();
   const segments: string[] = useSegments();
-  const [hovered, setHovered] = useState(false);
   const isCurrent = pathname === href || pathname.startsWith(`${href}/`);
-  const tone = isCurrent || hovered ? 'onHousing' : 'onHousingMuted';
+  const tone = isCurrent ? 'onHousing' : 'onHousingMuted';
 
   // A section takes the place of the one before it, but the tabs stay underneath with their map.
   return (
     <Link href={href} dismissTo={!segments.includes('(tabs)')} asChild>
-      <Pressable
-        aria-current={isCurrent ? 'page' : undefined}
-        onHoverIn={() => setHovered(true)}
-        onHoverOut={() => setHovered(false)}
-      >
-        {({ pressed }) => (
-          <View style={[styles.link, (isCurrent || pressed) && styles.current]}>
+      <Pressable aria-current={isCurrent ? 'page' : undefined}>
+        {({ hovered, pressed }) => (
+          <View style={[styles.link, (isCurrent || hovered || pressed) && styles.current]}>
             <Icon icon={icon} tone={tone} />
             <Text variant="strong" tone={tone} style={styles.label}>
               {t(label)}

@@ -115,7 +115,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.key,
   },
   selected: { backgroundColor: colors.housingRaised },
-  count: { position: 'absolute', top: -2, left: '56%' },
+  count: { position: 'absolute', top: -6, left: '60%' },
   socket: {
     width: 86,
     marginTop: -20,

@@ -42,7 +42,11 @@ export function BatteryChart({ stats: { byBattery }, open }: { stats: Stats; ope
                 value,
               })}
               onPress={() => open.vehicles({ batteryMin: min, batteryMax: max })}
-              style={({ pressed }) => [styles.bucket, pressed && styles.pressed]}
+              style={({ hovered, pressed }) => [
+                styles.bucket,
+                hovered && styles.hovered,
+                pressed && styles.pressed,
+              ]}
             >
               <View style={{ flexGrow: 1 - share }} />
               <Text variant="title" centered>
@@ -73,6 +77,7 @@ const useStyles = makeStyles(({ colors }) => ({
   panel: { flexGrow: 1 },
   chart: { flexGrow: 1, minHeight: 200, flexDirection: 'row' },
   bucket: { flex: 1, borderRadius: radius.badge },
+  hovered: { backgroundColor: colors.hover },
   pressed: { backgroundColor: colors.accentWash },
   column: {
     minHeight: 4,

@@ -2,15 +2,15 @@ import { severities } from '@fleet/domain/report';
 import type { Stats } from '@fleet/domain/stats';
 import { taskTypes } from '@fleet/domain/task';
 import { useTranslation } from 'react-i18next';
+import { severityLook } from '../../ui/report-look';
 import { Inline } from '../../ui/stack';
-import { useIsDesk, useTheme } from '../../ui/theme';
+import { tones, useIsDesk, useTheme } from '../../ui/theme';
 import { Breakdown, FigureKey, Share } from './figure-key';
 import type { Links } from './use-links';
 
 export function HeadlineFigures({ stats, open }: { stats: Stats; open: Links }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const severityColors = { high: colors.danger, medium: colors.caution, low: colors.outline };
 
   return (
     <Inline wrap gap={useIsDesk() ? 'lg' : 'md'} align="stretch">
@@ -41,7 +41,7 @@ export function HeadlineFigures({ stats, open }: { stats: Stats; open: Links }) 
           parts={[...severities].reverse().map((severity) => ({
             label: t(`reports.severity.${severity}`),
             count: stats.openReportsBySeverity[severity],
-            color: severityColors[severity],
+            color: colors[tones[severityLook[severity].tone].ink],
           }))}
         />
       </FigureKey>

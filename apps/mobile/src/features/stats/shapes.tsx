@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { statusRim } from '../../ui/status';
 import { makeStyles, useTheme } from '../../ui/theme';
 
 interface Props {
@@ -45,12 +46,11 @@ export function Ring({ share, color, size }: Props & { size: number }) {
 
 const useStyles = makeStyles(({ colors, dark }) => ({
   track: { height: 10, borderRadius: 3, backgroundColor: dark ? colors.ground : colors.sunken },
-  // The rim keeps a black or a brown bar visible at night.
   bar: {
     height: 10,
     minWidth: 4,
     borderRadius: 3,
     borderWidth: dark ? 1 : 0,
-    borderColor: '#FFFFFF55',
+    borderColor: statusRim,
   },
 }));

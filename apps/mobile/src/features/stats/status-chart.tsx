@@ -36,7 +36,11 @@ export function StatusChart({ stats, open }: { stats: Stats; open: Links }) {
               role="button"
               aria-label={t('stats.figure', { label, value: format.number(count) })}
               onPress={() => open.vehicles({ statuses: [status] })}
-              style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+              style={({ hovered, pressed }) => [
+                styles.row,
+                hovered && styles.hovered,
+                pressed && styles.pressed,
+              ]}
             >
               <StatusMark status={status} size={36} />
               <Stack grow gap="xs">
@@ -65,9 +69,11 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    padding: space.sm,
+    paddingVertical: 6,
+    paddingRight: space.sm,
     paddingLeft: space.lg,
     outlineOffset: -3,
   },
+  hovered: { backgroundColor: colors.hover },
   pressed: { backgroundColor: colors.accentWash },
 }));
