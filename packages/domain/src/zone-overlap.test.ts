@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { encroaches } from './zone-overlap';
+
+/** A strip from one longitude to another, in hundredths of a degree. */
+function strip(west: number, east: number) {
+  const lats = [0, 0, 0.01, 0.01, 0];
+  return {
+    type: 'Polygon',
+    coordinates: [[west, east, east, west, west].map((lon, n) => [lon / 100, lats[n]])],
+  };
+}
+
+test.each([
+  ['a neighbour with a common border', strip(4, 8), undefined, false],
+  ['a new zone that covers some of it', strip(3, 8), undefined, true],
+  ['an overlap that stays as it was', strip(3, 9), strip(3, 8), false],
+  ['an overlap that grows', strip(2, 8), strip(3, 8), true],
+  ['a zone that shrinks until it wins the overlap', strip(3, 5), strip(3, 8), true],
+])('%s', (_, after, before, expected) => {
+  expect(encroaches(strip(0, 4), after, before)).toBe(expected);
+});
