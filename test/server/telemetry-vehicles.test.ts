@@ -156,6 +156,20 @@ test('every message of a group counts, and each change keeps its facts', async (
   ]);
 });
 
+test('a large group keeps each device’s messages in order', async ({ server, street }) => {
+  const platform = iotPlatform(server);
+  const fleet = [street.vehicle, await server.seed.vehicle(), await server.seed.vehicle()];
+  const levels = [...Array(400).fill(50), 14, 4, 90];
+  await platform.post(
+    levels.flatMap((battery) => fleet.map((each) => platform.message(each, { battery }))),
+  );
+  expect((await street.changes()).map(({ to }) => to)).toEqual([
+    'available',
+    'needs_charging',
+    'low_battery',
+  ]);
+});
+
 test('outside every zone, a vehicle stays with its last unit', async ({ street }) => {
   await street.send(east, offset({ north: 20_000 }));
   expect(await street.current()).toMatchObject({ zoneId: null, unitId: street.other.unit.id });

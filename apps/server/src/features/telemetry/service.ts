@@ -16,31 +16,57 @@ import {
 } from './tracked-vehicles';
 import { ZoneIndex } from './zone-index';
 
-const unknownDevice = { reason: 'deviceId: not registered to a vehicle' };
-const unknownCommand = { reason: 'commandId: no such command was sent to this device' };
+/** From this size a group is written as two halves, so that Node and PostgreSQL work at once. */
+const halvedFromMessages = 1000;
 
 /** Makes the function that commits one group of messages. It says which of them were rejected. */
 export function telemetryWriter({ db, clock, fleet, log }: App) {
   const zones = new ZoneIndex();
   const partitions = new KnownPartitions(db);
 
-  return async (messages: TelemetryMessage[]): Promise<(Rejection | undefined)[]> => {
+  async function commit(messages: TelemetryMessage[]) {
+    await partitions.cover(messages.filter((message) => 'ts' in message));
+    const { changed, rejected } = await db
+      .transaction()
+      .execute(async (tx) => write(tx, messages, await zones.hold(tx), clock.now()));
+    fleet.takeTelemetry(changed.map(toReportedState));
+    return rejected;
+  }
+
+  return async (group: TelemetryMessage[]): Promise<(Rejection | undefined)[]> => {
+    const commits = (group.length < halvedFromMessages ? [group] : halves(group)).map(commit);
     try {
-      await partitions.cover(messages.filter((message) => 'ts' in message));
-      const { changed, outcomes } = await db
-        .transaction()
-        .execute(async (tx) => writeGroup(tx, messages, await zones.hold(tx), clock.now()));
-      fleet.takeTelemetry(changed.map(toReportedState));
-      return outcomes;
+      const rejected = new Set((await Promise.all(commits)).flat());
+      return group.map((message) => (rejected.has(message) ? rejectionOf(message) : undefined));
     } catch (err) {
       log.error({ err }, 'Could not store telemetry');
+      // The next group must not overtake a half that is still running.
+      await Promise.allSettled(commits);
       partitions.forget();
       throw err;
     }
   };
 }
 
-async function writeGroup(tx: Database, messages: TelemetryMessage[], locate: Locate, now: Date) {
+/** A device's messages stay together, and in order. */
+function halves(group: TelemetryMessage[]): TelemetryMessage[][] {
+  const [left, right]: [TelemetryMessage[], TelemetryMessage[]] = [[], []];
+  const halfOf = new Map<string, TelemetryMessage[]>();
+  for (const message of group) {
+    const half = halfOf.get(message.deviceId) ?? (left.length > right.length ? right : left);
+    halfOf.set(message.deviceId, half);
+    half.push(message);
+  }
+  return [left, right].filter((half) => half.length > 0);
+}
+
+function rejectionOf(message: TelemetryMessage): Rejection {
+  return 'commandId' in message
+    ? { reason: 'commandId: no such command was sent to this device' }
+    : { reason: 'deviceId: not registered to a vehicle' };
+}
+
+async function write(tx: Database, messages: TelemetryMessage[], locate: Locate, now: Date) {
   const readings = messages.filter((message) => 'ts' in message);
   const acknowledgements = messages.filter((message) => 'commandId' in message);
 
@@ -53,11 +79,7 @@ async function writeGroup(tx: Database, messages: TelemetryMessage[], locate: Lo
   const unasked = await takeAcknowledgements(tx, acknowledgements, now);
   if (unregistered.length) await noteUnregistered(tx, unregistered, now);
 
-  const outcomes = messages.map((message) => {
-    if ('commandId' in message) return unasked.has(message) ? unknownCommand : undefined;
-    return byDevice.has(message.deviceId) ? undefined : unknownDevice;
-  });
-  return { changed, outcomes };
+  return { changed, rejected: [...unregistered, ...unasked] };
 }
 
 /** Every reading counts, in order of arrival: 4% and then 50% is not the same as 50%. */
