@@ -16,7 +16,7 @@ export function DeviceKeys({ vehicles, run }: { vehicles: readonly Vehicle[]; ru
 
   const isMeant = (kind: Exclude<DeviceCommandKind, 'lock'>) =>
     confirm({
-      title: t(`scan.run.ask.${kind}`, { count: vehicles.length, code: vehicles[0]?.qrCode }),
+      title: t(`scan.run.ask.${kind}`, { count: vehicles.length, code: vehicles[0]?.qrCode ?? '' }),
       message: t(`scan.run.warning.${kind}`),
       confirmLabel: t(`scan.command.${kind}`),
     });
