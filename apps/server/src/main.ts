@@ -4,6 +4,8 @@ import { readSettings, settings, type Config } from './config';
 import { exitWithAdvice } from './core/advice';
 import { createServer } from './server';
 
+const finishRequestsMs = 10_000;
+
 try {
   const config: Config = {
     ...readSettings(settings, process.env),
@@ -12,7 +14,11 @@ try {
   };
   const { http } = await createServer(config, (db) => realPorts(config, db));
   await http.listen({ host: config.HOST, port: config.PORT });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void http.close());
+  const stop = () => {
+    setTimeout(() => http.server.closeAllConnections(), finishRequestsMs).unref();
+    void http.close();
+  };
+  process.once('SIGINT', stop).once('SIGTERM', stop);
 } catch (error) {
   exitWithAdvice(error);
 }

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { pino } from 'pino';
 import type { App } from './app';
@@ -5,6 +6,7 @@ import type { Config } from './config';
 import { ChangeListener } from './core/change-listener';
 import { answerError } from './core/http';
 import { startJobs } from './core/jobs';
+import { securityHeaders } from './core/security-headers';
 import { trpcRoutes } from './core/trpc-routes';
 import { webAppRoutes } from './core/web-app-routes';
 import { connect, type Database } from './db/connect';
@@ -12,6 +14,7 @@ import { migrate } from './db/migrate';
 import { associationRoutes } from './features/auth/association-routes';
 import { CommandCourier } from './features/commands/courier';
 import { LiveFleet } from './features/fleet/live-fleet';
+import { observeRequests } from './features/health/metrics';
 import { healthRoutes } from './features/health/routes';
 import { photoRoutes } from './features/photos/routes';
 import { Census } from './features/stats/census';
@@ -44,6 +47,7 @@ export async function createServer(
     loggerInstance: log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
+    requestTimeout: 300_000,
     routerOptions: { maxParamLength: 1000 },
   });
   // Fastify runs these last to first.
@@ -69,10 +73,22 @@ export async function createServer(
 
 async function addRoutes(http: FastifyInstance, app: App): Promise<void> {
   http.setErrorHandler(answerError);
-  await http.register((scope) => trpcRoutes(scope, app, appRouter));
-  await http.register((scope) => telemetryRoutes(scope, app));
+  observeRequests(http, app);
   healthRoutes(http, app);
   associationRoutes(http, app);
+  await http.register((scope) => telemetryRoutes(scope, app));
+  await http.register((scope) => staffRoutes(scope, app));
+}
+
+/** In a scope of their own, so that telemetry does not pay for what browsers and phones need. */
+async function staffRoutes(http: FastifyInstance, app: App): Promise<void> {
+  await securityHeaders(http, app.config);
+  await http.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: 3 },
+  });
+  await http.register((scope) => trpcRoutes(scope, app, appRouter));
   await http.register((scope) => photoRoutes(scope, app));
   if (app.config.webRoot) await webAppRoutes(http, app.config.webRoot);
 }
