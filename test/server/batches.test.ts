@@ -168,6 +168,20 @@ test('a batch’s tasks follow its assignee, and one given to another leaves it'
   ).toMatchObject({ vehicle: { status: 'collected', holderId: omar.id } });
 });
 
+test('a late Done counts after its task has been given to someone else', async ({ server }) => {
+  const { lead, omar, pia, vehicles, newBatch } = await crewOf(server);
+  const { batch } = await newBatch(vehicles, { type: 'collection', assigneeId: omar.id });
+  const { id, taskId } = batch.items[0];
+  await lead.api.tasks.assign.mutate({ id: taskId, assigneeId: pia.id });
+
+  expect(
+    await omar.api.batchItems.update.mutate({ ...action(), id, taskId, state: 'done' }),
+  ).toMatchObject({
+    task: { status: 'done', assigneeId: omar.id },
+    vehicle: { holderId: omar.id },
+  });
+});
+
 test('batches stay inside the scope of whoever asks', async ({ server }) => {
   const ours = await crewOf(server, { vehicleCount: 1 });
   const theirs = await crewOf(server, { vehicleCount: 0 });

@@ -97,7 +97,13 @@ export type ItemOutcome = z.infer<typeof itemOutcomeSchema>;
 
 /** An item is named by its id, or by its batch and its vehicle. */
 export const batchItemUpdateSchema = itemOutcomeSchema
-  .safeExtend({ id: id.optional(), batchId: id.optional(), vehicleId: id.optional() })
+  .safeExtend({
+    id: id.optional(),
+    batchId: id.optional(),
+    vehicleId: id.optional(),
+    /** With it, a late Done still counts when the task has since left the batch. */
+    taskId: id.nullish(),
+  })
   .refine((item) => item.id ?? (item.batchId && item.vehicleId), {
     error: 'Give id, or batchId and vehicleId',
     path: ['id'],

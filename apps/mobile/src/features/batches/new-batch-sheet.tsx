@@ -48,6 +48,7 @@ export function NewBatchSheet({ type, vehicles, onCreated, onClose }: Props) {
   const values = useWatch({ control });
   const [field, setField] = useState<AssignmentField | 'unitId'>();
   const [skipped, setSkipped] = useState<string>();
+  const sheet = { open: true, dirty: Boolean(values.assigneeId ?? values.dueAt), onClose };
 
   const save = (draft: boolean) =>
     void handleSubmit((fields) =>
@@ -64,7 +65,7 @@ export function NewBatchSheet({ type, vehicles, onCreated, onClose }: Props) {
       setField(undefined);
     };
     return field === 'unitId' ? (
-      <Sheet open title={t('batches.field.unit')} onClose={onClose}>
+      <Sheet {...sheet} title={t('batches.field.unit')}>
         <ChoiceList
           label={t('batches.field.unit')}
           options={inTreeOrder(units).map(({ id, name }) => ({ value: id, label: name }))}
@@ -73,16 +74,15 @@ export function NewBatchSheet({ type, vehicles, onCreated, onClose }: Props) {
         />
       </Sheet>
     ) : (
-      <Sheet open title={t(assignmentTitles[field])} onClose={onClose}>
+      <Sheet {...sheet} title={t(assignmentTitles[field])}>
         <AssignmentChoices work={values} field={field} onChange={choose} />
       </Sheet>
     );
   }
   return (
     <Sheet
-      open
+      {...sheet}
       title={t(`batches.name.${type}`)}
-      onClose={onClose}
       footer={
         <>
           <Button

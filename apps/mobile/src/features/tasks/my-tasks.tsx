@@ -10,12 +10,17 @@ import { Panel } from '../../ui/panel';
 import { EmptyState } from '../../ui/states';
 import { TaskList } from './task-list';
 
+/** The newest. More would push the tasks out of view. */
+const batchesShown = 3;
+
 export function MyTasks() {
   const { t } = useTranslation();
   const router = useRouter();
   const myId = useMe().id;
   const query = useMyTasks();
-  const batches = useActiveBatches().filter(({ assigneeId }) => assigneeId === myId);
+  const batches = useActiveBatches()
+    .filter(({ assigneeId }) => assigneeId === myId)
+    .slice(0, batchesShown);
 
   const header = batches.length > 0 && (
     <Panel flush>

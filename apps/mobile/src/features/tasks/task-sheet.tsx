@@ -1,5 +1,5 @@
 import { canLead } from '@fleet/domain/staff';
-import { isOpen, type Task } from '@fleet/domain/task';
+import { isOpen, nextStep, type Task } from '@fleet/domain/task';
 import { useRouter, type Href } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -34,7 +34,9 @@ interface Props {
 
 export function TaskSheet({ task, onClose }: Props) {
   const { t } = useTranslation();
-  const isLead = canLead(useMe());
+  const me = useMe();
+  // A colleague's task can be completed too, but that is not what the sheet is for.
+  const completeKind = nextStep(task, me.id) ? 'trigger' : 'plain';
   const actions = useLeadActions('tasks', task.id);
   const [field, setField] = useState<AssignmentField>();
 
@@ -57,7 +59,7 @@ export function TaskSheet({ task, onClose }: Props) {
       open
       title={taskName(t, task)}
       onClose={onClose}
-      footer={isOpen(task) && <StepButton kind="trigger" task={task} step="done" />}
+      footer={isOpen(task) && <StepButton kind={completeKind} task={task} step="done" />}
     >
       <Inline wrap>
         <TaskStatusBadge task={task} />
@@ -66,7 +68,7 @@ export function TaskSheet({ task, onClose }: Props) {
       </Inline>
       {task.note ? <Text>{task.note}</Text> : null}
       <Links task={task} onClose={onClose} />
-      {isLead && isOpen(task) && <LeadKeys work={task} actions={actions} onEdit={setField} />}
+      {canLead(me) && isOpen(task) && <LeadKeys work={task} actions={actions} onEdit={setField} />}
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import {
   type TaskStep,
 } from '@fleet/domain/task';
 import { useTranslation } from 'react-i18next';
+import { useVehicle } from '../../data/fleet';
 import { useMe } from '../../data/me';
 import { useWorkActions } from '../../data/use-work-actions';
 import { useFormat } from '../../i18n/format';
@@ -34,12 +35,16 @@ interface Props {
 export function TaskRow({ task, detail, onPress }: Props) {
   const { t } = useTranslation();
   const myId = useMe().id;
+  const format = useFormat();
   const step = nextStep(task, myId);
+  const batteryPct =
+    useVehicle(task.type === 'charge' ? task.vehicleId : undefined)?.batteryPct ?? null;
+  const battery = batteryPct !== null && format.percent(batteryPct);
   const assignee = task.assigneeId !== myId && (task.assigneeName ?? t('tasks.assignee.none'));
   return (
     <Row
       title={taskName(t, task)}
-      subtitle={[detail, assignee].filter(Boolean).join(' · ')}
+      subtitle={[battery, detail, assignee].filter(Boolean).join(' · ')}
       leading={<TaskMark task={task} />}
       action={step && <StepButton task={task} step={step} />}
       onPress={onPress}

@@ -25,8 +25,8 @@ export const updateTask: ActionKind<TaskUpdate & Effect> = {
 export const updateBatchItem: ActionKind<
   ItemOutcome & Effect & { id: string; taskId: string | null }
 > = {
-  async send({ id, state, skipReason }, envelope, context) {
-    const update = { id, state, skipReason, ...envelope() };
+  async send({ id, taskId, state, skipReason }, envelope, context) {
+    const update = { id, taskId, state, skipReason, ...envelope() };
     await storeWorkChange(context, await context.api.batchItems.update.mutate(update));
     return undefined;
   },

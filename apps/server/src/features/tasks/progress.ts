@@ -40,8 +40,9 @@ export function updateTask(actor: Actor, app: App, input: TaskUpdate & ActionEnv
 export function updateBatchItem(actor: Actor, app: App, input: BatchItemUpdate & ActionEnvelope) {
   return performNotifying(actor, app, input, async (tx, doneAt, notify) => {
     const item = await findItem(actor, tx, input);
-    if (!item?.taskId) return refuse(item?.isSeen ? 'batchNotActive' : 'notFound');
-    const task = await lockTask(tx, item.taskId, latelyInScope(actor, app));
+    const taskId = item?.taskId ?? (input.state === 'done' ? input.taskId : undefined);
+    if (!taskId) return refuse(item?.isSeen ? 'batchNotActive' : 'notFound');
+    const task = await lockTask(tx, taskId, latelyInScope(actor, app));
     if (!task) return refuse('notFound');
     if (input.state === 'done') return advance(actor, app, tx, task, 'done', { doneAt, notify });
 

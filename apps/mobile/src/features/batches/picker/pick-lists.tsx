@@ -14,7 +14,7 @@ import { Badge } from '../../../ui/badge';
 import { BatteryBadge } from '../../../ui/battery-badge';
 import { Button, type Action } from '../../../ui/button';
 import { OptionRow } from '../../../ui/option-row';
-import { Inline, Stack } from '../../../ui/stack';
+import { Inline } from '../../../ui/stack';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { makeStyles, size, space } from '../../../ui/theme';
@@ -130,10 +130,10 @@ function PickList({ selection, vehicles, action }: Props) {
               onPress={() => selection.toggle(vehicle)}
               leading={<TickMark checked={selection.ids.has(vehicle.id)} />}
               trailing={
-                <Stack gap="xs" align="flex-end">
-                  <BatteryBadge percent={vehicle.batteryPct} />
+                <Inline gap="xs">
                   {inBatches.has(vehicle.id) && <Badge label={t('batches.pick.inBatch')} />}
-                </Stack>
+                  <BatteryBadge percent={vehicle.batteryPct} />
+                </Inline>
               }
             />
           </View>
