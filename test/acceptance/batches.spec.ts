@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser-test';
 import { crewOf } from '../support/crew';
-
-const keysOf = (scope) => (name) => scope.getByRole('button', { name, exact: true });
+import { keysOf } from '../support/keys';
 
 test('8. Batch conflict and completion', async ({ server, page, open }) => {
   const { lead, vehicles, newBatch } = await crewOf(server, { vehicleCount: 2 });

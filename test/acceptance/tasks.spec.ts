@@ -1,12 +1,13 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser-test';
 import { crewOf } from '../support/crew';
+import { keysOf } from '../support/keys';
 
 test('a lead creates, reassigns and cancels a task', async ({ server, page, open }) => {
   const { lead, pia, vehicles, newTask } = await crewOf(server);
   const dueAt = new Date(Date.now() - 2 * 3_600_000).toISOString();
   await newTask(vehicles[0], { dueAt });
-  const key = (name) => page.getByRole('button', { name, exact: true });
+  const key = keysOf(page);
 
   await open(lead, '/tasks');
   await expect(key(/^Charge V1.*overdue/)).toBeVisible();
@@ -48,7 +49,7 @@ test('tasks and batch items are worked offline, on screens never opened before',
   const { batch } = await newBatch([v1, v2], { type: 'collection', assigneeId: omar.id });
   await newTask(v3);
   const contested = await newTask(v4);
-  const key = (name) => page.getByRole('button', { name, exact: true });
+  const key = keysOf(page);
 
   const carried = [/tasks\.list/, /batches\.active/].map((path) => page.waitForResponse(path));
   await open(omar, '/more');

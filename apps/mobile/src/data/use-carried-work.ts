@@ -1,7 +1,7 @@
 /** The work that the phone carries, so that it is there without a signal. */
 import type { Task } from '@fleet/domain/task';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { pendingWork } from '../sync/pending-work';
 import { myTasksKey } from '../sync/work-cache';
 import { useIsOffline } from './connection';
@@ -12,6 +12,8 @@ import { useClient, useTRPC } from './root';
 
 /** Every colleague's every tap changes the unit's work, so unseen lists are read again at leisure. */
 const refreshEveryMs = 20_000;
+/** When no change has been announced. */
+const trustedForMs = 600_000;
 
 /** Mounted once, from sign-in on. */
 export function useKeepWorkCarried(): void {
@@ -23,16 +25,21 @@ export function useKeepWorkCarried(): void {
   // New work of one's own cannot wait: the signal may end at the depot's gate.
   const myBatchIds = [...new Set(mine.map(({ batchId }) => batchId))].sort().join();
   const myNewestTask = Math.max(...mine.map(({ id }) => Number(id)));
+  const lastRead = useRef<Promise<unknown>>(Promise.resolve());
 
   useEffect(() => {
     if (isOffline) return;
+    // One after another: a read that joined one in flight could miss what it was made for.
     const refresh = (staleTime: number) => {
-      void queryClient.prefetchQuery(trpc.tasks.list.queryOptions({}, { staleTime }));
-      void queryClient.prefetchQuery(trpc.batches.active.queryOptions(undefined, { staleTime }));
+      lastRead.current = lastRead.current.then(() =>
+        Promise.allSettled([
+          queryClient.query(trpc.tasks.list.queryOptions({}, { staleTime })),
+          queryClient.query(trpc.batches.active.queryOptions(undefined, { staleTime })),
+        ]),
+      );
     };
     refresh(0);
-    // Only an announced change makes them stale.
-    const timer = setInterval(() => refresh(Infinity), refreshEveryMs);
+    const timer = setInterval(() => refresh(trustedForMs), refreshEveryMs);
     return () => clearInterval(timer);
   }, [queryClient, trpc, isOffline, myBatchIds, myNewestTask]);
 }

@@ -20,7 +20,6 @@ import { StepButton, TaskStatusBadge } from '../../parts/work/task-row';
 import { useLeadActions } from '../../parts/work/use-lead-actions';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Panel } from '../../ui/panel';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
