@@ -1,3 +1,4 @@
+import { findByCode } from '@fleet/domain/find-by-code';
 import type { Address } from '@fleet/domain/address';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { Panel } from '../../ui/panel';
 import { SearchField } from '../../ui/search-field';
 import { floating, radius } from '../../ui/theme';
 import { AddressRows } from './address-rows';
-import { findByCode } from './find-by-code';
 import { useAddressSearch } from './use-address-search';
 
 interface Props {

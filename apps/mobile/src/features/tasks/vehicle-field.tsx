@@ -1,3 +1,4 @@
+import { findByCode } from '@fleet/domain/find-by-code';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -16,8 +17,6 @@ interface Props {
   /** An empty id takes the choice back. */
   onChange: (vehicleId: string) => void;
 }
-
-const offeredAtMost = 5;
 
 export function VehicleField({ vehicle, error, onChange }: Props) {
   const { t } = useTranslation();
@@ -45,10 +44,8 @@ function CodeSearch({ error, onChange }: Omit<Props, 'vehicle'>) {
   const { t } = useTranslation();
   const vehicles = useVehicles();
   const [search, setSearch] = useState('');
-  const code = search.trim().toUpperCase();
-  const found = (code ? vehicles.filter(({ qrCode }) => qrCode.includes(code)) : [])
-    .sort((a, b) => a.qrCode.length - b.qrCode.length)
-    .slice(0, offeredAtMost);
+  const code = search.trim();
+  const found = code ? findByCode(vehicles, code) : [];
 
   return (
     <>
