@@ -13,12 +13,28 @@ const inDevApp = execa({
   stdin: 'ignore',
   stderr: 'inherit',
   buffer: false,
-  // Without these, Expo's CLI calls home, searches the local network and opens a browser.
-  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
+  env: {
+    // Without these, Expo's CLI calls home, searches the local network and opens a browser.
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+    BROWSER: 'none',
+    // Or else the map's code is bundled only while the first visitor stares at an empty screen.
+    EXPO_NO_METRO_LAZY: '1',
+  },
 });
 
 /** A proxy for every socket would take the API's too. */
 const socketPaths = ['/hot', '/message', '/inspector', '/expo-dev-plugins'];
+
+/** The API's WebSocket plugin assumes that every socket is its own, and warns of each that is not. */
+function keepApiToItsSockets({ server }: FastifyInstance): void {
+  const listeners = server.listeners('upgrade') as ((...upgrade: unknown[]) => void)[];
+  server.removeAllListeners('upgrade').on('upgrade', (request, ...rest) => {
+    if (socketPaths.some((path) => request.url?.startsWith(path))) return;
+    for (const listener of listeners) listener(request, ...rest);
+  });
+}
 
 /** Expo's bundler for `dev/mobile`. It ends with this process, and this process with it. */
 export class Metro {
@@ -42,6 +58,7 @@ export class Metro {
   /** Passes on whatever the server does not answer, so that the app and the API share an origin. */
   async serveThrough(http: FastifyInstance): Promise<void> {
     const options = { upstream: this.url, undici: { headersTimeout: 0, bodyTimeout: 0 } };
+    keepApiToItsSockets(http);
     await http.register(proxy, options);
     for (const prefix of socketPaths) {
       await http.register(proxy, { ...options, prefix, rewritePrefix: prefix, websocket: true });

@@ -8,6 +8,8 @@ import type { Message } from './uplink';
 
 const pctPerKm = 3.6;
 const pctPerIdleHour = 0.3;
+/** What a battery keeps back for the modem. */
+const reservePct = 1;
 
 interface Ride {
   speedKmh: number;
@@ -112,6 +114,7 @@ export class Device {
   }
 
   private drain(pct: number): void {
-    if (this.batteryPct !== null) this.batteryPct = Math.max(0, this.batteryPct - pct);
+    if (this.batteryPct !== null)
+      this.batteryPct = Math.max(Math.min(reservePct, this.batteryPct), this.batteryPct - pct);
   }
 }

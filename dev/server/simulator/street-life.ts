@@ -1,4 +1,4 @@
-import { emptyBelowPct, lowBelowPct } from '@fleet/domain/battery';
+import { lowBelowPct } from '@fleet/domain/battery';
 import { hasPosition } from '@fleet/domain/geo';
 import { Random } from '@fleet/domain/random';
 import { isHeld } from '@fleet/domain/vehicle';
@@ -18,6 +18,7 @@ export interface Pace {
 
 /** Above this, an unseen crew swaps batteries, so that a town left running never goes flat. */
 const mostLowShare = 0.13;
+const leastPctToRent = 10;
 
 const isBelow = ({ batteryPct }: Device, pct: number) => batteryPct !== null && batteryPct < pct;
 
@@ -104,7 +105,7 @@ export class StreetLife {
   }
 
   private offerRide(device: Device, now: number): void {
-    if (!this.isFree(device) || isBelow(device, emptyBelowPct + 1)) return;
+    if (!this.isFree(device) || isBelow(device, leastPctToRent)) return;
     const path = this.city.ridePath(device.position, this.random);
     if (path.length > 0) device.startRide(path, this.random.integer(13, 22), now);
   }
