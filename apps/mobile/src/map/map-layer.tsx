@@ -14,6 +14,7 @@ export const MapSource = engine.Source;
 
 type MapLayerProps = LayerStyle & { level: Level; onPress?: FeaturePressHandler };
 
+/** Phones read any list that starts with a string as an expression, so wrap others in `literal`. */
 export function MapLayer({ level, onPress, ...style }: MapLayerProps) {
   const { pressTargets } = useEnclosingMap();
 

@@ -86,6 +86,7 @@ export function MapView(props: MapViewProps) {
               onMove={onMove}
               onMoveEnd={onMoveEnd}
               onPress={(event) => void press(event)}
+              pressableLayerIds={() => Array.from(pressTargets, ({ layerId }) => layerId)}
               onStyleError={dropBaseMap}
             >
               {props.children}

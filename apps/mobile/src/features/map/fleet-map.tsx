@@ -17,7 +17,7 @@ import { MapView, type MapHandle } from '../../map/map-view';
 import { SetupNotice } from '../../parts/setup-notice';
 import { StaffLayer } from '../../parts/staff-layer';
 import { VehicleFilterChips } from '../../parts/vehicle-filter-chips';
-import { floating, space, useIsDesk } from '../../ui/theme';
+import { space, useIsDesk } from '../../ui/theme';
 import { EmptyMapNotice } from './empty-map-notice';
 import { FleetLayer } from './fleet-layer';
 import { MapKeys } from './map-keys';
@@ -25,6 +25,7 @@ import { MapPanels, type Listing } from './map-panels';
 import { MapSearch } from './map-search';
 import { SelectedPin } from './selected-pin';
 import { useCameraRules } from './use-camera-rules';
+import { useFloating } from './use-floating';
 import { useMapParams } from './use-map-params';
 import { useNearest } from './use-nearest';
 
@@ -38,6 +39,7 @@ export function FleetMap() {
   const isDesk = useIsDesk();
   const isInFront = useIsFocused();
   const insets = useSafeAreaInsets();
+  const floating = useFloating();
   const map = useRef<MapHandle>(null);
   const [bounds, setBounds] = useState<Bounds>();
   const [hasMovedByHand, setHasMovedByHand] = useState(false);

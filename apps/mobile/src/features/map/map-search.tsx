@@ -8,9 +8,10 @@ import { useClient } from '../../data/root';
 import { VehicleRow } from '../../parts/vehicle-row';
 import { Panel } from '../../ui/panel';
 import { SearchField } from '../../ui/search-field';
-import { floating, radius } from '../../ui/theme';
+import { radius } from '../../ui/theme';
 import { AddressRows } from './address-rows';
 import { useAddressSearch } from './use-address-search';
+import { useFloating } from './use-floating';
 
 interface Props {
   onSelectVehicle: (id: string) => void;
@@ -23,6 +24,7 @@ interface Props {
 export function MapSearch({ onSelectVehicle, onSelectAddress, children }: Props) {
   const { t } = useTranslation();
   const { fleet } = useClient();
+  const floating = useFloating();
   const [text, setText] = useState('');
   const isSearching = text.trim() !== '';
   const vehicles = isSearching ? findByCode(fleet.all(), text) : [];
@@ -56,7 +58,7 @@ export function MapSearch({ onSelectVehicle, onSelectAddress, children }: Props)
         maxLength={120}
         onChangeText={setText}
         onSubmitEditing={pickFirst}
-        style={styles.box}
+        style={[floating, styles.box]}
       />
       {isSearching ? (
         <ScrollView
@@ -64,7 +66,7 @@ export function MapSearch({ onSelectVehicle, onSelectAddress, children }: Props)
           aria-label={t('map.search.results')}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          style={[styles.box, styles.results]}
+          style={[floating, styles.box, styles.results]}
         >
           <Panel flush>
             {vehicles.map((vehicle) => (
@@ -81,6 +83,6 @@ export function MapSearch({ onSelectVehicle, onSelectAddress, children }: Props)
 }
 
 const styles = StyleSheet.create({
-  box: { ...floating, maxWidth: 480 },
+  box: { maxWidth: 480 },
   results: { flexGrow: 0, maxHeight: 340, borderRadius: radius.key },
 });

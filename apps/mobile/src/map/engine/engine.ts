@@ -41,6 +41,8 @@ export interface CanvasProps {
   onMove: (camera: Camera) => void;
   onMoveEnd: (camera: Camera, byHand: boolean) => void;
   onPress: (press: MapPress) => void;
+  /** The layers over which a mouse pointer becomes a hand. */
+  pressableLayerIds: () => string[];
   onStyleError: () => void;
   children: ReactNode;
 }

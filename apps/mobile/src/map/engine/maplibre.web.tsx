@@ -16,17 +16,25 @@ function toCamera({ latitude, longitude, zoom }: MapLibre.ViewState): Camera {
   return { center: { lat: latitude, lon: longitude }, zoom };
 }
 
+function featuresNear({ target: map, point: { x, y } }: MapLibre.MapMouseEvent, ids: string[]) {
+  const reach: [MapLibre.PointLike, MapLibre.PointLike] = [
+    [x - pressReach, y - pressReach],
+    [x + pressReach, y + pressReach],
+  ];
+  // While a new style loads, the app's layers are gone for a moment.
+  const layers = ids.filter((id) => map.getLayer(id));
+  return layers.length ? map.queryRenderedFeatures(reach, { layers }) : [];
+}
+
 function Canvas({ camera, padding: { bottom = 0, left = 0 }, ...props }: CanvasProps) {
-  function press({ lngLat, point: { x, y }, target, originalEvent }: MapLibre.MapLayerMouseEvent) {
+  const [isOverFeature, setIsOverFeature] = useState(false);
+
+  function press(event: MapLibre.MapMouseEvent) {
     // A click on a marker bubbles up to the map.
-    if (originalEvent.target !== target.getCanvas()) return;
-    const reach: [MapLibre.PointLike, MapLibre.PointLike] = [
-      [x - pressReach, y - pressReach],
-      [x + pressReach, y + pressReach],
-    ];
+    if (event.originalEvent.target !== event.target.getCanvas()) return;
     props.onPress({
-      position: { lat: lngLat.lat, lon: lngLat.lng },
-      featuresIn: (id) => Promise.resolve(target.queryRenderedFeatures(reach, { layers: [id] })),
+      position: { lat: event.lngLat.lat, lon: event.lngLat.lng },
+      featuresIn: (id) => Promise.resolve(featuresNear(event, [id])),
     });
   }
 
@@ -52,6 +60,10 @@ function Canvas({ camera, padding: { bottom = 0, left = 0 }, ...props }: CanvasP
       onMove={({ viewState }) => props.onMove(toCamera(viewState))}
       onMoveEnd={({ viewState, originalEvent }) =>
         props.onMoveEnd(toCamera(viewState), Boolean(originalEvent))
+      }
+      cursor={isOverFeature ? 'pointer' : undefined}
+      onMouseMove={(event) =>
+        setIsOverFeature(featuresNear(event, props.pressableLayerIds()).length > 0)
       }
       onClick={press}
       onError={({ target, error }) => {

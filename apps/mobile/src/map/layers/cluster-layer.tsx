@@ -2,10 +2,9 @@ import type { Position } from '@fleet/domain/geo';
 import { isOffline, type Vehicle } from '@fleet/domain/vehicle';
 import { useMemo } from 'react';
 import { useFormat } from '../../i18n/format';
-import { useTheme } from '../../ui/theme';
 import { featureCollection, pointFeature } from '../features';
 import { MapLayer, MapSource } from '../map-layer';
-import { ringRadius } from '../pins/pin-art';
+import { pinColors, ringRadius } from '../pins/pin-art';
 import { ringOf, ringSegments, segmentImageName } from '../pins/pin-looks';
 import { alwaysShownIcon, alwaysShownText } from './symbols';
 
@@ -24,7 +23,6 @@ const scaleFor = (count: number) => 0.66 + 0.17 * String(count).length;
 
 /** A count inside a ring that shows the share of each status. */
 export function ClusterLayer({ clusters, nowMs, onPress }: ClusterLayerProps) {
-  const { colors } = useTheme();
   const format = useFormat();
 
   const data = useMemo(
@@ -54,8 +52,9 @@ export function ClusterLayer({ clusters, nowMs, onPress }: ClusterLayerProps) {
           type="circle"
           paint={{
             'circle-radius': ['*', ['get', 'scale'], ringRadius + 4.5],
-            'circle-color': colors.surface,
-            'circle-stroke-color': colors.line,
+            'circle-color': pinColors.rim,
+            'circle-stroke-color': pinColors.shade,
+            'circle-stroke-opacity': 0.28,
             'circle-stroke-width': 1,
           }}
           onPress={({ properties }) => {
@@ -84,7 +83,7 @@ export function ClusterLayer({ clusters, nowMs, onPress }: ClusterLayerProps) {
           level="labels"
           type="symbol"
           layout={{ ...alwaysShownText, 'text-field': ['get', 'count'], 'text-size': 14 }}
-          paint={{ 'text-color': colors.ink }}
+          paint={{ 'text-color': pinColors.figure }}
         />
       </MapSource>
     </>

@@ -44,7 +44,7 @@ export function VehicleLayer({ vehicles, onPress, onPressGroup }: VehicleLayerPr
     const isOneSpot = cluster.every((vehicle) => distanceM(vehicle, cluster[0]) < sameSpotM);
     const bounds = boundsOf(cluster);
     if (isOneSpot && onPressGroup) onPressGroup(cluster);
-    else if (bounds) map.show({ bounds, maxZoom: Math.min(window.zoom + 2, zooms.max) });
+    else if (bounds) map.show({ bounds, maxZoom: Math.min(window.zoom + 2.5, zooms.max) });
   }
 
   if (!map.hasPinImages) return null;

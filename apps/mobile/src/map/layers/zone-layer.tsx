@@ -38,7 +38,11 @@ export const ZoneLayer = memo(function ZoneLayer({ zones, id = 'zones', color }:
           id={`${id}-fills`}
           level="areas"
           type="fill"
-          paint={{ 'fill-color': tint, 'fill-opacity': 0.06 }}
+          paint={{
+            'fill-color': tint,
+            // Close up, a fill covers the whole screen and only dulls the streets.
+            'fill-opacity': ['interpolate', ['linear'], ['zoom'], 11, 0.09, 15, 0.02],
+          }}
         />
         <MapLayer
           id={`${id}-outlines`}
@@ -57,7 +61,7 @@ export const ZoneLayer = memo(function ZoneLayer({ zones, id = 'zones', color }:
             'text-field': ['get', 'name'],
             'text-font': mapFont,
             'text-size': 15,
-            'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+            'text-variable-anchor': ['literal', ['center', 'top', 'bottom', 'left', 'right']],
             'text-radial-offset': 1.2,
           }}
           paint={{ 'text-color': tint, 'text-halo-color': colors.surface, 'text-halo-width': 2 }}
