@@ -1,0 +1,74 @@
+import { expect } from '@playwright/test';
+import { test } from '../support/browser-test';
+import { crewOf } from '../support/crew';
+import { changeStatus, reportIssue } from '../support/kerb-steps';
+
+const offlineBanner = /^Offline – last updated \d\d:\d\d$/;
+
+test('Check 10: offline work arrives in order, and a command is refused', async ({
+  server,
+  page,
+  context,
+  open,
+}) => {
+  const { omar, vehicles } = await crewOf(server);
+  const { id } = vehicles[0];
+  const rows = (table) => server.app.db.selectFrom(table).selectAll().orderBy('id').execute();
+  await open(omar, `/vehicles/${id}`);
+  await expect(page.getByRole('heading', { name: 'Available' })).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(page.getByText(offlineBanner)).toBeVisible();
+  await page.getByRole('button', { name: 'Lock', exact: true }).click();
+  await expect(page.getByText('Commands need a connection.')).toBeVisible();
+  await changeStatus(page, 'To collect');
+  await expect(page.getByRole('heading', { name: 'To collect' })).toBeVisible();
+  await reportIssue(page);
+  await expect(page.getByRole('heading', { name: 'Needs maintenance' })).toBeVisible();
+  await page.getByRole('button', { name: '2 unsent' }).click();
+  await expect(page.getByText(/^(Status|Report): /)).toHaveText([/To collect/, /Brake/]);
+  expect(await rows('statusChanges')).toEqual([]);
+
+  await context.setOffline(false);
+  await expect(page.getByText('Everything is sent')).toBeVisible();
+  expect(await rows('statusChanges')).toMatchObject([
+    { from: 'available', to: 'to_collect', cause: 'staff' },
+    { from: 'to_collect', to: 'needs_maintenance', cause: 'report' },
+  ]);
+  expect(await rows('reports')).toHaveLength(1);
+  expect(await rows('commands')).toEqual([]);
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('The app starts with no connection, and keeps work that is then refused', async ({
+    server,
+    page,
+    context,
+    open,
+  }) => {
+    const { omar, pia, vehicles, newTask } = await crewOf(server);
+    const task = await newTask(vehicles[0]);
+    await open(omar, `/vehicles/${vehicles[0].id}`);
+    await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+    await context.setOffline(true);
+    await page.getByRole('button', { name: 'Accept' }).click();
+    await pia.api.tasks.update.mutate({
+      id: task.id,
+      status: 'accepted',
+      actionId: crypto.randomUUID(),
+      ageMs: 0,
+    });
+    await page.reload();
+    await expect(page.getByText(offlineBanner)).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'V1' })).toBeVisible();
+    await expect(page.getByRole('button', { name: '1 unsent' })).toBeVisible();
+
+    await context.setOffline(false);
+    await page.getByRole('button', { name: '1 needs attention' }).click();
+    await expect(page.getByRole('main').getByRole('alert')).toContainText('Pia');
+  });
+});
