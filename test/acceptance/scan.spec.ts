@@ -58,6 +58,7 @@ async function enter(page, code) {
 
 async function type(page, code) {
   await key(page, 'Type a code').click();
+  await expect(page.getByLabel('Vehicle code')).toBeFocused();
   await enter(page, code);
 }
 
@@ -152,6 +153,7 @@ test('offline, codes still resolve, commands are refused and a status can be que
 
   await context.setOffline(true);
   await expect(page.getByText(/Offline – last updated/)).toBeVisible();
+  await key(page, 'Scan more').click();
   await type(page, sticker('M4X8'));
   await expect(scanned(page)).toHaveText([/K7Q2/, /M4X8/]);
   await key(page, 'Lock').click();
@@ -166,6 +168,28 @@ test('offline, codes still resolve, commands are refused and a status can be que
   await expect.poll(() => statusOf(street.b)).toBe('collected');
   expect(await statusOf(street.a)).toBe('collected');
   expect(platform.received).toEqual([]);
+});
+
+test('a lead adds the list to a batch, and is told what was left out', async ({
+  page,
+  open,
+  street,
+}) => {
+  const { lead, a, b, c } = street;
+  const batchOf = (type, { id, unitId }) =>
+    lead.api.batches.create.mutate({ type, unitId, vehicleIds: [id] });
+  await batchOf('maintenance', a);
+  const { batch } = await batchOf('charging', c);
+
+  await open(lead, '/scan?mode=bulk');
+  await type(page, 'K7Q2');
+  await type(page, 'M4X8');
+  await key(page, 'Add to batch').click();
+  await key(page.getByRole('dialog'), /Charging/).click();
+
+  await expect(page.getByText('K7Q2 is already in an active batch.')).toBeVisible();
+  const { items } = await lead.api.batches.get.query({ id: batch.id });
+  expect(items.map(({ vehicleId }) => vehicleId)).toEqual([c.id, b.id]);
 });
 
 test.describe('with the camera denied', () => {

@@ -43,7 +43,8 @@ export function useCommandRun(sent: SentCommands | undefined, keep: (sent?: Sent
   );
 
   function send(request: CommandRequest, earlierIds: string[] = []) {
-    if (isOffline) return setTriedOffline(true);
+    setTriedOffline(isOffline);
+    if (isOffline) return;
     if (earlierIds.length === 0) keep(undefined);
     sending.mutate(request, {
       onSuccess(command) {

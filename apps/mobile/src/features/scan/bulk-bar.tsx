@@ -60,9 +60,12 @@ export function BulkBar({ vehicles, run, sheet, setSheet }: Props) {
   }
 
   async function setStatus({ status, note }: StatusChoice) {
-    if (!isOffline) return run.send({ kind: 'set_status', vehicleIds, payload: status, note });
-    if (!(await offerQueue())) return;
-    const refusal = queueStatus(vehicles, { status, note });
+    if (!isOffline) run.send({ kind: 'set_status', vehicleIds, payload: status, note });
+    else if (await offerQueue()) queue({ status, note });
+  }
+
+  function queue(choice: StatusChoice) {
+    const refusal = queueStatus(vehicles, choice);
     if (refusal) toast.error(refusalText(refusal));
     else toast.done(t('vehicle.status.saved'));
   }

@@ -1,11 +1,11 @@
-import { maxCommandVehicles } from '@fleet/domain/command';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCommandRun } from '../../data/use-command-run';
+import { useCommandRun, type SentCommands } from '../../data/use-command-run';
 import { CodeScanner } from '../../parts/code-scanner/code-scanner';
+import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { Stack } from '../../ui/stack';
@@ -23,10 +23,14 @@ export function ScanScreen() {
   const takeScan = useTakeScan(list);
   const run = useCommandRun(list.sent, list.setSent);
   const [sheet, setSheet] = useState<BulkSheet>();
+  const [reviewed, setReviewed] = useState<SentCommands>();
 
   const isBulk = list.mode === 'bulk';
   const count = list.vehicles.length;
   const latest = isBulk ? list.vehicles.at(-1) : undefined;
+  const hasNewResults = run.isSending || (list.sent !== undefined && list.sent !== reviewed);
+  // A phone has room for the camera or for the results, but not for both.
+  const isReviewing = !isDesk && latest !== undefined && hasNewResults;
   const bar = <BulkBar vehicles={list.vehicles} run={run} sheet={sheet} setSheet={setSheet} />;
 
   return (
@@ -39,7 +43,7 @@ export function ScanScreen() {
       footer={isBulk && !isDesk && bar}
     >
       <Stack gap={isDesk ? 'xl' : 'md'} style={[styles.fill, isDesk && styles.sideBySide]}>
-        <Stack gap="md" grow={isDesk} style={!isBulk && styles.fill}>
+        <Stack gap="md" grow={isDesk} style={!isReviewing && styles.fill}>
           <Segmented
             label={t('scan.mode.label')}
             options={[
@@ -49,19 +53,20 @@ export function ScanScreen() {
             value={list.mode}
             onChange={list.setMode}
           />
-          <CodeScanner
-            onText={takeScan}
-            paused={sheet !== undefined}
-            caption={
-              latest &&
-              t('scan.list.running', {
-                total: count,
-                limit: maxCommandVehicles,
-                code: latest.qrCode,
-              })
-            }
-            style={isDesk ? styles.deskFinder : styles.fill}
-          />
+          {isReviewing ? (
+            <Button
+              label={t('scan.list.more')}
+              icon={ScanLine}
+              onPress={() => setReviewed(list.sent)}
+            />
+          ) : (
+            <CodeScanner
+              onText={takeScan}
+              paused={sheet !== undefined}
+              caption={latest && t('scan.list.running', { total: count, code: latest.qrCode })}
+              style={isDesk ? styles.deskFinder : styles.fill}
+            />
+          )}
         </Stack>
         {isBulk && (
           <Stack grow={isDesk}>

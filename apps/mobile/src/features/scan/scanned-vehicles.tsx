@@ -11,6 +11,7 @@ import { CommandStateBadge } from '../../ui/command-look';
 import { IconButton } from '../../ui/icon-button';
 import { Panel } from '../../ui/panel';
 import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
 import type { ScanList } from './use-scan-list';
 
 interface Props {
@@ -43,7 +44,7 @@ export function ScannedVehicles({ list: { vehicles, remove }, results }: Props) 
             <View key={vehicle.id} role="listitem">
               <VehicleRow
                 vehicle={vehicle}
-                detail={result?.failure && refusalText(result.failure)}
+                detail={result && ''}
                 trailing={result && <CommandStateBadge state={result.state} />}
                 onPress={() => router.push(`/vehicles/${vehicle.id}`)}
                 action={
@@ -54,7 +55,13 @@ export function ScannedVehicles({ list: { vehicles, remove }, results }: Props) 
                     onPress={() => remove(vehicle.id)}
                   />
                 }
-              />
+              >
+                {result?.failure && (
+                  <Text variant="label" tone="danger">
+                    {refusalText(result.failure)}
+                  </Text>
+                )}
+              </VehicleRow>
             </View>
           );
         })}

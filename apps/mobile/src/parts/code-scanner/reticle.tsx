@@ -11,8 +11,13 @@ export function Reticle() {
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" fill="none" strokeLinecap="round">
-        <Path d={corners} stroke={colors.scrim} strokeWidth={4.5} />
-        <Path d={corners} stroke={colors.onHousing} strokeWidth={2.5} />
+        <Path d={corners} stroke={colors.scrim} strokeWidth={7} vectorEffect="non-scaling-stroke" />
+        <Path
+          d={corners}
+          stroke={colors.onHousing}
+          strokeWidth={4}
+          vectorEffect="non-scaling-stroke"
+        />
       </Svg>
     </View>
   );

@@ -53,7 +53,7 @@ export function telemetryRoutes(http: FastifyInstance, app: App): Promise<void> 
 function listIn(body: Buffer): unknown[] | undefined {
   try {
     const json: unknown = JSON.parse(body.toString());
-    return Array.isArray(json) ? json : [json];
+    return Array.isArray(json) ? (json as unknown[]) : [json];
   } catch {
     return undefined;
   }
