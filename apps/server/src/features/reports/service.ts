@@ -1,10 +1,11 @@
 import { refuse } from '@fleet/domain/refusal';
 import type { ReportFilter } from '@fleet/domain/report';
+import { branchIds } from '@fleet/domain/unit-tree';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { toPage } from '../../core/page';
-import { reachedUnitIds } from '../../core/scope';
+import { anyOf } from '../../db/any-of';
 import { selectReports, selectSteps } from './queries';
 
 const pageSize = 50;
@@ -40,8 +41,9 @@ export async function listReports(
   if (vehicleId) query = query.where('reports.vehicleId', '=', vehicleId);
   if (zoneId) query = query.where('vehicleStates.zoneId', '=', zoneId);
   if (unitId) {
-    const family = reachedUnitIds(sql`select ${unitId}::bigint`, sql.lit('lead'));
-    query = query.where('vehicleStates.unitId', '=', sql<string>`any(${family})`);
+    // Given the ids themselves, the planner knows how few vehicles a unit may have.
+    const units = await db.selectFrom('units').select(['id', 'parentUnitId']).execute();
+    query = query.where('vehicleStates.unitId', '=', anyOf(branchIds(units, unitId)));
   }
   if (cursor) {
     query = query.where(sql<boolean>`(reports.created_at, reports.id) <

@@ -2,7 +2,7 @@ import { statusAfterReport, type Severity } from '@fleet/domain/report';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { Actor } from '../../core/actor';
 import type { Database } from '../../db/connect';
-import { addToHistory, writeStatus } from './write-status';
+import { vehicleAfter, writeStatuses, type StatusWrite } from './write-status';
 
 /**
  * What filing or reopening a report does to its locked vehicle. It competes with no change by hand:
@@ -17,13 +17,12 @@ export async function holdForReport(
   const status = statusAfterReport(vehicle.status, severity);
   if (status === vehicle.status) return vehicle;
 
-  await addToHistory(tx, vehicle, {
-    from: vehicle.status,
-    to: status,
-    cause: 'report',
-    staffId: actor.id,
-    sessionId: actor.sessionId,
-    at,
-  });
-  return writeStatus(tx, vehicle, { status, holderId: null, batteryStatusByHand: false });
+  const author = { staffId: actor.id, sessionId: actor.sessionId };
+  const write: StatusWrite = {
+    vehicle,
+    history: [{ from: vehicle.status, to: status, cause: 'report', at, ...author }],
+    state: { status, holderId: null, batteryStatusByHand: false },
+  };
+  await writeStatuses(tx, [write]);
+  return vehicleAfter(write);
 }
