@@ -30,6 +30,51 @@ test('the tabs and the sidebar reach the sections, from a link or a wrong addres
     await at(path);
     await expect(link).toHaveAttribute('aria-current', 'page');
   }
+
+  await test.step('no part stays light when night falls', async () => {
+    await page.emulateMedia({ colorScheme: 'dark' });
+    const fills = () =>
+      page
+        .locator('div')
+        .evaluateAll((all) => all.map((div) => getComputedStyle(div).backgroundColor));
+    await expect.poll(fills).not.toContain('rgb(255, 255, 255)');
+    expect(await fills()).not.toContain('rgb(233, 239, 238)');
+  });
+
   await page.getByRole('button', { name: 'Back' }).click();
   await at('/');
+});
+
+test('typed text is not lost without a question, in a sheet or on a screen', async ({
+  server,
+  page,
+  open,
+}) => {
+  const { unit, zone } = await server.seed.district();
+  const vehicle = await server.seed.vehicle(zone);
+  const press = (name) => page.getByRole('button', { name, exact: true }).click();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await open(await server.signedIn('operator', [unit]), `/vehicles/${vehicle.id}`);
+
+  await press('Change status');
+  await page.getByRole('textbox').pressSequentially('Bent stand');
+  await page.keyboard.press('Escape');
+  await press('Keep editing');
+  await expect(page.getByRole('textbox')).toHaveValue('Bent stand');
+  await expect(page.getByRole('button', { name: 'Save status' })).toBeInViewport({ ratio: 1 });
+  await press('Close');
+  await press('Discard');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await press('Report issue');
+  await page.getByRole('textbox').fill('Loose lever');
+  await page.goBack();
+  await press('Keep editing');
+  await expect(page).toHaveURL(/report$/);
+
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await expect(page.getByRole('textbox')).toHaveValue('Loose lever');
+  await page.getByRole('link', { name: 'Stats' }).click();
+  await press('Discard');
+  await expect(page).toHaveTitle('Stats · Fleet Ops');
 });
