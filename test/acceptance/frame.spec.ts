@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
 import { appUrl, test } from '../support/browser-test';
 
+/** `page.goBack` would wait for a navigation that the app may hold back. */
+async function pressBrowserBack(page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
 test('the tabs and the sidebar reach the sections, from a link or a wrong address too', async ({
   server,
   page,
@@ -68,10 +75,14 @@ test('typed text is not lost without a question, in a sheet or on a screen', asy
 
   await press('Report issue');
   await page.getByRole('textbox').fill('Loose lever');
-  await page.goBack();
+  await pressBrowserBack(page);
   await press('Keep editing');
   await expect(page).toHaveURL(/report$/);
+  await pressBrowserBack(page);
+  await press('Discard');
 
+  await press('Report issue');
+  await page.getByRole('textbox').fill('Loose lever');
   await page.setViewportSize({ width: 1440, height: 900 });
   await expect(page.getByRole('textbox')).toHaveValue('Loose lever');
   await page.getByRole('link', { name: 'Stats' }).click();

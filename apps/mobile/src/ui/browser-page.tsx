@@ -6,4 +6,4 @@ export const PageStyles: () => ReactNode = () => null;
 
 export const usePageTitle: (title: string) => void = () => undefined;
 
-export const useUnloadWarning: (warn: boolean) => void = () => undefined;
+export const useBrowserExitGuard: (active: boolean, ask: (leave: () => void) => void) => void = () => undefined;

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type * as native from './browser-page';
 import { useTheme } from './theme';
@@ -28,11 +28,23 @@ export const usePageTitle: typeof native.usePageTitle = (title) => {
   }, [isFocused, title, appName]);
 };
 
-export const useUnloadWarning: typeof native.useUnloadWarning = (warn) => {
+export const useBrowserExitGuard: typeof native.useBrowserExitGuard = (active, ask) => {
+  const isFocused = useIsFocused();
+
+  // The router follows the browser's own Back without asking the screen that it removes.
+  const holdBack = useEffectEvent((event: NavigateEvent) => {
+    const { navigationType, userInitiated, cancelable, destination } = event;
+    if (!isFocused || navigationType !== 'traverse' || !userInitiated || !cancelable) return;
+    event.preventDefault();
+    ask(() => navigation.traverseTo(destination.key));
+  });
+
   useEffect(() => {
-    if (!warn) return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [warn]);
+    if (!active) return;
+    const listening = new AbortController();
+    const { signal } = listening;
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+    if ('navigation' in window) navigation.addEventListener('navigate', holdBack, { signal });
+    return () => listening.abort();
+  }, [active]);
 };

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnloadWarning } from './browser-page';
+import { useBrowserExitGuard } from './browser-page';
 import { useConfirm } from './confirm';
 
 export function useConfirmDiscard() {
@@ -27,7 +27,7 @@ export function useDiscardGuard(dirty: boolean) {
   const confirmDiscard = useConfirmDiscard();
   const saved = useRef(false);
 
-  useUnloadWarning(dirty);
+  useBrowserExitGuard(dirty, confirmDiscard);
   usePreventRemove(dirty, ({ data }) => {
     const proceed = () => navigation.dispatch(data.action);
     if (saved.current) proceed();

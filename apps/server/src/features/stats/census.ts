@@ -61,15 +61,16 @@ async function takeCount({ db, clock, fleet }: Sources): Promise<Count> {
     countTasksDoneToday(db, now),
   ]);
 
-  const places = new Map<string, Count['places'][number]>();
+  // Two levels, because a joined key for each vehicle costs more than counting it.
+  const byZone = new Map<string | null, Map<string | null, Stats>>();
+  const places: Count['places'] = [];
   function statsAt({ unitId, zoneId }: Place): Stats {
-    const key = `${unitId ?? ''}/${zoneId ?? ''}`;
-    let place = places.get(key);
-    if (!place) {
-      place = { unitId, zoneId, stats: emptyStats() };
-      places.set(key, place);
-    }
-    return place.stats;
+    const known = byZone.get(zoneId)?.get(unitId);
+    if (known) return known;
+    const stats = emptyStats();
+    byZone.set(zoneId, new Map(byZone.get(zoneId)).set(unitId, stats));
+    places.push({ unitId, zoneId, stats });
+    return stats;
   }
 
   for (const vehicle of fleet.vehicles()) countVehicle(statsAt(vehicle), vehicle, now.getTime());
@@ -81,7 +82,7 @@ async function takeCount({ db, clock, fleet }: Sources): Promise<Count> {
     statsAt(row).tasksDoneToday += row.total;
     statsAt(row).tasksDoneTodayByType[row.type] += row.total;
   }
-  return { units, zones, places: [...places.values()] };
+  return { units, zones, places };
 }
 
 const total = sql<number>`count(*)::integer`.as('total');
