@@ -3,7 +3,7 @@ import { id } from './fields';
 import { hasPosition } from './geo';
 import { severities, type Severity } from './report';
 import { taskTypes, type TaskType } from './task';
-import { isOffline, vehicleStatuses, type Vehicle, type VehicleStatus } from './vehicle';
+import { vehicleStatuses, type Vehicle, type VehicleStatus } from './vehicle';
 
 /** A unit includes those of its descendants that the person sees. */
 export const statsFilterSchema = z.object({ unitId: id.optional(), zoneId: id.optional() });
@@ -50,18 +50,20 @@ export function emptyStats(): Stats {
   };
 }
 
-/** A vehicle that has never given a position is neither in a zone nor outside one. */
-export function countVehicle(stats: Stats, vehicle: Vehicle, nowMs: number): void {
+/**
+ * Counts a vehicle in or out of every figure but `offline`, which depends on the time. One that has
+ * never given a position is neither in a zone nor outside.
+ */
+export function countVehicle(stats: Stats, vehicle: Vehicle, by: 1 | -1): void {
   const { zoneId, status, batteryPct } = vehicle;
   if (zoneId === null) {
-    if (hasPosition(vehicle)) stats.outsideZones += 1;
+    if (hasPosition(vehicle)) stats.outsideZones += by;
     return;
   }
   const bucket = batteryBuckets.find(({ max }) => batteryPct !== null && batteryPct <= max);
-  stats.inZones += 1;
-  stats.byStatus[status] += 1;
-  stats.byBattery[bucket?.name ?? 'unknown'] += 1;
-  if (isOffline(vehicle, nowMs)) stats.offline += 1;
+  stats.inZones += by;
+  stats.byStatus[status] += by;
+  stats.byBattery[bucket?.name ?? 'unknown'] += by;
 }
 
 function addCounts<Key extends string>(sum: Record<Key, number>, part: Record<Key, number>) {

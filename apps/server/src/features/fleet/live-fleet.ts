@@ -32,6 +32,8 @@ export type ReportedState = Pick<
 export class LiveFleet {
   /** The open subscriptions, by session and watch id. */
   readonly watches = new Map<string, FleetWatch>();
+  /** They hear every change, with no scope applied. Add one before `open` to hear the first load. */
+  readonly listeners = new Set<Pick<FleetWatch, 'hear'>>();
 
   private readonly byId = new Map<string, Vehicle>();
   private readonly digest = new Digest();
@@ -128,6 +130,7 @@ export class LiveFleet {
   }
 
   private publish(changes: VehicleChange[]): void {
+    for (const listener of this.listeners) listener.hear(changes);
     for (const watch of this.watches.values()) watch.hear(changes);
   }
 

@@ -1,32 +1,30 @@
-import { countVehicle, emptyStats, type Stats } from '@fleet/domain/stats';
+import { emptyStats, type Stats } from '@fleet/domain/stats';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Database } from '../../db/connect';
 import { isDoneToday } from '../tasks/queries';
+import { placeKey, VehicleTally, type Place, type PlaceStats } from './vehicle-tally';
 
 type Sources = Pick<App, 'db' | 'clock' | 'fleet' | 'changes'>;
-
-interface Place {
-  unitId: string | null;
-  zoneId: string | null;
-}
 
 /** With no scope applied. */
 interface Count {
   units: { id: string; parentUnitId: string | null }[];
   zones: { id: string; unitId: string }[];
-  places: (Place & { stats: Stats })[];
+  places: PlaceStats[];
 }
 
 /** A count serves for 50 times as long as it took: a small fleet's is always fresh. */
 const lifetimeFactor = 50;
 const longestLifetimeMs = 2500;
 
-/** Counts the whole fleet by place, once for all subscribers, and only while there are any. */
+/** The figures of every place, gathered once for all subscribers and only while there are any. */
 export class Census {
+  private readonly vehicles = new VehicleTally();
   private latest?: { count: Promise<Count>; goodUntil: number };
 
   constructor(private readonly app: Sources) {
+    app.fleet.listeners.add(this.vehicles);
     app.changes.on('change', ({ topic }) => {
       if (topic === 'zones' || topic === 'units') this.latest = undefined;
     });
@@ -38,7 +36,7 @@ export class Census {
 
     const latest = {
       goodUntil: Infinity,
-      count: takeCount(this.app).finally(() => {
+      count: takeCount(this.app, this.vehicles).finally(() => {
         const lifetime = (this.nowMs() - startedAt) * lifetimeFactor;
         latest.goodUntil = this.nowMs() + Math.min(lifetime, longestLifetimeMs);
       }),
@@ -52,7 +50,7 @@ export class Census {
   }
 }
 
-async function takeCount({ db, clock, fleet }: Sources): Promise<Count> {
+async function takeCount({ db, clock }: Sources, vehicles: VehicleTally): Promise<Count> {
   const now = clock.now();
   const [units, zones, openReports, doneTasks] = await Promise.all([
     db.selectFrom('units').select(['id', 'parentUnitId']).execute(),
@@ -61,19 +59,14 @@ async function takeCount({ db, clock, fleet }: Sources): Promise<Count> {
     countTasksDoneToday(db, now),
   ]);
 
-  // Two levels, because a joined key for each vehicle costs more than counting it.
-  const byZone = new Map<string | null, Map<string | null, Stats>>();
-  const places: Count['places'] = [];
+  const places = new Map(vehicles.read(now).map((place) => [placeKey(place), place]));
   function statsAt({ unitId, zoneId }: Place): Stats {
-    const known = byZone.get(zoneId)?.get(unitId);
-    if (known) return known;
-    const stats = emptyStats();
-    byZone.set(zoneId, new Map(byZone.get(zoneId)).set(unitId, stats));
-    places.push({ unitId, zoneId, stats });
-    return stats;
+    const key = placeKey({ unitId, zoneId });
+    const place = places.get(key) ?? { unitId, zoneId, stats: emptyStats() };
+    places.set(key, place);
+    return place.stats;
   }
 
-  for (const vehicle of fleet.vehicles()) countVehicle(statsAt(vehicle), vehicle, now.getTime());
   for (const row of openReports) {
     statsAt(row).openReports += row.total;
     statsAt(row).openReportsBySeverity[row.severity] += row.total;
@@ -82,7 +75,7 @@ async function takeCount({ db, clock, fleet }: Sources): Promise<Count> {
     statsAt(row).tasksDoneToday += row.total;
     statsAt(row).tasksDoneTodayByType[row.type] += row.total;
   }
-  return { units, zones, places };
+  return { units, zones, places: [...places.values()] };
 }
 
 const total = sql<number>`count(*)::integer`.as('total');
