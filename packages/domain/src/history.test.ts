@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { batteryCurve, waypointsOf, withoutStrays } from './history';
+import { batteryCurve, stopSeconds, waypointsOf, withoutStrays } from './history';
 
 const ts = (seconds) => new Date(seconds * 1000).toISOString();
 
@@ -19,10 +19,12 @@ test.each([
 });
 
 test('reports from one spot become one waypoint that knows how long it lasted', () => {
-  expect(waypointsOf(trail({ 0: 0, 60: 0.005, 120: -0.005, 180: 0.1 }))).toMatchObject([
+  const waypoints = waypointsOf(trail({ 0: 0, 60: 0.005, 120: -0.005, 180: 0.1, 240: 0.1 }));
+  expect(waypoints).toMatchObject([
     { ts: ts(0), until: ts(120) },
-    { ts: ts(180), until: ts(180) },
+    { ts: ts(180), until: ts(240) },
   ]);
+  expect(waypoints.map(stopSeconds)).toEqual([120, undefined]);
 });
 
 test('the battery curve keeps both ends of each level, and skips unknown ones', () => {

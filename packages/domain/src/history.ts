@@ -74,7 +74,7 @@ export function batteryCurve(points: Pick<TelemetryPoint, 'ts' | 'batteryPct'>[]
     .map(({ ts, batteryPct }): BatteryReading => ({ ts, batteryPct }));
 }
 
-/** The first report from one spot, and the time of the last before the vehicle moved on. */
+/** The first report from one spot, with the time and the lock of the last before the vehicle moved on. */
 export interface Waypoint extends TelemetryPoint {
   until: string;
 }
@@ -86,8 +86,19 @@ export function waypointsOf(points: TelemetryPoint[]): Waypoint[] {
   const waypoints: Waypoint[] = [];
   for (const point of points) {
     const last = waypoints.at(-1);
-    if (last && distanceM(last, point) < sameSpotM) last.until = point.ts;
-    else waypoints.push({ ...point, until: point.ts });
+    if (last && distanceM(last, point) < sameSpotM) {
+      last.until = point.ts;
+      last.locked = point.locked;
+    } else waypoints.push({ ...point, until: point.ts });
   }
   return waypoints;
+}
+
+/** Longer than a red light. */
+const shortestStopS = 120;
+
+/** Undefined where the vehicle only passed by. */
+export function stopSeconds({ ts, until }: Waypoint): number | undefined {
+  const seconds = ts === until ? 0 : (Date.parse(until) - Date.parse(ts)) / 1000;
+  return seconds >= shortestStopS ? seconds : undefined;
 }

@@ -11,7 +11,10 @@ async function follow(
   hear: (reading: LocationReading) => void,
   signal: AbortSignal,
 ) {
-  if (!(await permission).granted) return hear('denied');
+  if (!(await permission).granted) {
+    hear('denied');
+    return;
+  }
 
   // A new fix may take minutes or never come, so the last one is asked for beside it.
   let hasNewFix = false;

@@ -36,7 +36,7 @@ interface MapViewProps {
 }
 
 /** Fills its parent. */
-export function MapView(props: MapViewProps) {
+export function MapView({ ref, ...props }: MapViewProps) {
   const { colors } = useTheme();
   const [size, setSize] = useState<Size>();
   const [images, setImages] = useState<MapImage[]>([]);
@@ -44,7 +44,7 @@ export function MapView(props: MapViewProps) {
   const { mapStyle, dropBaseMap } = useMapStyle();
   const { camera, viewport, show, positionAt, onMove, onMoveEnd } = useCamera(size, props);
 
-  useImperativeHandle(props.ref, () => ({
+  useImperativeHandle(ref, () => ({
     show,
     positionAt,
     viewport: viewport.getState,

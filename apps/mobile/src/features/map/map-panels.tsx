@@ -1,7 +1,7 @@
 import { isWithin, type Bounds } from '@fleet/domain/geo';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
-import type { ComponentProps } from 'react';
+import { useCallback, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Sheet } from '../../ui/sheet';
@@ -28,7 +28,10 @@ export function MapPanels({ filter, bounds, summary, listing, onCloseListing, on
   const { t } = useTranslation();
   const styles = useStyles();
   const isDesk = useIsDesk();
-  const isInView = (vehicle: Vehicle) => bounds !== undefined && isWithin(bounds, vehicle);
+  const isInView = useCallback(
+    (vehicle: Vehicle) => bounds !== undefined && isWithin(bounds, vehicle),
+    [bounds],
+  );
   const summaryLabel = t('map.summary.label', { code: summary?.vehicle.qrCode ?? '' });
 
   return (

@@ -1,6 +1,6 @@
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
 import { VehicleRow } from '../../parts/vehicle-row';
@@ -16,7 +16,7 @@ interface Props {
   onSelect: (id: string) => void;
 }
 
-const pageSize = 20;
+const pageSize = 12;
 
 const charge = ({ batteryPct }: Vehicle) => batteryPct ?? 101;
 
@@ -25,9 +25,11 @@ export function VehicleList({ filter, isListed, onSelect }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState(pageSize);
-  const vehicles = useMatchingVehicles(filter)
-    .filter(isListed)
-    .sort((a, b) => charge(a) - charge(b));
+  const matching = useMatchingVehicles(filter);
+  const vehicles = useMemo(
+    () => matching.filter(isListed).sort((a, b) => charge(a) - charge(b)),
+    [matching, isListed],
+  );
   const count = vehicles.length;
 
   if (!count) return <Text tone="inkMuted">{t('map.list.empty')}</Text>;

@@ -16,7 +16,7 @@ function toCamera({ center: [lon, lat], zoom }: MapLibre.ViewState): Camera {
   return { center: { lat, lon }, zoom };
 }
 
-function Canvas({ images, padding: { bottom = 0, left = 0 }, ...props }: CanvasProps) {
+function Canvas({ images, padding: { bottom = 0 }, ...props }: CanvasProps) {
   const map = useRef<MapLibre.MapRef>(null);
   const imageSources = useMemo(
     () => Object.fromEntries(images.map(({ name, ...source }) => [name, { source }])),
@@ -48,7 +48,7 @@ function Canvas({ images, padding: { bottom = 0, left = 0 }, ...props }: CanvasP
       compass={false}
       logo={false}
       attribution
-      attributionPosition={{ bottom: bottom + space.sm, left: left + space.sm }}
+      attributionPosition={{ bottom: bottom + space.sm, left: space.sm }}
       onRegionIsChanging={({ nativeEvent }) => props.onMove(toCamera(nativeEvent))}
       onRegionDidChange={({ nativeEvent }) =>
         props.onMoveEnd(toCamera(nativeEvent), nativeEvent.userInteraction)

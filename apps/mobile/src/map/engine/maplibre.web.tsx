@@ -2,6 +2,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { lonLat } from '@fleet/domain/geo';
 import * as MapLibre from '@vis.gl/react-maplibre';
 import { useEffect, useState } from 'react';
+import { useTheme } from '../../ui/theme';
 import { zooms, type Camera } from '../camera';
 import {
   cameraMoveMs,
@@ -11,6 +12,13 @@ import {
   type MapImage,
   type MarkerProps,
 } from './engine';
+
+/** The library and its worker load while the first screen is still being laid out. */
+const library = import('maplibre-gl').then((loaded) => {
+  loaded.setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
+  loaded.prewarm();
+  return loaded;
+});
 
 function toCamera({ latitude, longitude, zoom }: MapLibre.ViewState): Camera {
   return { center: { lat: latitude, lon: longitude }, zoom };
@@ -26,7 +34,7 @@ function featuresNear({ target: map, point: { x, y } }: MapLibre.MapMouseEvent, 
   return layers.length ? map.queryRenderedFeatures(reach, { layers }) : [];
 }
 
-function Canvas({ camera, padding: { bottom = 0, left = 0 }, ...props }: CanvasProps) {
+function Canvas({ camera, padding, ...props }: CanvasProps) {
   const [isOverFeature, setIsOverFeature] = useState(false);
 
   function press(event: MapLibre.MapMouseEvent) {
@@ -40,10 +48,10 @@ function Canvas({ camera, padding: { bottom = 0, left = 0 }, ...props }: CanvasP
 
   return (
     <MapLibre.Map
-      workerUrl="/vendor/maplibre-gl-worker.mjs"
+      mapLib={library}
       style={{ position: 'absolute', zIndex: 0 }}
       locale={{ 'Map.Title': props.label }}
-      mapStyle={props.mapStyle as MapLibre.StyleSpecification}
+      mapStyle={props.mapStyle}
       initialViewState={{
         latitude: camera.center.lat,
         longitude: camera.center.lon,
@@ -72,14 +80,22 @@ function Canvas({ camera, padding: { bottom = 0, left = 0 }, ...props }: CanvasP
         if (!(target as MapLibre.MapInstance | null)?.getStyle()) props.onStyleError();
       }}
     >
-      <MapLibre.AttributionControl
-        position="bottom-left"
-        style={{ marginBottom: bottom, marginLeft: left }}
-      />
+      <Attribution bottom={padding.bottom} />
       <CameraFlights camera={camera} />
       <Images images={props.images} />
       {props.children}
     </MapLibre.Map>
+  );
+}
+
+function Attribution({ bottom = 0 }: { bottom: number | undefined }) {
+  const filter = useTheme().dark ? 'invert(1)' : 'none';
+  return (
+    <MapLibre.AttributionControl
+      position="bottom-left"
+      compact={false}
+      style={{ marginBottom: bottom, font: '10px/15px sans-serif', filter }}
+    />
   );
 }
 
@@ -154,10 +170,9 @@ const bareButton = {
   cursor: 'pointer',
 };
 
-// The two libraries describe the same style format with types from different releases.
 export const engine: MapEngine = {
   Canvas,
   Source: (props) => <MapLibre.Source type="geojson" {...props} />,
-  Layer: (props) => <MapLibre.Layer {...(props as MapLibre.LayerProps)} />,
+  Layer: MapLibre.Layer,
   Marker,
 };

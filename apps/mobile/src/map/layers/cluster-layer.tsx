@@ -1,19 +1,17 @@
-import type { Position } from '@fleet/domain/geo';
 import { isOffline, type Vehicle } from '@fleet/domain/vehicle';
 import { useMemo } from 'react';
 import { useFormat } from '../../i18n/format';
 import { featureCollection, pointFeature } from '../features';
 import { MapLayer, MapSource } from '../map-layer';
+import type { Group } from '../pins/group-pins';
 import { pinColors, ringRadius } from '../pins/pin-art';
 import { ringOf, ringSegments, segmentImageName } from '../pins/pin-looks';
 import { alwaysShownIcon, alwaysShownText } from './symbols';
 
-type Cluster = [Vehicle & Position, ...(Vehicle & Position)[]];
-
 interface ClusterLayerProps {
-  clusters: Cluster[];
+  clusters: Group<Vehicle>[];
   nowMs: number;
-  onPress: (cluster: Cluster) => void;
+  onPress: (cluster: Group<Vehicle>) => void;
 }
 
 const segmentKey = (segment: number) => `segment${segment}`;

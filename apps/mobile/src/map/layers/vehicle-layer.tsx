@@ -1,4 +1,4 @@
-import { boundsOf, distanceM, type Position } from '@fleet/domain/geo';
+import { boundsOf, distanceM } from '@fleet/domain/geo';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -6,11 +6,9 @@ import { useShallow } from 'zustand/shallow';
 import { useNow } from '../../i18n/use-now';
 import { zooms } from '../camera';
 import { useEnclosingMap } from '../map-context';
-import { groupPins, pinWindow } from '../pins/group-pins';
+import { groupPins, pinWindow, type Group } from '../pins/group-pins';
 import { ClusterLayer } from './cluster-layer';
 import { PinLayer } from './pin-layer';
-
-type Placed = Vehicle & Position;
 
 interface VehicleLayerProps {
   vehicles: readonly Vehicle[];
@@ -40,7 +38,7 @@ export function VehicleLayer({ vehicles, onPress, onPressGroup }: VehicleLayerPr
     };
   }, [vehicles, window]);
 
-  function open(cluster: [Placed, ...Placed[]]) {
+  function open(cluster: Group<Vehicle>) {
     const isOneSpot = cluster.every((vehicle) => distanceM(vehicle, cluster[0]) < sameSpotM);
     const bounds = boundsOf(cluster);
     if (isOneSpot && onPressGroup) onPressGroup(cluster);

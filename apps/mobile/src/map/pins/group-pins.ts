@@ -3,8 +3,10 @@ import Supercluster from 'supercluster';
 import { project, unproject, type Viewport } from '../camera';
 import { pointFeature } from '../features';
 
+export type Group<T> = [T & Position, ...(T & Position)[]];
+
 /** The part of the map that is given pins. */
-export interface PinWindow {
+interface PinWindow {
   zoom: number;
   left: number;
   top: number;
@@ -35,7 +37,7 @@ export function pinWindow({
 }
 
 /** In pixels. Close up it only keeps pins and badges apart; far out it also keeps the map calm. */
-export const pinSpacing = (zoom: number) => (zoom >= 15.5 ? 50 : 76);
+const pinSpacing = (zoom: number) => (zoom >= 15.5 ? 50 : 76);
 
 /**
  * Gathers what would overlap. A group stands where its first member does, not at its centre of
@@ -44,28 +46,24 @@ export const pinSpacing = (zoom: number) => (zoom >= 15.5 ? 50 : 76);
 export function groupPins<T extends MaybePosition>(
   things: readonly T[],
   { zoom, left, top, right, bottom }: PinWindow,
-): [T & Position, ...(T & Position)[]][] {
+): Group<T>[] {
   const southWest = unproject({ x: left, y: bottom }, zoom);
   const northEast = unproject({ x: right, y: top }, zoom);
   const bounds: Viewport['bounds'] = [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
   const points = things
     .filter((thing) => isWithin(bounds, thing))
     .filter(hasPosition)
-    .map((thing, order) => pointFeature(thing, { thing, order }));
+    .map((thing) => pointFeature(thing, { thing }));
 
   // One level is all that is needed, so the zoom goes into the size of the world.
-  const index = new Supercluster<{ thing: T & Position; order: number }, object>({
+  return new Supercluster<{ thing: T & Position }, { members: Group<T> }>({
     maxZoom: 0,
     extent: 512 * 2 ** zoom,
     radius: pinSpacing(zoom),
-  }).load(points);
-
-  return index.getClusters([-180, -90, 180, 90], 0).flatMap(({ properties }) => {
-    const members =
-      'cluster' in properties
-        ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
-        : [properties];
-    const [first, ...rest] = members.sort((a, b) => a.order - b.order).map(({ thing }) => thing);
-    return first ? [[first, ...rest]] : [];
-  });
+    map: ({ thing }) => ({ members: [thing] }),
+    reduce: (group, { members }) => void group.members.push(...members),
+  })
+    .load(points)
+    .getClusters([-180, -90, 180, 90], 0)
+    .map(({ properties }) => ('cluster' in properties ? properties.members : [properties.thing]));
 }

@@ -27,17 +27,9 @@ export function PinArt({ status, offline }: { status: VehicleStatus; offline: bo
       <G transform="translate(-9 -10)">
         <StatusIcon size={18} strokeWidth={2.6} color={offline ? pinColors.rim : onFill} />
       </G>
-      <G transform={`translate(0 ${badgeDrop})`}>
-        <Rect
-          x={-19}
-          y={-8.5}
-          width={38}
-          height={18}
-          rx={6}
-          fill={pinColors.shade}
-          opacity={0.35}
-        />
-        <Rect x={-18} y={-8} width={36} height={16} rx={5} fill={pinColors.rim} />
+      <G transform={`translate(-19 ${badgeDrop - 8.5})`}>
+        <Rect width={38} height={18} rx={6} fill={pinColors.shade} opacity={0.35} />
+        <Rect transform="translate(1 0.5)" width={36} height={16} rx={5} fill={pinColors.rim} />
       </G>
     </G>
   );

@@ -12,10 +12,14 @@ export const ringSegments = 12;
 
 /** Shares a cluster's ring out among the looks of its vehicles, as a pie chart would. */
 export function ringOf(looks: PinLook[]): PinLook[] {
-  const ordered = pinLooks.flatMap((look) => looks.filter((each) => each === look));
-  return Array.from(
-    { length: ringSegments },
-    (_, segment) =>
-      ordered[Math.floor(((segment + 0.5) / ringSegments) * looks.length)] ?? 'offline',
-  );
+  const counts = new Map<PinLook, number>();
+  for (const look of looks) counts.set(look, (counts.get(look) ?? 0) + 1);
+
+  const ring: PinLook[] = [];
+  let counted = 0;
+  for (const look of pinLooks) {
+    counted += counts.get(look) ?? 0;
+    while (ring.length < Math.round((counted / looks.length) * ringSegments)) ring.push(look);
+  }
+  return ring;
 }

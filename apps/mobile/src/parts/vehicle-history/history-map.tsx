@@ -1,6 +1,6 @@
 import { boundsOf, distanceM, isWithin, type Position } from '@fleet/domain/geo';
-import type { Waypoint } from '@fleet/domain/history';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { stopSeconds, type Waypoint } from '@fleet/domain/history';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
@@ -50,39 +50,28 @@ export function HistoryMap({ waypoints, chosen, onChoose }: Props) {
         onPress={chooseClosestTo}
       >
         <PathLayer id="history" path={waypoints} />
-        <WaypointLayer waypoints={waypoints} />
+        <StopLayer waypoints={waypoints} />
         <MapCallout position={chosen} text={format.time(chosen.ts)} />
       </MapView>
     </View>
   );
 }
 
-/** More dots than this would merge into the line, and only cost time. */
-const mostDots = 1000;
-
-/** A dot for a report on the move, and a larger one wherever the vehicle stood. */
-const WaypointLayer = memo(function WaypointLayer({ waypoints }: Pick<Props, 'waypoints'>) {
+/** A ring wherever the vehicle stood. */
+const StopLayer = memo(function StopLayer({ waypoints }: Pick<Props, 'waypoints'>) {
   const { colors } = useTheme();
-  const dots = useMemo(() => {
-    const step = Math.ceil(waypoints.length / mostDots);
-    return featureCollection(
-      waypoints
-        .filter(({ ts, until }, at) => until !== ts || at % step === 0)
-        .map((waypoint) => pointFeature(waypoint, { stood: waypoint.until !== waypoint.ts })),
-    );
-  }, [waypoints]);
-
+  const stops = waypoints.filter(stopSeconds).map((stop) => pointFeature(stop, {}));
   return (
-    <MapSource id="waypoints" data={dots}>
+    <MapSource id="stops" data={featureCollection(stops)}>
       <MapLayer
-        id="waypoints"
+        id="stops"
         level="points"
         type="circle"
         paint={{
-          'circle-radius': ['case', ['get', 'stood'], 5, 1.25],
+          'circle-radius': 5,
           'circle-color': colors.surface,
           'circle-stroke-color': colors.accent,
-          'circle-stroke-width': ['case', ['get', 'stood'], 3, 0],
+          'circle-stroke-width': 3,
         }}
       />
     </MapSource>

@@ -1,5 +1,4 @@
-import type { Waypoint } from '@fleet/domain/history';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { stopSeconds, type Waypoint } from '@fleet/domain/history';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
@@ -22,13 +21,12 @@ export function WaypointStepper({ waypoint, earlier, later, onChoose }: Props) {
   const { ts, until, batteryPct, speedKmh, locked } = waypoint;
   const { t } = useTranslation();
   const format = useFormat();
-  const stoodS = differenceInSeconds(until, ts);
-  const hasStood = stoodS >= 60;
+  const stoodS = stopSeconds(waypoint);
+  const hasStood = stoodS !== undefined;
 
   const facts = [
     hasStood && t('history.stoodFor', { duration: format.duration(stoodS) }),
     !hasStood && speedKmh !== null && format.speed(speedKmh),
-    batteryPct !== null && t('common.batteryLevel', { percent: format.percent(batteryPct) }),
     locked !== null && t(locked ? 'history.locked' : 'history.unlocked'),
   ];
   const stepTo = (other: Waypoint | undefined) => ({
@@ -48,11 +46,15 @@ export function WaypointStepper({ waypoint, earlier, later, onChoose }: Props) {
         <Text variant="small" tone="inkMuted" centered>
           {facts.filter(Boolean).join(' · ')}
         </Text>
+        <Text variant="small" tone="inkMuted" centered>
+          {batteryPct === null
+            ? t('common.batteryUnknown')
+            : t('common.batteryLevel', { percent: format.percent(batteryPct) })}
+        </Text>
       </Stack>
       <IconButton label={t('history.later')} icon={ChevronRight} {...stepTo(later)} />
     </Inline>
   );
 }
 
-// High enough for two lines of facts, so that the keys stay under the finger.
-const styles = StyleSheet.create({ stepper: { minHeight: 88, padding: space.md } });
+const styles = StyleSheet.create({ stepper: { padding: space.md } });
