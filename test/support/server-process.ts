@@ -1,27 +1,19 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from '@fleet/dev-server/free-port';
 import { testEnv } from './test-server';
 
 /** One process, with no wrapper around it, so that a signal reaches the program itself. */
 const nodeArguments = (entryPoint: string) => ['--import', 'tsx', `apps/server/src/${entryPoint}`];
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return String(port);
-}
 
 /**
  * Runs the production entry point in a process of its own, and waits until it answers. Pass one
  * process's `env` to the next to restart it, or that with `PORT: ''` for a second server beside it.
  */
 export async function startServerProcess(settings: Record<string, string> = {}) {
-  const PORT = settings.PORT || (await freePort());
+  const PORT = settings.PORT || String(await freePort(0, '127.0.0.1'));
   const env = await testEnv({ PUBLIC_URL: `http://localhost:${PORT}`, ...settings, PORT });
   const url = `http://127.0.0.1:${PORT}`;
   const child = spawn(process.execPath, nodeArguments('main.ts'), {

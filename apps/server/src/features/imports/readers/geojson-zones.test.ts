@@ -40,6 +40,7 @@ test.each([
   [{ boro_name: 'Queens', NAME: ' Astoria ' }, 'Astoria'],
   [{ display_name: 'Üsküdar, İstanbul, Türkiye' }, 'Üsküdar'],
   [{ name: '', DistrictName: 'Mitte' }, 'Mitte'],
+  [{ name: 'Old\r\nTown\0' }, 'Old Town'],
   [{ zone: 7 }, '7'],
   [null, 'Zone 1'],
 ])('the properties %j name the zone %s', (properties, name) => {

@@ -29,9 +29,14 @@ const featuresOfFile = z.union([
 /** The properties that may name a zone, likeliest first. */
 const nameKeys = [/^name$/i, /^(zone|display)[ _-]?name$/i, /^(title|label|zone)$/i, /name/i];
 
+const oneLine = (value: string | number) =>
+  String(value)
+    .replace(/[\s\0]+/g, ' ')
+    .trim();
+
 function nameOf({ properties }: Feature): string | undefined {
   const texts = Object.entries(properties).flatMap(([key, value]) => {
-    const text = typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
+    const text = typeof value === 'string' || typeof value === 'number' ? oneLine(value) : '';
     // Nominatim follows a place's name with those of all the areas around it.
     return text ? { key, text: key === 'display_name' ? text.replace(/,.*/s, '') : text } : [];
   });

@@ -6,7 +6,7 @@ export function readJsonFile(bytes: Uint8Array): { json: unknown } | Refusal {
     return { json: JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)) };
   } catch (error) {
     return error instanceof SyntaxError
-      ? refuse('fileNotJson', { reason: error.message })
+      ? refuse('fileNotJson', { reason: error.message.replace(/\s+/g, ' ') })
       : refuse('fileNotUtf8');
   }
 }
