@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser-test';
 import { iotPlatform } from '../support/iot-platform';
+import { fill, press } from '../support/keys';
 import { pixelsOf } from '../support/map-pixels';
-import { fill, press } from '../support/production-test';
 
 test("a lead moves, adds and removes a zone's corners, with undo", async ({
   server,
@@ -80,4 +80,29 @@ test('an admin registers an unknown device, replaces its sticker and retires it,
   await page.goto(new URL('/admin/audit', page.url()).href);
   await expect(page.getByText('Vehicle M3X9 removed')).toBeVisible();
   await expect(page.getByText('Code: K7Q2 → M3X9')).toBeVisible();
+});
+
+test("an admin changes someone's units without undoing a newer edit, then deactivates them", async ({
+  server,
+  page,
+  open,
+}) => {
+  const north = await server.seed.unit({ name: 'North' });
+  const south = await server.seed.unit({ name: 'South' });
+  const omar = await server.seed.staff('operator', [north, south], { displayName: 'Omar' });
+  const admin = await server.signedIn('admin');
+  const row = page.getByRole('button', { name: 'Omar' });
+  await open(admin, '/admin/staff');
+
+  await row.click();
+  await admin.api.staff.update.mutate({ id: omar.id, role: 'lead' });
+  await page.getByRole('checkbox', { name: 'South' }).click();
+  await press(page, 'Save');
+  await expect(row).toHaveText(/Team lead · North(?!,)/);
+
+  await row.click();
+  await press(page, 'Deactivate');
+  await expect(page.getByText('Deactivate Omar?')).toBeVisible();
+  await press(page, 'Deactivate');
+  await expect(row).toContainText('Deactivated');
 });

@@ -1,15 +1,8 @@
 import { expect } from '@playwright/test';
 import { iotPlatform } from '../support/iot-platform';
+import { fill, press } from '../support/keys';
 import { pinOf, restingPin } from '../support/map-pixels';
-import {
-  addAuthenticator,
-  enrol,
-  fill,
-  firstAdmin,
-  fleetMap,
-  press,
-  test,
-} from '../support/production-test';
+import { addAuthenticator, enrol, firstAdmin, fleetMap, test } from '../support/production-test';
 import { offset } from '../support/seeder';
 
 const availableGreen = '#15803D';

@@ -1,14 +1,10 @@
 import { connect } from '@fleet/server/db/connect';
 import { expect } from '@playwright/test';
-import {
-  addAuthenticator,
-  enrol,
-  fill,
-  firstAdmin,
-  fleetMap,
-  press,
-  test,
-} from '../support/production-test';
+import { desk } from '../support/chromium';
+import { crewOf } from '../support/crew';
+import { changeStatus } from '../support/kerb-steps';
+import { fill, press } from '../support/keys';
+import { addAuthenticator, enrol, firstAdmin, fleetMap, test } from '../support/production-test';
 
 async function deactivate({ env }, email) {
   const db = connect(env.DATABASE_URL, console);
@@ -78,4 +74,24 @@ test('enrolment by e-mail, passkeys in Profile, sign-out and sign-in', async ({
     await expect(page.getByText('Access restricted to field staff.')).toBeVisible();
     await expect(page).toHaveURL(/\/sign-in/);
   });
+});
+
+test('sign-out warns of unsent work, and needs no connection', async ({
+  server,
+  page,
+  open,
+  context,
+}) => {
+  const { omar, vehicles } = await crewOf(server, { vehicleCount: 1 });
+  await page.setViewportSize(desk);
+  await open(omar, `/vehicles/${vehicles[0].id}`);
+  await expect(page.getByRole('button', { name: 'Change status' })).toBeVisible();
+  await context.setOffline(true);
+  await changeStatus(page, 'To collect');
+
+  await page.getByRole('link', { name: 'Profile' }).click();
+  await press(page, 'Sign out');
+  await expect(page.getByText('1 piece of work has not been sent')).toBeVisible();
+  await press(page, 'Sign out');
+  await expect(page).toHaveURL(/\/sign-in/);
 });

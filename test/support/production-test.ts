@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { appUrl, plainMapUrl, test as base } from './browser-test';
+import { fill, press } from './keys';
 import { openMailbox } from './mailbox';
 import { runFleet, startServerProcess } from './server-process';
 import { newDatabase } from './template-database';
@@ -42,10 +43,6 @@ export async function addAuthenticator(page: Page) {
   return () => devtools.send('WebAuthn.clearCredentials', device);
 }
 
-export const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().click();
-export const fill = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
 export const fleetMap = (page: Page) => page.getByRole('region', { name: 'Fleet map' });
 
 /** From the enrolment screen, with the address filled in, to the map. */

@@ -12,6 +12,12 @@ export function boundsOfEdge([lon1, lat1, lon2, lat2]: Edge): Bounds {
   return [Math.min(lon1, lon2), Math.min(lat1, lat2), Math.max(lon1, lon2), Math.max(lat1, lat2)];
 }
 
+/** Where an edge passes a latitude. A corner right on it counts for one of its two edges. */
+export function lonAt([lon1, lat1, lon2, lat2]: Edge, lat: number): number | undefined {
+  const passes = lat1 > lat !== lat2 > lat;
+  return passes ? lon1 + ((lon2 - lon1) * (lat - lat1)) / (lat2 - lat1) : undefined;
+}
+
 export function indexOf(boxes: Bounds[]): Flatbush {
   const index = new Flatbush(boxes.length);
   for (const box of boxes) index.add(...box);

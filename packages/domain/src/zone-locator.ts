@@ -2,7 +2,7 @@ import { area } from '@turf/area';
 import type { Position as Vertex } from 'geojson';
 import type { Bounds, Position } from './geo';
 import type { Zone } from './zone';
-import { boundsOfEdge, edgesOf, indexOf, type Edge } from './zone-edges';
+import { boundsOfEdge, edgesOf, indexOf, lonAt, type Edge } from './zone-edges';
 import { polygonsOf } from './zone-geometry';
 
 export type ZoneLocator<Found> = (position: Position) => Found | undefined;
@@ -42,7 +42,6 @@ function outline(rings: Vertex[][]) {
   return { bounds, contains };
 }
 
-function crossesRay([lon1, lat1, lon2, lat2]: Edge, lon: number, lat: number): boolean {
-  const spansRay = lat1 > lat !== lat2 > lat;
-  return spansRay && lon < lon1 + ((lon2 - lon1) * (lat - lat1)) / (lat2 - lat1);
+function crossesRay(edge: Edge, lon: number, lat: number): boolean {
+  return lon < (lonAt(edge, lat) ?? -Infinity);
 }

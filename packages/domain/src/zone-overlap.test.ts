@@ -10,7 +10,19 @@ function strip(west: number, east: number) {
   };
 }
 
+const withHole = (outer, hole) => ({
+  ...outer,
+  coordinates: [...outer.coordinates, ...hole.coordinates],
+});
+
 test.each([
+  ['a zone that leaves a hole for it', withHole(strip(-2, 6), strip(0, 4)), undefined, false],
+  [
+    'a hole outside its own ring, which holds vehicles',
+    withHole(strip(5, 6), strip(1, 2)),
+    undefined,
+    true,
+  ],
   ['a neighbour with a common border', strip(4, 8), undefined, false],
   ['a new zone that covers some of it', strip(3, 8), undefined, true],
   ['an overlap that stays as it was', strip(3, 9), strip(3, 8), false],

@@ -1,26 +1,81 @@
 import { area } from '@turf/area';
-import { feature, featureCollection } from '@turf/helpers';
-import { intersect } from '@turf/intersect';
 import { bbox } from '@turf/bbox';
+import { at } from './at';
 import type { ZoneGeometry } from './zone';
+import { boundsOfEdge, edgesOf, indexOf, lonAt } from './zone-edges';
+import { polygonsOf } from './zone-geometry';
 
 /** Neighbours that share a border overlap by rounding errors. No vehicle fits in this. */
 const sliverM2 = 1;
+const metresPerDegree = 111_195;
+const leastStrips = 1000;
+
+type Shapes = Record<'other' | 'after', ZoneGeometry> & { before: ZoneGeometry | undefined };
 
 /**
  * Whether a zone that goes from `before` to `after` encroaches on `other`. It does so by covering
  * more of it, or by shrinking until it wins an overlap that it used to lose.
+ *
+ * The new cover is summed in thin strips by the even-odd rule, the one that places vehicles. Turf's
+ * `intersect` takes seconds on city boundaries, and ignores a hole that reaches outside its ring.
  */
 export function encroaches(other: ZoneGeometry, after: ZoneGeometry, before?: ZoneGeometry) {
-  const overlap = common(other, after);
-  if (!overlap) return false;
-  const startsWinning = before && area(before) >= area(other) && area(after) < area(other);
-  const alreadyCovered = before && !startsWinning ? common(overlap, before) : undefined;
-  return area(overlap) - (alreadyCovered ? area(alreadyCovered) : 0) > sliverM2;
+  const [a, b] = [bbox(other), bbox(after)];
+  const [south, north] = [Math.max(a[1], b[1]), Math.min(a[3], b[3])];
+  if (south >= north || a[0] >= b[2] || b[0] >= a[2]) return false;
+
+  const startsWinning = before && area(before) > area(other) && area(after) <= area(other);
+  const shapes = { other, after, before: startsWinning ? undefined : before };
+  const widthAt = newCoverAlongParallels(shapes);
+
+  let coveredM2 = 0;
+  let from = south;
+  for (const to of stripEnds(shapes, south, north)) {
+    const lat = (from + to) / 2;
+    coveredM2 +=
+      widthAt(lat) * Math.cos((lat * Math.PI) / 180) * (to - from) * metresPerDegree ** 2;
+    if (coveredM2 > sliverM2) return true;
+    from = to;
+  }
+  return false;
 }
 
-function common(a: ZoneGeometry, b: ZoneGeometry): ZoneGeometry | undefined {
-  const [boxA, boxB] = [bbox(a), bbox(b)];
-  const apart = boxA[0] > boxB[2] || boxB[0] > boxA[2] || boxA[1] > boxB[3] || boxB[1] > boxA[3];
-  return apart ? undefined : intersect(featureCollection([feature(a), feature(b)]))?.geometry;
+/** A strip ends at every corner, so that no part of a shape can lie between two of them. */
+function stripEnds({ other, after }: Shapes, south: number, north: number): number[] {
+  const corners = [other, after].flatMap((shape) => polygonsOf(shape).flat(2));
+  const step = (north - south) / leastStrips;
+  const lats = new Set([
+    ...corners.map((corner) => at(corner, 1)),
+    ...Array.from({ length: leastStrips }, (_, n) => north - n * step),
+  ]);
+  return [...lats].filter((lat) => lat > south && lat <= north).sort((a, b) => a - b);
+}
+
+/** For a latitude: the degrees of longitude that are in `other` and `after`, and not in `before`. */
+function newCoverAlongParallels(shapes: Shapes) {
+  const edges = (['other', 'after', 'before'] as const).flatMap((shape) =>
+    (shapes[shape] ? polygonsOf(shapes[shape]) : []).flatMap((rings, part) =>
+      rings.flatMap(edgesOf).map((edge) => ({ shape, part, edge })),
+    ),
+  );
+  const index = indexOf(edges.map(({ edge }) => boundsOfEdge(edge)));
+
+  return (lat: number) => {
+    const borders = index.search(-180, lat, 180, lat).flatMap((found) => {
+      const { shape, part, edge } = at(edges, found);
+      const lon = lonAt(edge, lat);
+      return lon === undefined ? [] : { shape, part, lon };
+    });
+
+    const partsAround = { other: new Set(), after: new Set(), before: new Set() };
+    const { other, after, before } = partsAround;
+    let width = 0;
+    let west = 0;
+    for (const { shape, part, lon } of borders.sort((a, b) => a.lon - b.lon)) {
+      if (other.size && after.size && !before.size) width += lon - west;
+      if (!partsAround[shape].delete(part)) partsAround[shape].add(part);
+      west = lon;
+    }
+    return width;
+  };
 }

@@ -1,24 +1,26 @@
 import { useRouter } from 'expo-router';
 import Rocket from 'lucide-react-native/icons/rocket';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useMe } from '../data/me';
 import { useSetup } from '../data/use-setup';
 import { Panel } from '../ui/panel';
 import { Row } from '../ui/row';
 import { floating } from '../ui/theme';
 
-/** Leads an admin from the empty map to the checklist, until all of it is done. */
-export function SetupNotice() {
-  return useMe().role === 'admin' && <NextStep />;
+/** Stands in place of its children, and leads an admin to the checklist until all of it is done. */
+export function SetupNotice({ children }: PropsWithChildren) {
+  return useMe().role === 'admin' ? <NextStep>{children}</NextStep> : children;
 }
 
-function NextStep() {
+function NextStep({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const router = useRouter();
   const next = useSetup()?.next;
-  if (!next) return null;
+  if (!next) return children;
   return (
-    <Panel flush style={floating}>
+    <Panel flush style={styles.notice}>
       <Row
         icon={Rocket}
         title={t('admin.setup.title')}
@@ -28,3 +30,5 @@ function NextStep() {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ notice: { ...floating, maxWidth: 480 } });

@@ -116,8 +116,9 @@ export function FleetMap() {
         <View style={[styles.top, { top: insets.top + space.md }]}>
           <MapSearch onSelectVehicle={select} onSelectAddress={showAddress}>
             <VehicleFilterChips filter={filter} onChange={setFilter} chipStyle={floating} />
-            <SetupNotice />
-            <EmptyMapNotice filter={filter} />
+            <SetupNotice>
+              <EmptyMapNotice filter={filter} />
+            </SetupNotice>
           </MapSearch>
         </View>
         <MapKeys

@@ -11,6 +11,7 @@ import { QueryView } from '../../parts/query-view';
 import { RoleGate } from '../../parts/role-gate';
 import { SubmitKey } from '../../parts/submit-key';
 import { Button } from '../../ui/button';
+import { changedValues } from '../../ui/changed-values';
 import { useConfirm } from '../../ui/confirm';
 import { schemaResolver } from '../../ui/schema-resolver';
 import { Screen } from '../../ui/screen';
@@ -39,28 +40,22 @@ export function CorrectScreen() {
 }
 
 function Correction({ vehicle }: { vehicle: Vehicle }) {
-  const { id, qrCode, iotDeviceId, type, model, unitId } = vehicle;
+  const { id, qrCode } = vehicle;
   const { t } = useTranslation();
   const { api } = useClient();
   const router = useRouter();
   const confirm = useConfirm();
   const { control, handleSubmit, formState } = useForm({
     resolver: schemaResolver(registrationSchema),
-    // The vehicle may change while the form is open. What the person has typed stays.
-    values: { qrCode, iotDeviceId, type, model, unitId },
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: vehicle,
   });
   const { isDirty, dirtyFields } = formState;
   const leave = useDiscardGuard(isDirty);
   const { save, attempt } = useSave('vehicles', () => leave(() => router.dismissTo(registry)));
 
-  const submit = handleSubmit(({ unitId: homeUnitId, ...fields }) =>
+  const submit = handleSubmit((fields) =>
     save(t('registry.saved'), () =>
-      api.vehicles.correct.mutate({
-        id,
-        ...fields,
-        ...(dirtyFields.unitId && { unitId: homeUnitId }),
-      }),
+      api.vehicles.correct.mutate({ id, ...changedValues(fields, dirtyFields) }),
     ),
   );
 

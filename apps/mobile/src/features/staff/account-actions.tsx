@@ -7,16 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { useClient } from '../../data/root';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
-import { Labelled } from '../../ui/labelled';
 import { Inline } from '../../ui/stack';
 
 interface Props {
   person: Staff;
   isInvited: boolean;
+  /** These close the sheet, so they wait while it holds unsaved changes. */
+  disabled: boolean;
   save: (done: string, change: () => Promise<unknown>) => void;
 }
 
-export function AccountActions({ person: { id, displayName, active }, isInvited, save }: Props) {
+export function AccountActions({ person, isInvited, disabled, save }: Props) {
+  const { id, displayName, active } = person;
   const { t } = useTranslation();
   const { staff } = useClient().api;
   const confirm = useConfirm();
@@ -39,6 +41,7 @@ export function AccountActions({ person: { id, displayName, active }, isInvited,
   const keyFor = (name: keyof typeof actions) => (
     <Button
       grow
+      disabled={disabled}
       icon={actions[name].icon}
       label={t(`staff.${name}.action`)}
       onPress={() => void ask(name)}
@@ -47,14 +50,18 @@ export function AccountActions({ person: { id, displayName, active }, isInvited,
   const inviteAgain = () => save(t('staff.invitationSent'), () => staff.inviteAgain.mutate({ id }));
 
   return (
-    <Labelled label={t('staff.account')}>
-      <Inline wrap>
-        {active && isInvited && (
-          <Button grow icon={Mail} label={t('staff.inviteAgain')} onPress={inviteAgain} />
-        )}
-        {!isInvited && keyFor('resetPasskeys')}
-        {keyFor(active ? 'deactivate' : 'reactivate')}
-      </Inline>
-    </Labelled>
+    <Inline wrap>
+      {active && isInvited && (
+        <Button
+          grow
+          disabled={disabled}
+          icon={Mail}
+          label={t('staff.inviteAgain')}
+          onPress={inviteAgain}
+        />
+      )}
+      {!isInvited && keyFor('resetPasskeys')}
+      {keyFor(active ? 'deactivate' : 'reactivate')}
+    </Inline>
   );
 }

@@ -8,6 +8,7 @@ import { useClient } from '../../data/root';
 import { useSave } from '../../data/use-save';
 import { SubmitKey } from '../../parts/submit-key';
 import { unitChoices } from '../../parts/unit-choices';
+import { changedValues } from '../../ui/changed-values';
 import { ChoiceList, MultiChoiceList } from '../../ui/choice-list';
 import { FormField } from '../../ui/form-field';
 import { Labelled } from '../../ui/labelled';
@@ -36,6 +37,7 @@ export function StaffSheet({ person, isInvited = false, onClose }: Props) {
     resolver: schemaResolver(newStaffSchema),
     defaultValues: person ?? { displayName: '', email: '', role: 'operator', unitIds: [] },
   });
+  const { isDirty, dirtyFields } = formState;
   const { value: role, onChange: setRole } = useController({ control, name: 'role' }).field;
   const { value: unitIds, onChange: setUnitIds } = useController({
     control,
@@ -48,7 +50,9 @@ export function StaffSheet({ person, isInvited = false, onClose }: Props) {
       : toast.error(t('staff.invitationFailed'));
   const submit = handleSubmit((fields) =>
     person
-      ? save(t('staff.saved'), () => api.staff.update.mutate({ id: person.id, ...fields }))
+      ? save(t('staff.saved'), () =>
+          api.staff.update.mutate({ id: person.id, ...changedValues(fields, dirtyFields) }),
+        )
       : save(tellOfInvitation, () => api.staff.create.mutate(fields)),
   );
   const submitLabel = person ? t('common.save') : t('staff.sendInvitation');
@@ -57,10 +61,13 @@ export function StaffSheet({ person, isInvited = false, onClose }: Props) {
     <Sheet
       open
       title={person?.displayName ?? t('staff.invite')}
-      dirty={formState.isDirty}
+      dirty={isDirty}
       onClose={onClose}
       footer={<SubmitKey label={submitLabel} attempt={attempt} onSubmit={submit} />}
     >
+      {isAdmin && person && (
+        <AccountActions person={person} isInvited={isInvited} disabled={isDirty} save={save} />
+      )}
       {isAdmin && (
         <>
           <FormField
@@ -104,9 +111,6 @@ export function StaffSheet({ person, isInvited = false, onClose }: Props) {
           </Text>
         )}
       </Labelled>
-      {isAdmin && person && !formState.isDirty && (
-        <AccountActions person={person} isInvited={isInvited} save={save} />
-      )}
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { useSave } from '../../data/use-save';
 import { SubmitKey } from '../../parts/submit-key';
 import { unitChoices } from '../../parts/unit-choices';
 import { Button } from '../../ui/button';
+import { changedValues } from '../../ui/changed-values';
 import { ChoiceList } from '../../ui/choice-list';
 import { useConfirm } from '../../ui/confirm';
 import { FormField } from '../../ui/form-field';
@@ -40,6 +41,7 @@ export function UnitSheet({ unit, units, onClose }: Props) {
       timeZone: top?.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
   });
+  const { isDirty, dirtyFields } = formState;
   const { value: parentId, onChange: setParentId } = useController({
     control,
     name: 'parentUnitId',
@@ -55,7 +57,9 @@ export function UnitSheet({ unit, units, onClose }: Props) {
 
   const submit = handleSubmit((fields) =>
     save(t('units.saved'), () =>
-      unit ? api.units.update.mutate({ id: unit.id, ...fields }) : api.units.create.mutate(fields),
+      unit
+        ? api.units.update.mutate({ id: unit.id, ...changedValues(fields, dirtyFields) })
+        : api.units.create.mutate(fields),
     ),
   );
 
@@ -73,7 +77,7 @@ export function UnitSheet({ unit, units, onClose }: Props) {
     <Sheet
       open
       title={unit?.name ?? t('units.new')}
-      dirty={formState.isDirty}
+      dirty={isDirty}
       onClose={onClose}
       footer={
         <SubmitKey

@@ -1,5 +1,5 @@
 import type { Unit } from '@fleet/domain/unit';
-import { inTreeOrder } from '@fleet/domain/unit-tree';
+import { branchIds, inTreeOrder } from '@fleet/domain/unit-tree';
 import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -45,17 +45,22 @@ function UnitTree({ units, onOpen }: { units: Unit[]; onOpen: (unit: Unit) => vo
   const { t } = useTranslation();
   const zones = useZones().data ?? [];
   const staff = useStaff().data ?? [];
-  const zonesOf = ({ id }: Unit) =>
-    t('units.zoneCount', { count: zones.filter(({ unitId }) => unitId === id).length });
-  const staffOf = ({ id }: Unit) =>
-    t('units.staffCount', {
-      count: staff.filter(({ active, unitIds }) => active && unitIds.includes(id)).length,
-    });
+  const branches = inTreeOrder(units).map((unit) => {
+    const ids = branchIds(units, unit.id);
+    const members = staff.filter(
+      ({ active, unitIds }) => active && unitIds.some((id) => ids.has(id)),
+    );
+    return {
+      ...unit,
+      zones: t('units.zoneCount', { count: zones.filter(({ unitId }) => ids.has(unitId)).length }),
+      staff: t('units.staffCount', { count: members.length }),
+    };
+  });
 
   return (
     <DataList
       label={t('common.section.units')}
-      items={inTreeOrder(units)}
+      items={branches}
       keyOf={({ id }) => id}
       onOpen={onOpen}
       empty={
@@ -69,7 +74,7 @@ function UnitTree({ units, onOpen }: { units: Unit[]; onOpen: (unit: Unit) => vo
         <Row
           leading={<TreeIndent depth={unit.depth} />}
           title={unit.name}
-          subtitle={[zonesOf(unit), staffOf(unit), unit.timeZone].join(' · ')}
+          subtitle={[unit.zones, unit.staff, unit.timeZone].join(' · ')}
           onPress={() => onOpen(unit)}
         />
       )}
@@ -84,8 +89,8 @@ function UnitTree({ units, onOpen }: { units: Unit[]; onOpen: (unit: Unit) => vo
             </>
           ),
         },
-        { title: t('common.section.zones'), render: zonesOf },
-        { title: t('common.section.staff'), render: staffOf },
+        { title: t('common.section.zones'), render: (unit) => unit.zones },
+        { title: t('common.section.staff'), render: (unit) => unit.staff },
         { title: t('units.timeZone'), render: ({ timeZone }) => timeZone },
       ]}
     />

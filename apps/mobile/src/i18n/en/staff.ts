@@ -19,7 +19,7 @@ export const staff = {
   sendInvitation: 'Send invitation',
   invitationSent: 'Invitation sent',
   invitationFailed: 'Added, but the e-mail could not be sent',
-  inviteAgain: 'Send the invitation again',
+  inviteAgain: 'Invite again',
   saved: 'Changes saved',
   deactivate: {
     action: 'Deactivate',

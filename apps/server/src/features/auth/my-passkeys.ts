@@ -2,10 +2,13 @@ import { isRefusal, refuse } from '@fleet/domain/refusal';
 import type { NewPasskey } from '@fleet/domain/sign-in';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
+import { countTry } from '../../core/rate-limit';
 import { transaction } from '../../db/transaction';
 import { spendChallenge } from './challenges';
 import { offerPasskey, savePasskey } from './new-passkey';
 import { announceAccess } from './revoke';
+
+const offersPerAccount = { name: 'passkeys', tries: 30, perMinutes: 10 };
 
 export function listPasskeys(actor: Actor, { db }: App) {
   return db
@@ -16,8 +19,9 @@ export function listPasskeys(actor: Actor, { db }: App) {
     .execute();
 }
 
-export function beginAddPasskey(actor: Actor, app: App) {
-  return offerPasskey(app, actor, 'add_passkey');
+export async function beginAddPasskey(actor: Actor, app: App) {
+  const limited = await countTry(app.db, offersPerAccount, actor.id);
+  return limited ?? offerPasskey(app, actor, 'add_passkey');
 }
 
 export async function finishAddPasskey(actor: Actor, app: App, input: NewPasskey) {
