@@ -1,9 +1,10 @@
+import { refuse } from '@fleet/domain/refusal';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { test } from '../support/browser-test';
 import { crewOf } from '../support/crew';
 import { changeStatus, fillReport, reportIssue } from '../support/kerb-steps';
-import { fetchPhoto, grainyImage } from '../support/photos';
+import { fetchPhoto, fileReport, grainyImage } from '../support/photos';
 import { centre, offset } from '../support/seeder';
 
 const reportsOf = async (person) => (await person.api.reports.list.query()).items;
@@ -14,10 +15,8 @@ function onStore(page, database: string, method: 'count' | 'clear') {
     async ([name, call]) => {
       const opening = indexedDB.open(name);
       await new Promise((opened) => (opening.onsuccess = opened));
-      const request = opening.result
-        .transaction('values', 'readwrite')
-        .objectStore('values')
-        [call]();
+      const store = opening.result.transaction('values', 'readwrite').objectStore('values');
+      const request = store[call]();
       await new Promise((done) => (request.onsuccess = done));
       return request.result;
     },
@@ -85,6 +84,22 @@ test('A queued report outlasts an emptied cache, a restart and a missing fix', a
   await fillReport(page, { photos: 5 });
   await page.getByRole('button', { name: 'Photo 3 of 5' }).click();
   await page.getByRole('button', { name: 'Remove photo' }).click();
+  await test.step('a full device says so, and the form stays filled', async () => {
+    await page.evaluate(() => {
+      let filler = '';
+      for (let step = 2 ** 23; step >= 1; step /= 2) {
+        try {
+          localStorage.setItem('filler', filler + 'x'.repeat(step));
+          filler += 'x'.repeat(step);
+        } catch {
+          // Too much: try half.
+        }
+      }
+    });
+    await page.getByRole('button', { name: 'Save report' }).click();
+    await expect(page.getByText(refuse('notSaved').message)).toBeVisible();
+    await page.evaluate(() => localStorage.removeItem('filler'));
+  });
   await page.getByRole('button', { name: 'Save report' }).click();
   await expect(page.getByRole('heading', { name: 'Needs maintenance' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Brake.*Not sent yet/ })).toBeVisible();
@@ -110,15 +125,46 @@ test('A queued report outlasts an emptied cache, a restart and a missing fix', a
   await expect.poll(() => onStore(page, 'photos', 'count')).toBe(0);
 });
 
+test('A listed report is opened and resolved with no connection', async ({
+  server,
+  page,
+  context,
+  open,
+}) => {
+  const { omar, pia, v1 } = await crewOf(server);
+  await open(omar, '/reports');
+  await expect(page.getByText('No reports here')).toBeVisible();
+  await fileReport(server, pia, v1);
+  const row = page.getByRole('button', { name: /V1 · Brake/ });
+  await expect(row).toBeVisible();
+  await page.reload();
+  await expect(row).toBeVisible();
+  await page.waitForLoadState('networkidle');
+
+  await context.setOffline(true);
+  await row.click();
+  await expect(page.getByRole('img', { name: 'This photo did not load' })).toBeVisible();
+  await page.getByRole('button', { name: 'Start repair' }).click();
+  await expect(page.getByText('This needs a connection.')).toBeVisible();
+  await page.getByRole('button', { name: 'Resolve' }).click();
+  await page.getByRole('button', { name: 'Resolve and return to service' }).click();
+  await expect(page.getByRole('button', { name: /V1.*Available/ })).toBeVisible();
+
+  await context.setOffline(false);
+  await expect.poll(() => reportsOf(pia)).toMatchObject([{ status: 'resolved' }]);
+  await expect(page.getByRole('img', { name: 'Photo 1 of 1' })).toHaveJSProperty(
+    'naturalWidth',
+    320,
+  );
+});
+
 test('A 4000×3000 shot with EXIF orientation 6 arrives upright at 1200×1600', async ({
   server,
   page,
   open,
 }) => {
-  const {
-    omar,
-    vehicles: [{ id }],
-  } = await crewOf(server);
+  const { omar, v1 } = await crewOf(server);
+  const { id } = v1;
   // Orientation 6 turns the stored left edge into the top.
   const redEdge = { create: { width: 400, height: 3000, channels: 3, background: 'red' } };
   const shot = await grainyImage(4000, 3000)

@@ -4,11 +4,8 @@ import { crewOf } from '../support/crew';
 import { changeStatus } from '../support/kerb-steps';
 
 test('Check 7: out of service is blocked without a note', async ({ server, page, open }) => {
-  const {
-    omar,
-    zone,
-    vehicles: [{ id }],
-  } = await crewOf(server);
+  const { omar, zone, v1 } = await crewOf(server);
+  const { id } = v1;
   const history = async () => (await omar.api.vehicles.statusChanges.query({ id })).items;
   await open(omar, `/vehicles/${id}`);
   for (const fact of ['Scooter · Glide 3', '60%', zone.name]) {

@@ -24,10 +24,7 @@ const bytesOf = async (response) => Buffer.from(await response.arrayBuffer());
 test('a photo is stored upright with no metadata, and the first upload stays', async ({
   server,
 }) => {
-  const {
-    omar,
-    vehicles: [v1],
-  } = await crewOf(server);
+  const { omar, v1 } = await crewOf(server);
   const id = randomUUID();
   const tagged = plainImage(1600, 1200)
     .withExif({ IFD0: { Artist: 'Omar Secret' } })
@@ -67,11 +64,7 @@ test('what is not a photo within the limits gets a refusal', async ({ server }) 
 });
 
 test('a photo is served only to those who see its report', async ({ server }) => {
-  const {
-    omar,
-    pia,
-    vehicles: [v1],
-  } = await crewOf(server);
+  const { omar, pia, v1 } = await crewOf(server);
   const stranger = await server.signedIn('lead', [await server.seed.unit()]);
   const [id] = await uploadedPhotos(server, omar);
   expect((await fetchPhoto(server, pia, id)).status).toBe(404);
@@ -110,10 +103,7 @@ test('a photo that the store failed to write does not count as arrived', async (
 test('the clean-up takes only photos that nobody wants, and a late phone sends them again', async ({
   server,
 }) => {
-  const {
-    omar,
-    vehicles: [v1],
-  } = await crewOf(server);
+  const { omar, v1 } = await crewOf(server);
   const [filed, reserved, forgotten] = await uploadedPhotos(server, omar, 3);
   await fileReport(server, omar, v1, { photoIds: [filed] });
   const yesterday = new Date(Date.now() - 25 * 3_600_000);

@@ -10,11 +10,7 @@ const statusOf = async (person, { id }) => (await person.api.vehicles.get.query(
 test('a report keeps its photos in order, and only a serious one holds the vehicle', async ({
   server,
 }) => {
-  const {
-    omar,
-    pia,
-    vehicles: [v1],
-  } = await crewOf(server);
+  const { omar, pia, v1 } = await crewOf(server);
   const changes = pia.watch(pia.api.live.changes);
   await expect.poll(() => changes.messages).toHaveLength(1);
 
@@ -37,11 +33,7 @@ test('a report keeps its photos in order, and only a serious one holds the vehic
 });
 
 test('a report outside the limits is refused, and leaves nothing behind', async ({ server }) => {
-  const {
-    omar,
-    pia,
-    vehicles: [v1, v2],
-  } = await crewOf(server);
+  const { omar, pia, v1, v2 } = await crewOf(server);
   const { photoIds: used } = await fileReport(server, omar, v2);
   for (const [fields, code] of [
     [{ photoIds: [] }, 'photoRequired'],
@@ -62,11 +54,7 @@ test('a report outside the limits is refused, and leaves nothing behind', async 
 test('a retry after a lost reply makes one report, and leaves a later status alone', async ({
   server,
 }) => {
-  const {
-    lead,
-    omar,
-    vehicles: [v1],
-  } = await crewOf(server);
+  const { lead, omar, v1 } = await crewOf(server);
   const fields = { ...action(), photoIds: await uploadedPhotos(server, omar, 2) };
   const first = await fileReport(server, omar, v1, fields);
   await lead.api.vehicles.setStatus.mutate({
@@ -88,11 +76,7 @@ test('the place is the person’s, or the vehicle’s, with an address if the ge
 }) => {
   const geocoder = new FakeGeocoder();
   const server = await start({ ports: { geocoder } });
-  const {
-    omar,
-    zone,
-    vehicles: [v1],
-  } = await crewOf(server);
+  const { omar, zone, v1 } = await crewOf(server);
   const kerb = offset({ north: 12 });
   const address = expect.stringContaining('Sample Street');
 
@@ -105,11 +89,7 @@ test('the place is the person’s, or the vehicle’s, with an address if the ge
 });
 
 test('a report is started, resolved and reopened, each by one person', async ({ server }) => {
-  const {
-    omar,
-    pia,
-    vehicles: [v1],
-  } = await crewOf(server);
+  const { omar, pia, v1 } = await crewOf(server);
   const { id } = await fileReport(server, omar, v1);
   await expect(omar.api.reports.reopen.mutate({ id })).rejects.toMatchObject(
     refusal('reportNotResolved'),
@@ -138,13 +118,7 @@ test('a report is started, resolved and reopened, each by one person', async ({ 
 });
 
 test('the list is scoped, filtered and paged', async ({ server }) => {
-  const {
-    unit,
-    zone,
-    lead,
-    omar,
-    vehicles: [v1, v2],
-  } = await crewOf(server);
+  const { unit, zone, lead, omar, v1, v2 } = await crewOf(server);
   const child = await server.seed.district(offset({ east: 9000 }), { parentUnitId: unit.id });
   const yonder = await fileReport(server, lead, await server.seed.vehicle(child.zone));
   const slight = await fileReport(server, omar, v1, { severity: 'low' });

@@ -15,10 +15,7 @@ const historyOf = async (person, { id }) =>
 
 describe('status by hand', () => {
   test('records who, where and why, once however often it is sent', async ({ server }) => {
-    const {
-      omar,
-      vehicles: [v1],
-    } = await crewOf(server);
+    const { omar, v1 } = await crewOf(server);
     await expect(set(omar, v1, 'in_use')).rejects.toMatchObject(refusal('inUseByTelemetry'));
     await expect(set(omar, v1, 'out_of_service', { note: ' ' })).rejects.toThrow('Note required');
 
@@ -45,12 +42,7 @@ describe('status by hand', () => {
   test('collected needs a collection batch or a lead, and records the holder', async ({
     server,
   }) => {
-    const {
-      lead,
-      omar,
-      newBatch,
-      vehicles: [v1, v2, v3],
-    } = await crewOf(server);
+    const { lead, omar, newBatch, v1, v2, v3 } = await crewOf(server);
     await newBatch([v1]);
     await newBatch([v2], { type: 'collection', draft: true });
     for (const vehicle of [v1, v2, v3]) {
@@ -72,10 +64,7 @@ describe('status by hand', () => {
   test('a battery status stays until charged, and available returns to the battery rules', async ({
     server,
   }) => {
-    const {
-      omar,
-      vehicles: [v1],
-    } = await crewOf(server);
+    const { omar, v1 } = await crewOf(server);
     const platform = iotPlatform(server);
     const report = async (battery) => {
       await platform.report(v1, { battery });
@@ -103,10 +92,7 @@ describe('status by hand', () => {
   test('late work on a vehicle that has left is accepted, and shows nothing of it', async ({
     server,
   }) => {
-    const {
-      omar,
-      vehicles: [v1],
-    } = await crewOf(server);
+    const { omar, v1 } = await crewOf(server);
     const far = await server.seed.district(offset({ east: 9000 }));
     const stranger = await server.signedIn('operator', [far.unit]);
     await expect(set(stranger, v1, 'to_collect')).rejects.toMatchObject(refusal('notFound'));
@@ -123,11 +109,7 @@ describe('status by hand', () => {
 
 describe('the last work done wins', () => {
   test('an earlier change that arrives later only joins the history', async ({ server }) => {
-    const {
-      lead,
-      omar,
-      vehicles: [v1],
-    } = await crewOf(server);
+    const { lead, omar, v1 } = await crewOf(server);
     await set(lead, v1, 'in_maintenance');
 
     expect(await set(omar, v1, 'to_collect', { ageMs: minutes(10) })).toMatchObject({
@@ -143,11 +125,7 @@ describe('the last work done wins', () => {
   test('the author of an applied change is told when it loses, and only then', async ({
     server,
   }) => {
-    const {
-      lead,
-      omar,
-      vehicles: [v1, v2],
-    } = await crewOf(server);
+    const { lead, omar, v1, v2 } = await crewOf(server);
     await set(lead, v1, 'in_maintenance');
     await set(lead, v2, 'in_maintenance');
     server.clock.advance({ minutes: 20 });
@@ -171,10 +149,7 @@ describe('the last work done wins', () => {
   });
 
   test('a clock that jumps cannot reorder one session', async ({ server }) => {
-    const {
-      omar,
-      vehicles: [v1],
-    } = await crewOf(server);
+    const { omar, v1 } = await crewOf(server);
     await set(omar, v1, 'to_collect', { ageMs: minutes(5) });
     await set(omar, v1, 'in_maintenance', { ageMs: minutes(600) });
 
@@ -204,11 +179,7 @@ describe('the last work done wins', () => {
 
 describe('an open high-severity report', () => {
   test('keeps the vehicle held until a change names and resolves it', async ({ server }) => {
-    const {
-      omar,
-      pia,
-      vehicles: [v1, v2],
-    } = await crewOf(server);
+    const { omar, pia, v1, v2 } = await crewOf(server);
     const brake = await fileReport(server, pia, v1);
     const tyre = await fileReport(server, pia, v1, { category: 'tyre' });
     const elsewhere = await fileReport(server, pia, v2);
@@ -232,12 +203,7 @@ describe('an open high-severity report', () => {
   });
 
   test('is not resolved by a repair from before it was reopened', async ({ server }) => {
-    const {
-      lead,
-      omar,
-      pia,
-      vehicles: [v1],
-    } = await crewOf(server);
+    const { lead, omar, pia, v1 } = await crewOf(server);
     const { id } = await fileReport(server, pia, v1);
     server.clock.advance({ minutes: 20 });
     await lead.api.reports.resolve.mutate({ id });
@@ -252,11 +218,7 @@ describe('an open high-severity report', () => {
 test('the timeline and the history page through entries that share an instant', async ({
   server,
 }) => {
-  const {
-    omar,
-    pia,
-    vehicles: [v1],
-  } = await crewOf(server);
+  const { omar, pia, v1 } = await crewOf(server);
   const rides = Array.from({ length: 105 }, (_, index) => ({
     vehicleId: v1.id,
     from: 'available',

@@ -1,6 +1,6 @@
 import type { TestServer } from './test-server';
 
-/** One unit with a lead, two operators and vehicles V1, V2 and so on. */
+/** One unit with a lead, two operators and vehicles V1, V2 and so on, also named `v1`, `v2`. */
 export async function crewOf(server: TestServer, { vehicleCount = 3, unit: unitFields = {} } = {}) {
   const { unit, zone } = await server.seed.district(undefined, unitFields);
   const lead = await server.signedIn('lead', [unit], { displayName: 'Leyla' });
@@ -17,6 +17,7 @@ export async function crewOf(server: TestServer, { vehicleCount = 3, unit: unitF
     omar,
     pia,
     vehicles,
+    ...Object.fromEntries(vehicles.map((vehicle) => [vehicle.qrCode.toLowerCase(), vehicle])),
     newBatch: (chosen, fields = {}) =>
       lead.api.batches.create.mutate({
         type: 'charging',

@@ -3,6 +3,7 @@ import type { Vehicle } from '@fleet/domain/vehicle';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { Outputs } from '../sync/api';
 import { unsentReports, withPendingResolution, type ShownReport } from '../sync/pending-reports';
+import { reportFromLists } from '../sync/report-cache';
 import { useUnsentActions } from './queue';
 import { useClient } from './root';
 
@@ -42,7 +43,10 @@ export function useReport(id: string) {
   const unsent = useUnsentActions();
   const waiting = unsentReports(unsent, client).find((report) => report.id === id);
   const { data, error, isFetching, refetch } = useQuery(
-    client.trpc.reports.get.queryOptions({ id }, { enabled: !waiting }),
+    client.trpc.reports.get.queryOptions(
+      { id },
+      { enabled: !waiting, placeholderData: () => reportFromLists(client, id) },
+    ),
   );
   const report: ReportWithSteps | undefined = waiting ? { ...waiting, steps: [] } : data;
   return { data: report && withPendingResolution(report, unsent), error, isFetching, refetch };

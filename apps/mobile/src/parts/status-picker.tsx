@@ -45,7 +45,7 @@ export function StatusPicker({ vehicle, value, onChange, error }: Props) {
           value: status,
           label: t(`common.status.${status}`),
           hint: status === vehicle?.status ? t('vehicle.status.current') : undefined,
-          mark: <StatusMark status={status} size={36} />,
+          mark: <StatusMark status={status} size={32} />,
         }))}
         value={value}
         onChange={onChange}

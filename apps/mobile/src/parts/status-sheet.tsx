@@ -62,7 +62,8 @@ function OpenSheet({ vehicles, onClose, onChoose }: Omit<Props, 'open'>) {
     const refusal = checkStatusChange(choice, facts) ?? (onChoose ? undefined : queue(choice));
     if (refusal) {
       const place = refusal.code === 'noteRequired' ? 'note' : 'root';
-      return setError(place, { message: refusalText(refusal) }, { shouldFocus: true });
+      setError(place, { message: refusalText(refusal) }, { shouldFocus: true });
+      return;
     }
     onClose();
     onChoose?.(choice);

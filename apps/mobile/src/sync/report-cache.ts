@@ -1,14 +1,28 @@
-/** Stores what an action did to reports, so that no screen goes back a step as its entry leaves. */
+import type { InfiniteData } from '@tanstack/react-query';
 import type { ActionContext } from './actions/action-kind';
 import type { Outputs } from './api';
 
 export type ListedReport = Outputs['reports']['list']['items'][number];
 
+const asDetailed = (report: ListedReport) => ({ ...report, photos: [], steps: [] });
+
+/** A report that a list has shown opens at once, and offline. */
+export function reportFromLists({ queryClient, trpc }: ActionContext, id: string) {
+  const listed = queryClient
+    .getQueriesData<InfiniteData<Outputs['reports']['list']>>(
+      trpc.reports.list.infiniteQueryFilter(),
+    )
+    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+    .find((report) => report.id === id);
+  return listed && asDetailed(listed);
+}
+
+/** Stored before its entry leaves the queue, so that the report never drops off a screen. */
 export function storeNewReport(context: ActionContext, report: ListedReport): void {
   const { queryClient, trpc } = context;
   queryClient.setQueryData(
     trpc.reports.get.queryKey({ id: report.id }),
-    (known) => known ?? { ...report, photos: [], steps: [] },
+    (known) => known ?? asDetailed(report),
   );
   editUnresolvedLists(context, report.vehicleId, (items, page) => {
     const isNew = page === 0 && !items.some(({ id }) => id === report.id);

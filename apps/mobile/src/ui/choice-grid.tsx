@@ -21,8 +21,9 @@ interface Props<Value> {
 /** One choice among a few, as keys that are all in view and large enough for a glove. */
 export function ChoiceGrid<Value extends string>(props: Props<Value>) {
   const { label, options, value, onChange, columns, error } = props;
-  const isTextLarge = useWindowDimensions().fontScale > 1.25;
-  const width = `${(isTextLarge ? 200 : 100) / columns}%` as const;
+  const screen = useWindowDimensions();
+  const roomForText = screen.width / screen.fontScale;
+  const width = `${(roomForText < 320 ? 200 : 100) / columns}%` as const;
   const isUpright = columns === 4;
 
   return (
@@ -49,7 +50,7 @@ export function ChoiceGrid<Value extends string>(props: Props<Value>) {
                     variant="label"
                     tone={keyLooks[kind].ink}
                     centered={isUpright}
-                    style={!isUpright && styles.largeLabel}
+                    style={!isUpright && roomForText >= 360 && styles.largeLabel}
                   >
                     {option.label}
                   </Text>
@@ -73,8 +74,13 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { padding: space.xs },
   key: { flexGrow: 1, minHeight: size.mainKey + space.sm },
-  level: { justifyContent: 'flex-start', gap: space.sm, paddingHorizontal: space.sm },
-  upright: { minHeight: 78, flexDirection: 'column', gap: space.xs },
+  level: {
+    justifyContent: 'flex-start',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  upright: { minHeight: 78, flexDirection: 'column', gap: space.xs, paddingVertical: space.xs },
   chosen: { borderWidth: 2 },
   words: { flexShrink: 1 },
   largeLabel: { fontSize: 15, lineHeight: 18 },

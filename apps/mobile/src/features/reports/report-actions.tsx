@@ -12,7 +12,10 @@ export function ReportActions({ report }: { report: IssueReport }) {
   const { t } = useTranslation();
   const { take, attempt } = useReportStep(report.id);
   const [sheet, setSheet] = useState<'resolve' | 'reopen'>();
-  const close = () => setSheet(undefined);
+  const close = () => {
+    attempt.reset();
+    setSheet(undefined);
+  };
 
   return (
     <>

@@ -52,7 +52,10 @@ export function ReportForm({ vehicle }: { vehicle: Vehicle }) {
     const { lat, lon } = position ?? vehicle;
     const body = { ...values, vehicleId: vehicle.id, lat, lon };
     const refusal = enqueue({ kind: 'reports.create', body });
-    if (refusal) return setError('root', { message: refusalText(refusal) });
+    if (refusal) {
+      setError('root', { message: refusalText(refusal) });
+      return;
+    }
     toast.done(t('reports.form.saved'));
     leave(() => router.dismissTo(`/vehicles/${vehicle.id}`));
   });

@@ -56,11 +56,7 @@ function Report({ report }: { report: ReportWithSteps }) {
       )}
       <Panel>
         <PhotoGrid photoIds={report.photoIds} isUnsent={report.isUnsent ?? false} />
-        {report.description ? (
-          <Text selectable variant="strong">
-            {report.description}
-          </Text>
-        ) : null}
+        {report.description ? <Text selectable>{report.description}</Text> : null}
         <Facts
           items={[
             { label: t('reports.fact.severity'), value: <SeverityBadge {...report} /> },

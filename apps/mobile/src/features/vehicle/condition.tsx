@@ -14,6 +14,8 @@ import { Text } from '../../ui/text';
 import { tones } from '../../ui/theme';
 import { StatusLine } from './status-line';
 
+const roughly = (km: number) => Number(km.toPrecision(2));
+
 /** How the vehicle is right now, to be read at arm's length. */
 export function Condition({ vehicle }: { vehicle: Vehicle }) {
   const { batteryPct, rangeKm, lastTelemetryAt, zoneId } = vehicle;
@@ -37,7 +39,7 @@ export function Condition({ vehicle }: { vehicle: Vehicle }) {
     },
     {
       label: t('vehicle.fact.range'),
-      value: rangeKm === null ? unknown : figure(format.distance(rangeKm * 1000)),
+      value: rangeKm === null ? unknown : figure(format.distance(roughly(rangeKm) * 1000)),
     },
   ];
   const whereabouts = [

@@ -1,7 +1,6 @@
 import { hasPosition } from '@fleet/domain/geo';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
@@ -90,7 +89,6 @@ function Details({ vehicle }: { vehicle: Vehicle }) {
           <Button
             grow
             label={t('vehicle.reportIssue')}
-            icon={Camera}
             onPress={() => router.push(`/vehicles/${id}/report`)}
           />
           <Button

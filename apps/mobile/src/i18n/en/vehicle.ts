@@ -50,7 +50,7 @@ export const vehicle = {
     saved: 'Status saved',
     batteryRules: 'With {{percent}} battery it becomes “{{status}}”.',
     staysUntilCharged: 'This stays until the battery rises to {{percent}}.',
-    holder: 'You are recorded as having it.',
+    holder: 'You will be recorded as having it.',
     fixedQuestion: 'Confirm that the fault is fixed',
     fixed: '{{category}}: fixed',
   },
