@@ -19,7 +19,7 @@ export function describeWork(t: TFunction, { kind, body }: Work): { what: string
     case 'batchItems.update':
       return {
         what: t(body.state === 'done' ? 'queue.work.itemDone' : 'queue.work.itemSkipped'),
-        words: body.skipReason,
+        words: body.skipReason ?? undefined,
       };
   }
 }
