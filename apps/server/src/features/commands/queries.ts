@@ -19,11 +19,9 @@ export async function announceResults(tx: Database, results: { commandId: string
     .distinct()
     .where('commands.id', '=', anyOf(results.map(({ commandId }) => commandId)))
     .execute();
-  const audience = {
+  await announce(tx, {
+    topic: 'commands',
     staffIds: concerned.map(({ staffId }) => staffId),
     unitIds: concerned.map(({ unitId }) => unitId),
-  };
-  await announce(tx, { topic: 'commands', ...audience });
-  // A vehicle's timeline shows its commands.
-  await announce(tx, { topic: 'vehicles', ...audience });
+  });
 }
