@@ -55,7 +55,7 @@ export async function* follow(first: Actor, app: App, signal: AbortSignal | unde
 
       if (pace.restMs) await sleep(pace.restMs);
       await new Promise<void>((resolve) => {
-        const timer = setTimeout(resolve, pace.everyMs).unref();
+        const timer = setTimeout(resolve, pace.everyMs);
         wake = () => {
           clearTimeout(timer);
           resolve();

@@ -38,7 +38,7 @@ export class LiveFleet {
   private readonly byId = new Map<string, Vehicle>();
   private readonly digest = new Digest();
   private readonly serverId = randomUUID();
-  private timers: NodeJS.Timeout[] = [];
+  private timers: ReturnType<typeof setInterval>[] = [];
 
   private readonly warn = (err: unknown) => this.app.log.warn({ err }, 'The live fleet is behind');
   private readonly rereads = new Gatherer((ids) => this.reread(ids), this.warn);
