@@ -35,7 +35,7 @@ test('the line leaves out strays and reports with no fix, but their battery coun
   expect(battery.map(({ batteryPct }) => batteryPct)).toEqual([50, 49, 48, 47]);
 });
 
-test('a long history comes in pages that miss and repeat nothing', async ({ server }) => {
+test('a long history comes in pages that miss nothing, or in brief', async ({ server }) => {
   const { omar, vehicles } = await crewOf(server, { vehicleCount: 1 });
   const pace = { startMs: Date.now() - 86_400_000, everyMs: 1000, count: 20_003 };
   await seedHistory(server, vehicles[0], pace, () => centre);
@@ -45,6 +45,9 @@ test('a long history comes in pages that miss and repeat nothing', async ({ serv
   const rest = await omar.api.vehicles.history.query({ ...question, from: first.nextFrom });
   expect([first.points.length, rest.points.length, rest.nextFrom]).toEqual([20_000, 3, null]);
   expect(Date.parse(rest.points[0].ts) - Date.parse(first.points.at(-1).ts)).toBe(1000);
+
+  const brief = await omar.api.vehicles.history.query({ ...question, brief: true });
+  expect(brief.points).toEqual([first.points[0], first.points.at(-1)]);
 });
 
 test("another unit's vehicle has no history", async ({ server }) => {

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { id, instant } from './fields';
 import { distanceM, type Position } from './geo';
 
-export const historySchema = z.object({ id, from: instant, to: instant });
+export const historySchema = z.object({
+  id,
+  from: instant,
+  to: instant,
+  /** Asks for only the first and the last report from each spot. */
+  brief: z.boolean().optional(),
+});
 export type HistoryQuestion = z.infer<typeof historySchema>;
 
 export interface TelemetryPoint extends Position {
@@ -92,6 +98,12 @@ export function waypointsOf(points: TelemetryPoint[]): Waypoint[] {
     } else waypoints.push({ ...point, until: point.ts });
   }
   return waypoints;
+}
+
+/** The points that give the same waypoints. A vehicle stands most of the day, so they are few. */
+export function withoutRepeats(points: TelemetryPoint[]): TelemetryPoint[] {
+  const ends = new Set(waypointsOf(points).flatMap(({ ts, until }) => [ts, until]));
+  return points.filter(({ ts }) => ends.has(ts));
 }
 
 /** Longer than a red light. */

@@ -1,10 +1,9 @@
 import type { Position } from '@fleet/domain/geo';
 import type { ZoneGeometry } from '@fleet/domain/zone';
+import { zoneBounds } from '@fleet/domain/zone-bounds';
 import { polygonsOf } from '@fleet/domain/zone-geometry';
 import polylabel from 'polylabel';
 
-/** About 50 m. */
-const precisionDegrees = 0.0005;
 /** Every probe walks every corner, and a city boundary has tens of thousands. */
 const cornersPerRing = 200;
 
@@ -13,10 +12,17 @@ function thinned<Corner>(ring: Corner[]): Corner[] {
   return ring.filter((_, corner) => corner % step === 0);
 }
 
+/** In degrees. A zone may be a parking bay or a whole borough. */
+function precisionFor(coordinates: number[][][]): number {
+  const [west = 0, south = 0, east = 0, north = 0] =
+    zoneBounds([{ geometry: { type: 'Polygon', coordinates } }]) ?? [];
+  return Math.max(east - west, north - south) / 100;
+}
+
 /** The roomiest spot inside the zone. Its centre of gravity can lie in a hole or in the sea. */
 export function zoneLabelPosition(geometry: ZoneGeometry): Position {
   const [lon = 0, lat = 0] = polygonsOf(geometry)
-    .map((rings) => polylabel(rings.map(thinned), precisionDegrees))
+    .map((rings) => polylabel(rings.map(thinned), precisionFor(rings)))
     .reduce((best, spot) => (spot.distance > best.distance ? spot : best));
   return { lat, lon };
 }

@@ -23,7 +23,7 @@ export function useHistory(id: string, period: Period) {
     queryFn: async ({ signal }) => {
       const end = period === 'lastDay' ? new Date() : addDays(period, 1);
       const start = period === 'lastDay' ? subHours(end, 24) : new Date(period);
-      const question = { id, from: start.toISOString(), to: end.toISOString() };
+      const question = { id, from: start.toISOString(), to: end.toISOString(), brief: true };
       const pages = await readEveryPage(api, question, signal);
       return {
         span: { startMs: start.getTime(), endMs: end.getTime() },

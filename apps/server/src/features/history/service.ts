@@ -1,5 +1,10 @@
 import { hasPosition } from '@fleet/domain/geo';
-import { batteryCurve, withoutStrays, type HistoryQuestion } from '@fleet/domain/history';
+import {
+  batteryCurve,
+  withoutRepeats,
+  withoutStrays,
+  type HistoryQuestion,
+} from '@fleet/domain/history';
 import { isRefusal } from '@fleet/domain/refusal';
 import { telemetryKeptDays } from '@fleet/domain/telemetry-message';
 import { addHours } from 'date-fns/addHours';
@@ -13,7 +18,8 @@ import { getVehicle } from '../vehicles/service';
 /** More than a day of one report every 5 s. */
 const pageSize = 20_000;
 
-export async function vehicleHistory(actor: Actor, app: App, { id, from, to }: HistoryQuestion) {
+export async function vehicleHistory(actor: Actor, app: App, question: HistoryQuestion) {
+  const { id, from, to, brief } = question;
   const vehicle = await getVehicle(actor, app, { id });
   if (isRefusal(vehicle)) return vehicle;
 
@@ -26,8 +32,9 @@ export async function vehicleHistory(actor: Actor, app: App, { id, from, to }: H
     .execute();
 
   const reports = rows.slice(0, pageSize);
+  const points = withoutStrays(reports.filter(hasPosition));
   return {
-    points: withoutStrays(reports.filter(hasPosition)),
+    points: brief ? withoutRepeats(points) : points,
     battery: batteryCurve(reports),
     nextFrom: rows[pageSize]?.ts ?? null,
   };
