@@ -22,18 +22,18 @@ export function reconnect(
   nearby: readonly number[],
   random: Random,
 ): number[] {
-  function cutBeside(stop: number): Cut {
-    const crew = tours.findIndex((tour) => tour.includes(stop));
-    const tour = at(tours, crew);
-    const gap = tour.indexOf(stop) + random.integer(0, 1);
-    return { tour, capacity: at(problem.capacities, crew), gap };
-  }
-
-  const first = cutBeside(at(nearby, 0));
-  const second = cutBeside(at(nearby, random.integer(0, Math.min(reach, nearby.length - 1))));
+  const neighbour = at(nearby, random.integer(0, Math.min(reach, nearby.length - 1)));
+  const first = cutBeside(problem, tours, at(nearby, 0), random);
+  const second = cutBeside(problem, tours, neighbour, random);
   if (first.tour !== second.tour) return swapTails(first, second);
   moveStretch(first.tour, Math.min(first.gap, second.gap), Math.max(first.gap, second.gap), random);
   return [];
+}
+
+function cutBeside({ capacities }: Problem, tours: Tour[], stop: number, random: Random): Cut {
+  const crew = tours.findIndex((tour) => tour.includes(stop));
+  const tour = at(tours, crew);
+  return { tour, capacity: at(capacities, crew), gap: tour.indexOf(stop) + random.integer(0, 1) };
 }
 
 function swapTails(first: Cut, second: Cut): number[] {

@@ -1,17 +1,25 @@
 import { at } from '../at';
 import type { Random } from '../random';
-import { startOf, type Problem, type Tour } from './problem';
+import { startOf, totalCost, type Problem, type Tour } from './problem';
 
 /** Overlooking the best gap now and then lets the same stops go back in a new way. */
 const blinkRate = 0.01;
 
-/** Puts each stop, in a random order, into the gap where it adds the least. */
-export function recreate(problem: Problem, tours: Tour[], stops: number[], random: Random): void {
-  for (const stop of random.shuffled(stops)) insert(problem, tours, stop, random);
+/**
+ * Puts each stop, in a random order, into the gap where it adds the least, and returns the total
+ * cost. Most tries fail, so it gives up, leaving stops out, as soon as the cost reaches the limit.
+ */
+export function recreate(problem: Problem, tours: Tour[], stops: number[], limit: number, random: Random): number {
+  let cost = totalCost(problem, tours);
+  for (const stop of random.shuffled(stops)) {
+    if (cost >= limit) break;
+    cost += insert(problem, tours, stop, random);
+  }
+  return cost;
 }
 
 /** The solver spends most of its time here, which is why this reads the arrays directly. */
-function insert(problem: Problem, tours: Tour[], stop: number, random: Random): void {
+function insert(problem: Problem, tours: Tour[], stop: number, random: Random): number {
   const { costs, costsInto, placeCount, capacities } = problem;
   const row = stop * placeCount;
   let leastAdded = Number.MAX_VALUE;
@@ -39,6 +47,7 @@ function insert(problem: Problem, tours: Tour[], stop: number, random: Random): 
     }
   }
   putInGap(at(tours, bestCrew), bestGap, stop);
+  return leastAdded;
 }
 
 /** Like `splice`, without making an array for the result. */

@@ -23,29 +23,28 @@ const lastHeat = (stopCount: number) => Math.min(firstHeat, 4 / stopCount);
 export function solveTours(problem: Problem, seed = 1): Tour[] {
   const random = new Random(seed);
   const spots = allStops(problem).map((stop) => byNearnessTo(problem, stop));
-  const priced = (tours: Tour[]) => ({ tours, cost: totalCost(problem, tours) });
+  const first = nearestNeighbourTours(problem);
 
-  let current = priced(nearestNeighbourTours(problem));
+  let current = { tours: first, cost: totalCost(problem, first) };
   let best = current;
   let heat = (firstHeat * current.cost) / problem.stopCount;
   const steps = stepsPerStop * problem.stopCount;
   const cooling = (lastHeat(problem.stopCount) / firstHeat) ** (1 / steps);
 
   for (let step = 0; step < steps; step++) {
-    const next = priced(varied(problem, current.tours, random.pick(spots), random));
-    const tolerance = -heat * Math.log(1 - random.fraction());
-    if (next.cost < current.cost + tolerance) current = next;
-    if (next.cost < best.cost) best = next;
+    const tours = current.tours.map((tour) => tour.slice());
+    const nearby = random.pick(spots);
+    const overflow = random.chance(reconnectRate) ? reconnect(problem, tours, nearby, random) : [];
+    const removed = ruin(tours, nearby, random);
+    removed.push(...overflow);
+
+    const limit = current.cost - heat * Math.log(1 - random.fraction());
+    const cost = recreate(problem, tours, removed, limit, random);
+    if (cost < limit) current = { tours, cost };
+    if (current.cost < best.cost) best = current;
     heat *= cooling;
   }
   return best.tours;
-}
-
-function varied(problem: Problem, original: Tour[], nearby: number[], random: Random): Tour[] {
-  const tours = original.map((tour) => tour.slice());
-  const overflow = random.chance(reconnectRate) ? reconnect(problem, tours, nearby, random) : [];
-  recreate(problem, tours, overflow.concat(ruin(tours, nearby, random)), random);
-  return tours;
 }
 
 function byNearnessTo(problem: Problem, stop: number): number[] {
