@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { FakeGeocoder } from '../fakes/geocoder';
 import { UnreachableRoutePlanner } from '../fakes/route-planner';
 import { test } from '../support/browser-test';
-import { desk } from '../support/chromium';
+import { phone } from '../support/chromium';
 import { crewOf } from '../support/crew';
 import { offset } from '../support/seeder';
 
@@ -44,7 +44,10 @@ test.describe('with the routing provider unreachable', () => {
 });
 
 test.describe('with addresses', () => {
-  test.use({ viewport: desk, serverOptions: { ports: { geocoder: new FakeGeocoder() } } });
+  test.use({
+    viewport: { ...phone, height: 1400 },
+    serverOptions: { ports: { geocoder: new FakeGeocoder() } },
+  });
 
   test('a route is reordered, followed live, and finished with no signal', async ({
     server,

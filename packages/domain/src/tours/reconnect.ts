@@ -1,13 +1,16 @@
 import { at } from '../at';
 import type { Random } from '../random';
-import type { Problem, Tour } from './problem';
+import { legCost, startOf, type Problem, type Tour } from './problem';
 
 /** The second cut falls beside one of this many stops nearest to the first. */
 const reach = 20;
+const wholeTailRate = 0.25;
+const turnRate = 0.3;
 
+/** The gap before `tour[gap]` in a crew's tour. */
 interface Cut {
+  crew: number;
   tour: Tour;
-  capacity: number;
   gap: number;
 }
 
@@ -23,30 +26,53 @@ export function reconnect(
   random: Random,
 ): number[] {
   const neighbour = at(nearby, random.integer(0, Math.min(reach, nearby.length - 1)));
-  const first = cutBeside(problem, tours, at(nearby, 0), random);
-  const second = cutBeside(problem, tours, neighbour, random);
-  if (first.tour !== second.tour) return swapTails(first, second);
-  moveStretch(first.tour, Math.min(first.gap, second.gap), Math.max(first.gap, second.gap), random);
+  const first = cutBeside(tours, at(nearby, 0), random);
+  const second = cutBeside(tours, neighbour, random);
+  if (first.crew !== second.crew) return swapTails(problem, first, second);
+
+  const earlier = first.gap < second.gap ? first : second;
+  const length = random.chance(wholeTailRate)
+    ? first.tour.length
+    : Math.abs(first.gap - second.gap);
+  moveStretch(problem, earlier, length, random.chance(turnRate));
   return [];
 }
 
-function cutBeside({ capacities }: Problem, tours: Tour[], stop: number, random: Random): Cut {
+function cutBeside(tours: Tour[], stop: number, random: Random): Cut {
   const crew = tours.findIndex((tour) => tour.includes(stop));
   const tour = at(tours, crew);
-  return { tour, capacity: at(capacities, crew), gap: tour.indexOf(stop) + random.integer(0, 1) };
+  return { crew, tour, gap: tour.indexOf(stop) + random.integer(0, 1) };
 }
 
-function swapTails(first: Cut, second: Cut): number[] {
+function swapTails({ capacities }: Problem, first: Cut, second: Cut): number[] {
   const firstTail = first.tour.splice(first.gap);
   first.tour.push(...second.tour.splice(second.gap));
   second.tour.push(...firstTail);
-  return [...first.tour.splice(first.capacity), ...second.tour.splice(second.capacity)];
+  return [
+    ...first.tour.splice(at(capacities, first.crew)),
+    ...second.tour.splice(at(capacities, second.crew)),
+  ];
 }
 
-function moveStretch(tour: Tour, start: number, end: number, random: Random): void {
-  const takesTheTail = random.chance(0.3);
-  const stretch = tour.splice(start, (takesTheTail ? tour.length : end) - start);
-  if (random.chance(0.5)) stretch.reverse();
-  const staysInPlace = random.chance(0.3);
-  tour.splice(staysInPlace ? start : random.integer(0, tour.length), 0, ...stretch);
+/** Moves the stops after the cut to the cheapest gap that changes the tour. */
+function moveStretch(problem: Problem, cut: Cut, length: number, isTurned: boolean): void {
+  const { crew, tour } = cut;
+  const stretch = tour.splice(cut.gap, length);
+  if (stretch.length === 0) return;
+  if (isTurned) stretch.reverse();
+  const entrance = at(stretch, 0);
+  const exit = at(stretch, stretch.length - 1);
+
+  let cheapest = { added: Infinity, gap: cut.gap };
+  let before = startOf(problem, crew);
+  for (let gap = 0; gap <= tour.length; gap++) {
+    let added = legCost(problem, before, entrance);
+    if (gap < tour.length) {
+      const after = at(tour, gap);
+      added += legCost(problem, exit, after) - legCost(problem, before, after);
+      before = after;
+    }
+    if (added < cheapest.added && (isTurned || gap !== cut.gap)) cheapest = { added, gap };
+  }
+  tour.splice(cheapest.gap, 0, ...stretch);
 }

@@ -11,13 +11,13 @@ import { recreate } from './recreate';
 import { ruin } from './ruin';
 
 /** Work is counted, not timed, so a problem has the same answer on every machine. */
-const stepsPerStop = 280;
+const stepsFor = (stopCount: number) => 560 * stopCount ** 0.8;
 const reconnectRate = 0.7;
 
 /** Heat is the typical worsening that a step may keep, here as a share of the mean leg. */
 const firstHeat = 0.8;
 /** A long tour has more legs that must be right at once, so it ends colder. */
-const lastHeat = (stopCount: number) => Math.min(firstHeat, 4 / stopCount);
+const lastHeat = (stopCount: number) => Math.min(firstHeat, 3 / stopCount);
 
 /** A tour for each crew that together visit every stop once, at a low total cost. */
 export function solveTours(problem: Problem, seed = 1): Tour[] {
@@ -28,7 +28,7 @@ export function solveTours(problem: Problem, seed = 1): Tour[] {
   let current = { tours: first, cost: totalCost(problem, first) };
   let best = current;
   let heat = (firstHeat * current.cost) / problem.stopCount;
-  const steps = stepsPerStop * problem.stopCount;
+  const steps = stepsFor(problem.stopCount);
   const cooling = (lastHeat(problem.stopCount) / firstHeat) ** (1 / steps);
 
   for (let step = 0; step < steps; step++) {

@@ -1,16 +1,17 @@
 import { boundsOf } from '@fleet/domain/geo';
-import { decodeLine, type Leg } from '@fleet/domain/route';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { decodeLine } from '@fleet/domain/route';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { wholeWorld, type MapTarget } from '../../map/camera';
 import { MyPositionLayer } from '../../map/layers/my-position-layer';
-import { PathLayer } from '../../map/layers/path-layer';
 import { MapMarker } from '../../map/map-marker';
 import { MapView, type MapHandle } from '../../map/map-view';
 import type { Fix } from '../../ports';
 import type { LiveStop } from '../../sync/route/active-route';
 import { size } from '../../ui/theme';
+import { RouteLine } from './route-line';
 import { StopNumber } from './stop-number';
 
 interface Props {
@@ -24,16 +25,16 @@ export function RouteMap({ stops, position, onChoose }: Props) {
   const map = useRef<MapHandle>(null);
   const [initialView] = useState(() => viewOf(stops));
   const showAll = useEffectEvent(() => map.current?.show(viewOf(stops)));
-  const shape = stops.map(({ leg }) => leg.polyline).join();
-  useEffect(() => showAll(), [shape]);
+  // The same list until a leg changes, though every fix and report renders the map again.
+  const legs = useShallow((all: LiveStop[]) => all.map(({ leg }) => leg))(stops);
+  useEffect(() => showAll(), [legs]);
 
   return (
     <MapView ref={map} label={t('route.mapLabel')} initialView={initialView}>
-      {stops.map(({ vehicleId, leg }) => (
-        <LegLine key={vehicleId} id={`leg-${vehicleId}`} leg={leg} />
-      ))}
+      <RouteLine legs={legs} />
       <MyPositionLayer fix={position} />
-      {stops.map((stop, index) => (
+      {/* Last first, so that a sooner stop covers a later one. */}
+      {[...stops].reverse().map((stop) => (
         <MapMarker
           key={stop.vehicleId}
           position={stop}
@@ -41,17 +42,12 @@ export function RouteMap({ stops, position, onChoose }: Props) {
           onPress={() => onChoose(stop.vehicleId)}
         >
           <View style={styles.target}>
-            <StopNumber stop={stop} isNext={index === 0} onMap />
+            <StopNumber stop={stop} isNext={stop === stops[0]} onMap />
           </View>
         </MapMarker>
       ))}
     </MapView>
   );
-}
-
-function LegLine({ id, leg: { polyline, estimated } }: { id: string; leg: Leg }) {
-  const path = useMemo(() => decodeLine(polyline), [polyline]);
-  return <PathLayer id={id} path={path} dashed={estimated} />;
 }
 
 function viewOf(stops: LiveStop[]): MapTarget {
