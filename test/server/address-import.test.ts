@@ -35,6 +35,7 @@ test('every format gives the same record, so each after the first changes nothin
     'a sequence': `\u001e${json(osmTags)}\n`,
     'OpenAddresses lines': `\ufeff${json({ number: 12, street: 'Çeşme Sokağı', unit: '', city: 'Sampletown' })}\r\n\r\n`,
     'OpenAddresses CSV': csv,
+    'a whole number with a point': csv.replace(',12,', ',12.0,'),
     'decomposed accents': csv.normalize('NFD'),
     'a spreadsheet':
       '\ufeffAddresses, May;;\r\n\r\nStreet;House number;City;Latitude;Longitude\r\n;;;;\r\n" Çeşme  Sokağı";12;Sampletown;41,012;28,976',

@@ -28,7 +28,8 @@ function fieldsOf(tags: Tags) {
   return {
     name: firstOf(tags, 'name', 'addr:housename'),
     street: firstOf(tags, 'street', 'addr:street', 'addr:place'),
-    housenumber: firstOf(tags, 'housenumber', 'addr:housenumber', 'number'),
+    // Tools that take the column for a number write 12 as 12.0.
+    housenumber: firstOf(tags, 'housenumber', 'addr:housenumber', 'number')?.replace(/\.0$/, ''),
     city: firstOf(tags, 'city', 'addr:city'),
   };
 }

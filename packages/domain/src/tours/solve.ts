@@ -7,21 +7,22 @@ import { Random } from '../random';
 import { nearestNeighbourTours } from './nearest-neighbour';
 import { allStops, legCost, totalCost, type Problem, type Tour } from './problem';
 import { reconnect } from './reconnect';
-import { recreate } from './recreate';
+import { Recreator } from './recreate';
 import { ruin } from './ruin';
 
 /** Work is counted, not timed, so a problem has the same answer on every machine. */
-const stepsFor = (stopCount: number) => 560 * stopCount ** 0.8;
+const stepsFor = (stopCount: number) => 400 * stopCount ** 0.9;
 const reconnectRate = 0.7;
 
 /** Heat is the typical worsening that a step may keep, here as a share of the mean leg. */
 const firstHeat = 0.8;
 /** A long tour has more legs that must be right at once, so it ends colder. */
-const lastHeat = (stopCount: number) => Math.min(firstHeat, 3 / stopCount);
+const lastHeat = (stopCount: number) => 0.5 / Math.sqrt(stopCount);
 
 /** A tour for each crew that together visit every stop once, at a low total cost. */
 export function solveTours(problem: Problem, seed = 1): Tour[] {
   const random = new Random(seed);
+  const recreator = new Recreator(problem, random);
   const spots = allStops(problem).map((stop) => byNearnessTo(problem, stop));
   const first = nearestNeighbourTours(problem);
 
@@ -39,7 +40,7 @@ export function solveTours(problem: Problem, seed = 1): Tour[] {
     removed.push(...overflow);
 
     const limit = current.cost - heat * Math.log(1 - random.fraction());
-    const cost = recreate(problem, tours, removed, limit, random);
+    const cost = recreator.recreate(tours, removed, limit);
     if (cost < limit) current = { tours, cost };
     if (current.cost < best.cost) best = current;
     heat *= cooling;

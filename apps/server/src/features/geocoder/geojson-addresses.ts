@@ -9,7 +9,7 @@ import type { AddressEntry } from './store-addresses';
 /** RFC 8142 puts this before each feature of a sequence. */
 const recordSeparator = '\u001e';
 
-const aFeature = z.object({ type: z.literal('Feature') });
+const aFeature = z.object({ geometry: z.object({}).nullable() });
 
 export function looksLikeJson(head: string): boolean {
   return ['{', '[', recordSeparator].includes(head.trimStart().charAt(0));
