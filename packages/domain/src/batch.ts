@@ -3,8 +3,9 @@ import { id, instant, text } from './fields';
 import type { Task, TaskType } from './task';
 import type { Vehicle } from './vehicle';
 
+/** Those that a lead makes by hand. A shift plan has one for every type of task. */
 export const batchTypes = ['charging', 'maintenance', 'collection'] as const;
-export type BatchType = (typeof batchTypes)[number];
+export type BatchType = (typeof batchTypes)[number] | 'redeployment' | 'inspection';
 
 export const batchStatuses = ['draft', 'active', 'completed', 'cancelled'] as const;
 export type BatchStatus = (typeof batchStatuses)[number];
@@ -15,6 +16,8 @@ export const taskTypeOfBatch = {
   charging: 'charge',
   maintenance: 'repair',
   collection: 'collect',
+  redeployment: 'redeploy',
+  inspection: 'inspect',
 } as const satisfies Record<BatchType, TaskType>;
 
 export interface Batch {

@@ -12,7 +12,7 @@ export type TaskStep = (typeof taskSteps)[number];
 export type TaskStatus = 'open' | TaskStep | 'cancelled';
 
 /** A task that a batch made ends with the batch. One that it adopted outlives it. */
-export type TaskOrigin = 'lead' | 'batch';
+export type TaskOrigin = 'lead' | 'batch' | 'rule';
 
 export interface Task {
   id: string;

@@ -5,11 +5,15 @@ export const batches = {
     charging: 'Charging',
     maintenance: 'Maintenance',
     collection: 'Collection',
+    redeployment: 'Redeployment',
+    inspection: 'Inspection',
   } satisfies Record<BatchType, string>,
   name: {
     charging: 'Charging batch',
     maintenance: 'Maintenance batch',
     collection: 'Collection batch',
+    redeployment: 'Redeployment batch',
+    inspection: 'Inspection batch',
   } satisfies Record<BatchType, string>,
   status: {
     draft: 'Draft',

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 export const work = sql`
   create table batches (
     id bigint generated always as identity primary key,
-    type text not null check (type in ('charging', 'maintenance', 'collection')),
+    type text not null
+      check (type in ('charging', 'maintenance', 'collection', 'redeployment', 'inspection')),
     unit_id bigint not null references units,
     assignee_id bigint references staff,
     status text not null check (status in ('draft', 'active', 'completed', 'cancelled')),
@@ -27,11 +28,12 @@ export const work = sql`
     due_at timestamptz,
     batch_id bigint references batches,
     note text,
-    origin text not null default 'lead' check (origin in ('lead', 'batch')),
+    origin text not null default 'lead' check (origin in ('lead', 'batch', 'rule')),
     created_at timestamptz not null default now(),
     closed_at timestamptz,
     closed_by bigint references staff,
     close_reason text,
+    cause_ended boolean not null default false,
     check ((closed_at is not null) = (status in ('done', 'cancelled')))
   );
   create unique index tasks_one_open on tasks (vehicle_id, type) where closed_at is null;
@@ -40,6 +42,9 @@ export const work = sql`
   create index on tasks (batch_id) where closed_at is null;
   create index on tasks (due_at, id) where closed_at is null;
   create index on tasks (closed_at) where status = 'done';
+  create index on tasks (type, closed_at) where closed_by is not null and not cause_ended;
+  create index on tasks (unit_id, closed_at)
+    where origin = 'rule' and closed_by is null and close_reason is not null;
 
   -- The foreign key keeps batch_status equal to the batch's status, so that a plain unique index
   -- can hold a vehicle to one active batch.

@@ -44,6 +44,8 @@ export interface WorkTables {
     closedAt: Instant | null;
     closedBy: string | null;
     closeReason: string | null;
+    /** Since a person closed it, its cause has gone, so a rule may act if the cause comes back. */
+    causeEnded: Generated<boolean>;
   };
   notifications: {
     id: Generated<string>;

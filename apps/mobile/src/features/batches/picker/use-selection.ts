@@ -16,7 +16,7 @@ import { toast } from '../../../ui/toast';
 export const ways = ['filter', 'lasso', 'selected'] as const;
 
 /** What each type of batch is usually for. It is the filter until the lead sets their own. */
-const usualStatuses: Record<BatchType, VehicleStatus[]> = {
+const usualStatuses: Record<(typeof batchTypes)[number], VehicleStatus[]> = {
   charging: ['needs_charging', 'low_battery'],
   maintenance: ['needs_maintenance'],
   collection: ['to_collect'],
