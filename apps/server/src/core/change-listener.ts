@@ -18,7 +18,7 @@ interface Events {
 /** Hears what every server, this one included, announces through PostgreSQL. */
 export class ChangeListener extends EventEmitter<Events> {
   private client?: pg.Client;
-  private retry?: NodeJS.Timeout;
+  private retry?: ReturnType<typeof setTimeout>;
   private closed = false;
 
   constructor(

@@ -2,7 +2,10 @@ import type { TFunction } from 'i18next';
 import type { Work } from '../../sync/actions/index';
 
 /** What was done, and the person's own words with it. */
-export function describeWork(t: TFunction, { kind, body }: Work): { what: string; words?: string } {
+export function describeWork(
+  t: TFunction,
+  { kind, body }: Work,
+): { what: string; words?: string | null } {
   switch (kind) {
     case 'vehicles.setStatus':
       return {
