@@ -94,7 +94,7 @@ function Attribution({ bottom = 0 }: { bottom: number | undefined }) {
     <MapLibre.AttributionControl
       position="bottom-left"
       compact={false}
-      style={{ marginBottom: bottom, font: '10px/15px sans-serif', filter }}
+      style={{ marginBottom: bottom, font: '10px/15px sans-serif', color: 'black', filter }}
     />
   );
 }
