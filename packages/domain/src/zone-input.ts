@@ -21,12 +21,9 @@ const shape = {
 
 export const newZoneSchema = zoneDetailsSchema
   .extend(shape)
-  .transform(({ polygon, geometry = polygon, ...details }, context) => {
-    if (geometry) return { ...details, geometry };
-    context.addIssue('shapeMissing');
-    return z.NEVER;
-  });
-export type NewZone = z.infer<typeof newZoneSchema>;
+  .transform(({ polygon, geometry = polygon, ...details }) => geometry && { ...details, geometry })
+  .pipe(z.custom<NewZone>(Boolean, 'shapeMissing'));
+export type NewZone = ZoneDetails & { geometry: ZoneGeometry };
 
 export const zoneChangeSchema = zoneDetailsSchema
   .partial()

@@ -18,7 +18,7 @@ export const passkeys: Passkeys = {
 
   async create(options) {
     try {
-      return (await create(options as Parameters<typeof create>[0])) ?? refuse('passkeyNotMade');
+      return (await create(options)) ?? refuse('passkeyNotMade');
     } catch (error) {
       if (says(duplicate, error)) return refuse('passkeyAlreadyHere');
       return refuse(says(dismissed, error) ? 'passkeyNotMade' : 'passkeysUnavailable');
@@ -27,7 +27,7 @@ export const passkeys: Passkeys = {
 
   async get(options) {
     try {
-      return (await get(options as Parameters<typeof get>[0])) ?? refuse('passkeyCancelled');
+      return (await get(options)) ?? refuse('passkeyCancelled');
     } catch (error) {
       return refuse(says(dismissed, error) ? 'passkeyCancelled' : 'passkeysUnavailable');
     }

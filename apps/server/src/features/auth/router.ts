@@ -22,9 +22,16 @@ const signedOutProcedure = publicProcedure.use(async ({ ctx, next }) => {
   return next();
 });
 
+type Step<Input, Output> = (app: App, input: Input) => Output;
+
+interface SignedOutCall<Input> {
+  ctx: { app: App };
+  input: Input;
+}
+
 /** Like `run`, for the steps that come before there is an actor. */
-function runSignedOut<Input, Output>(step: (app: App, input: Input) => Output) {
-  return async ({ ctx, input }: { ctx: { app: App }; input: NoInfer<Input> }) =>
+function runSignedOut<Input, Output>(step: Step<Input, Output>) {
+  return async ({ ctx, input }: SignedOutCall<NoInfer<Input>>) =>
     unlessRefused(await step(ctx.app, input));
 }
 
