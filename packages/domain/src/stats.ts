@@ -50,6 +50,12 @@ export function emptyStats(): Stats {
   };
 }
 
+function bucketOf(batteryPct: number | null) {
+  return (
+    batteryBuckets.find(({ max }) => batteryPct !== null && batteryPct <= max)?.name ?? 'unknown'
+  );
+}
+
 /**
  * Counts a vehicle in or out of every figure but `offline`, which depends on the time. One that has
  * never given a position is neither in a zone nor outside.
@@ -60,10 +66,20 @@ export function countVehicle(stats: Stats, vehicle: Vehicle, by: 1 | -1): void {
     if (hasPosition(vehicle)) stats.outsideZones += by;
     return;
   }
-  const bucket = batteryBuckets.find(({ max }) => batteryPct !== null && batteryPct <= max);
   stats.inZones += by;
   stats.byStatus[status] += by;
-  stats.byBattery[bucket?.name ?? 'unknown'] += by;
+  stats.byBattery[bucketOf(batteryPct)] += by;
+}
+
+/** True for nearly every telemetry message, which then needs no counting. */
+export function countAlike(a: Vehicle, b: Vehicle): boolean {
+  return (
+    a.unitId === b.unitId &&
+    a.zoneId === b.zoneId &&
+    a.status === b.status &&
+    hasPosition(a) === hasPosition(b) &&
+    bucketOf(a.batteryPct) === bucketOf(b.batteryPct)
+  );
 }
 
 function addCounts<Key extends string>(sum: Record<Key, number>, part: Record<Key, number>) {

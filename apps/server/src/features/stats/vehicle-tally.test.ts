@@ -17,16 +17,22 @@ const state = fc.record({
   batteryPct: fc.option(fc.integer({ min: 0, max: 100 })),
   lastTelemetryAt: fc.constantFrom(ago(0), ago(offlineAfterMs), ago(offlineAfterMs + 1), null),
 });
-const changeOrRetirement = fc.tuple(fc.constantFrom('1', '2', '3', '4'), fc.option(state));
+const changeOrRetirement = fc.tuple(
+  fc.constantFrom('1', '2', '3', '4'),
+  fc.option(state),
+  fc.option(fc.constantFrom('unitId', 'zoneId', 'lat', 'status', 'batteryPct', 'lastTelemetryAt')),
+);
 
 test('after any changes, each figure is the length of the list behind it', () => {
   fc.assert(
     fc.property(fc.array(changeOrRetirement, { minLength: 10 }), (steps) => {
       const tally = new VehicleTally();
       const fleet = new Map();
-      for (const [id, fields] of steps) {
-        const after = fields ? { id, ...fields } : undefined;
-        tally.hear([{ id, before: fleet.get(id), after }]);
+      for (const [id, fields, onlyField] of steps) {
+        const before = fleet.get(id);
+        const changed = fields && before && onlyField ? { [onlyField]: fields[onlyField] } : fields;
+        const after = changed ? { id, ...before, ...changed } : undefined;
+        tally.hear([{ id, before, after }]);
         if (after) fleet.set(id, after);
         else fleet.delete(id);
       }

@@ -1,4 +1,4 @@
-import { countVehicle, emptyStats, sumStats, type Stats } from '@fleet/domain/stats';
+import { countAlike, countVehicle, emptyStats, sumStats, type Stats } from '@fleet/domain/stats';
 import { offlineAfterMs } from '@fleet/domain/vehicle';
 import type { VehicleChange } from '../fleet/fleet-watch';
 
@@ -21,16 +21,17 @@ export class VehicleTally {
 
   hear(changes: VehicleChange[]): void {
     for (const { id, before, after } of changes) {
-      const from = before && this.at(before);
-      const to = after && this.at(after);
-      if (from) {
-        countVehicle(from.stats, before, -1);
-        if (from !== to) from.heardAt.delete(id);
+      const isRoutine = before && after && countAlike(before, after);
+      if (before && !isRoutine) {
+        const { stats, heardAt } = this.at(before);
+        countVehicle(stats, before, -1);
+        heardAt.delete(id);
       }
-      if (to) {
-        countVehicle(to.stats, after, 1);
+      if (after) {
+        const { stats, heardAt } = this.at(after);
         const { zoneId, lastTelemetryAt } = after;
-        if (zoneId) to.heardAt.set(id, lastTelemetryAt ? Date.parse(lastTelemetryAt) : 0);
+        if (!isRoutine) countVehicle(stats, after, 1);
+        if (zoneId) heardAt.set(id, lastTelemetryAt ? Date.parse(lastTelemetryAt) : 0);
       }
     }
   }
