@@ -9,6 +9,6 @@ export function refusalText({
   values?: RefusalValues;
 }): string {
   // `refuse` has already checked the values against the code, which the key's type cannot know.
-  const key: string = `refusals.${code}`;
+  const key = ['refusals', code].join('.');
   return getI18n().t(key, { replace: values, defaultValue: code });
 }

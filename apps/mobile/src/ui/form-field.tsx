@@ -24,7 +24,7 @@ export function FormField<Values extends FieldValues, Output>({
   return (
     <TextField
       ref={ref}
-      value={String(value ?? '')}
+      value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldErrorText(fieldState.error) ?? error}

@@ -8,7 +8,7 @@ export function Logo({ size = 40 }: { size?: number }) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 48 48">
-        <Rect y={4} width={48} height={44} rx={11} fill={colors.triggerEdge} />
+        <Rect transform="translate(0 4)" width={48} height={44} rx={11} fill={colors.triggerEdge} />
         <Rect width={48} height={44} rx={11} fill={colors.trigger} />
         <G
           fill="none"

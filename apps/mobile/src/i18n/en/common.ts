@@ -70,7 +70,6 @@ export const common = {
   } satisfies Record<Role, string>,
 
   navigation: 'Sections',
-  sectionWithCount: '{{section}}, {{total}}',
   sectionGroup: { work: 'Work', manage: 'Manage', personal: 'You' },
   section: {
     map: 'Map',
