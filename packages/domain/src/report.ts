@@ -72,7 +72,7 @@ export const reportFilterSchema = z.object({
 export type ReportFilter = z.infer<typeof reportFilterSchema>;
 
 /** These already keep a vehicle off the street, and say more than `needs_maintenance`. */
-const offTheStreet: ReadonlySet<VehicleStatus> = new Set([
+export const offTheStreet: ReadonlySet<VehicleStatus> = new Set([
   'in_maintenance',
   'collected',
   'out_of_service',

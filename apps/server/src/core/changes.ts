@@ -1,3 +1,4 @@
+import { inPartsOf } from '@fleet/domain/grouped';
 import type { Topic } from '@fleet/domain/topic';
 import { sql } from 'kysely';
 import type { Database } from '../db/connect';
@@ -19,10 +20,7 @@ export const changesChannel = 'changes';
 const idsPerNotice = 300;
 
 export function inNoticeSizes<T>(ids: Iterable<T>): T[][] {
-  const distinct = [...new Set(ids)];
-  return Array.from({ length: Math.ceil(distinct.length / idsPerNotice) }, (_, part) =>
-    distinct.slice(part * idsPerNotice, (part + 1) * idsPerNotice),
-  );
+  return inPartsOf(idsPerNotice, [...new Set(ids)]);
 }
 
 export async function notify(db: Database, channel: string, payloads: string[]): Promise<void> {

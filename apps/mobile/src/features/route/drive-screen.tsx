@@ -2,14 +2,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useClient } from '../../data/root';
 import { useBatch } from '../../data/use-batches';
+import { MapWithPane } from '../../map/map-with-pane';
 import { jobKey, type ActiveRoute, type RouteSource } from '../../sync/route/active-route';
 import { useConfirm } from '../../ui/confirm';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { makeStyles, useIsDesk } from '../../ui/theme';
 import { FinishedScreen } from './finished-screen';
 import { Itinerary } from './itinerary';
 import { RouteMap } from './route-map';
@@ -20,8 +19,6 @@ import { useDrive } from './use-drive';
 export function DriveScreen({ route }: { route: ActiveRoute }) {
   const { t } = useTranslation();
   const { routes } = useClient();
-  const styles = useStyles();
-  const isDesk = useIsDesk();
   const confirm = useConfirm();
   const drive = useDrive(route);
   const subtitle = useSourceName(route.source);
@@ -67,15 +64,12 @@ export function DriveScreen({ route }: { route: ActiveRoute }) {
       scroll={false}
       width="full"
     >
-      <View style={[styles.halves, isDesk && styles.sideBySide]}>
-        <View style={styles.map}>
-          <RouteMap stops={drive.stops} position={drive.position} onChoose={choose} />
-        </View>
-        <View style={isDesk ? styles.beside : styles.below}>
-          <Itinerary drive={drive} next={next} onChoose={choose} />
-          <StopKeys key={next.vehicleId + jobKey(next.job)} stop={next} drive={drive} />
-        </View>
-      </View>
+      <MapWithPane
+        map={<RouteMap stops={drive.stops} position={drive.position} onChoose={choose} />}
+      >
+        <Itinerary drive={drive} next={next} onChoose={choose} />
+        <StopKeys key={next.vehicleId + jobKey(next.job)} stop={next} drive={drive} />
+      </MapWithPane>
       <StopSheet drive={drive} vehicleId={chosenId} onClose={() => choose(undefined)} />
     </Screen>
   );
@@ -94,11 +88,3 @@ function useSourceName({ kind, id }: RouteSource): string | undefined {
     })
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  halves: { flex: 1 },
-  sideBySide: { flexDirection: 'row' },
-  map: { flex: 2 },
-  below: { flex: 3, borderTopWidth: 1, borderColor: colors.line },
-  beside: { width: 420, borderLeftWidth: 1, borderColor: colors.line },
-}));

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLegText } from '../../i18n/use-leg-text';
 import { taskIcons } from '../../parts/work/looks';
 import type { LiveStop } from '../../sync/route/active-route';
 import { Badge } from '../../ui/badge';
@@ -12,7 +13,6 @@ import { Inline, Stack } from '../../ui/stack';
 import { StatusBadge } from '../../ui/status-badge';
 import { Text } from '../../ui/text';
 import { FlagBadge } from './flag-badge';
-import { useLegText } from './use-leg-text';
 
 export function NextStopCard({ stop }: { stop: LiveStop }) {
   const { t } = useTranslation();

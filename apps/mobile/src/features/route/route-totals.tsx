@@ -2,12 +2,12 @@ import { totalsOf } from '@fleet/domain/route';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useLegText } from '../../i18n/use-leg-text';
 import { Badge } from '../../ui/badge';
 import { Inline } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { makeStyles, space, useTheme } from '../../ui/theme';
 import type { Drive } from './use-drive';
-import { useLegText } from './use-leg-text';
 
 /** What is left to drive. */
 export function RouteTotals({ drive: { stops, waiting, isPlanning } }: { drive: Drive }) {

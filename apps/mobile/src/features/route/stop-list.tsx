@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { default as Animated, AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { useLegText } from '../../i18n/use-leg-text';
 import type { LiveStop } from '../../sync/route/active-route';
 import { Icon } from '../../ui/icon';
 import { Panel } from '../../ui/panel';
@@ -10,7 +11,6 @@ import { Row } from '../../ui/row';
 import { makeStyles, size } from '../../ui/theme';
 import { FlagBadge } from './flag-badge';
 import { StopNumber } from './stop-number';
-import { useLegText } from './use-leg-text';
 
 interface Props {
   stops: LiveStop[];

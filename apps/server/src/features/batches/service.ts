@@ -11,13 +11,15 @@ import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import type { Assignment, DueChange } from '@fleet/domain/task';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
-import { seesUnit, workInScope } from '../../core/scope';
+import { workInScope } from '../../core/scope';
 import type { Database } from '../../db/connect';
 import { transaction } from '../../db/transaction';
 import { notifyingTransaction } from '../notifications/notifying';
-import { checkAssignee, recipients } from '../tasks/assignee';
+import { checkAssignee } from '../tasks/assignee';
 import { announceWork, changeTasks, handedTo } from '../tasks/write-tasks';
+import { leadsUnit } from '../units/queries';
 import { fillBatch, openBatch, type BatchRow } from './fill';
+import { batchNotices } from './notices';
 import { readBatch, selectItems, withItems } from './queries';
 import { dropTasksOf } from './release';
 import { lockSelection, readConflicts } from './selection';
@@ -39,7 +41,7 @@ export function createBatch(actor: Actor, app: App, { vehicleIds, draft, ...fiel
       await tx.deleteFrom('batches').where('id', '=', batch.id).execute();
       return { batch: null, conflicts };
     }
-    await notify(tx, notices('batchAssigned', actor, batch, addedIds.size));
+    await notify(tx, batchNotices('batchAssigned', actor, batch, addedIds.size));
     return { batch: await reread(tx, batch), conflicts };
   });
 }
@@ -53,7 +55,7 @@ export function addVehicles(actor: Actor, app: App, { id, vehicleIds }: BatchAdd
     const addedIds = await fillBatch(tx, locked, vehicles, app.clock.now());
     const batch = await reread(tx, locked);
     if (batch.items.length > maxBatchSize) return refuse('batchFull', { limit: maxBatchSize });
-    await notify(tx, notices('batchExtended', actor, batch, addedIds.size));
+    await notify(tx, batchNotices('batchExtended', actor, batch, addedIds.size));
     return { batch, conflicts: await readConflicts(actor, tx, vehicles, addedIds) };
   });
 }
@@ -90,7 +92,7 @@ export function activateBatch(actor: Actor, app: App, { id }: { id: string }) {
     const addedIds = await fillBatch(tx, batch, vehicles, app.clock.now());
     if (!addedIds.size) return refuse('batchHasNoFreeVehicle');
 
-    await notify(tx, notices('batchAssigned', actor, batch, addedIds.size));
+    await notify(tx, batchNotices('batchAssigned', actor, batch, addedIds.size));
     const conflicts = await readConflicts(actor, tx, vehicles, addedIds);
     return { batch: await reread(tx, batch), conflicts };
   });
@@ -106,7 +108,7 @@ export function assignBatch(actor: Actor, app: App, { id, assigneeId }: Assignme
 
     await changeTasks(tx, (eb) => eb('batchId', '=', id), handedTo(assigneeId));
     const batch = await reread(tx, await updateBatch(tx, before, { assigneeId }));
-    await notify(tx, notices('batchAssigned', actor, batch, batch.progress.pending));
+    await notify(tx, batchNotices('batchAssigned', actor, batch, batch.progress.pending));
     return batch;
   });
 }
@@ -127,15 +129,6 @@ export function cancelBatch(actor: Actor, app: App, { id }: { id: string }) {
     await dropTasksOf(tx, id, actor.id, app.clock.now());
     return reread(tx, await updateBatch(tx, batch, { status: 'cancelled' }));
   });
-}
-
-async function leadsUnit(actor: Actor, tx: Database, unitId: string): Promise<boolean> {
-  const unit = await tx
-    .selectFrom('units')
-    .select('id')
-    .where('id', '=', unitId)
-    .executeTakeFirst();
-  return unit !== undefined && seesUnit(actor, unitId);
 }
 
 async function lockUnfinished(actor: Actor, tx: Database, id: string): Promise<BatchRow | Refusal> {
@@ -165,21 +158,4 @@ async function updateBatch(
 
 async function reread(tx: Database, { id }: BatchRow) {
   return withItems(tx, await readBatch(tx, id));
-}
-
-function notices(
-  kind: 'batchAssigned' | 'batchExtended',
-  actor: Actor,
-  batch: BatchRow,
-  count: number,
-) {
-  if (batch.status !== 'active' || !count) return [];
-  const notice = {
-    kind,
-    byName: actor.displayName,
-    batchId: batch.id,
-    batchType: batch.type,
-    count,
-  };
-  return recipients(actor, batch).map((staffId) => ({ staffId, notice }));
 }

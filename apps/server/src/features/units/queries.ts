@@ -1,3 +1,5 @@
+import type { Actor } from '../../core/actor';
+import { seesUnit } from '../../core/scope';
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
 
@@ -13,4 +15,13 @@ export async function holdUnits(tx: Database, ids: MaybeId[]): Promise<UnitNames
     .forKeyShare()
     .execute();
   return new Map(units.map(({ id, name }) => [id, name]));
+}
+
+export async function leadsUnit(actor: Actor, tx: Database, unitId: string): Promise<boolean> {
+  const unit = await tx
+    .selectFrom('units')
+    .select('id')
+    .where('id', '=', unitId)
+    .executeTakeFirst();
+  return unit !== undefined && seesUnit(actor, unitId);
 }

@@ -1,6 +1,6 @@
 import type { Leg } from '@fleet/domain/route';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/format';
+import { useFormat } from './format';
 
 /** "1.2 km · 4 min". No travel time is known to the second, so the least is a minute. */
 export function useLegText() {
