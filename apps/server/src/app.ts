@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Config } from './config';
+import type { Allowances } from './core/allowances';
 import type { ChangeListener } from './core/change-listener';
 import type { Database } from './db/connect';
 import type { CommandCourier } from './features/commands/courier';
@@ -12,6 +13,7 @@ export interface App extends Ports {
   config: Config;
   db: Database;
   log: Logger;
+  allowances: Allowances;
   changes: ChangeListener;
   fleet: LiveFleet;
   census: Census;

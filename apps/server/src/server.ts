@@ -3,6 +3,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { pino } from 'pino';
 import type { App } from './app';
 import type { Config } from './config';
+import { Allowances } from './core/allowances';
 import { ChangeListener } from './core/change-listener';
 import { answerError } from './core/http';
 import { startJobs } from './core/jobs';
@@ -41,7 +42,8 @@ export async function createServer(
   const fleet = new LiveFleet({ db, log, changes, clock: ports.clock });
   const courier = new CommandCourier({ ...ports, db, log });
   const census = new Census({ db, changes, fleet, clock: ports.clock });
-  const app: App = { ...ports, config, db, log, changes, fleet, census, courier };
+  const allowances = new Allowances();
+  const app: App = { ...ports, config, db, log, allowances, changes, fleet, census, courier };
 
   const http = Fastify({
     loggerInstance: log as FastifyBaseLogger,

@@ -5,7 +5,11 @@ export const id = z.string().regex(/^[1-9]\d{0,17}$/, 'notFound');
 export const uuid = z.uuid('notFound');
 export const byId = z.object({ id });
 
-export const instant = z.iso.datetime({ offset: true });
+/** It comes out in UTC. ISO 8601 allows years and offsets that PostgreSQL does not. */
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((value) => new Date(value).toISOString())
+  .refine((utc) => utc >= '1970', 'must lie between the years 1970 and 9999');
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 const storable = (value: string) => !/[\0\p{Surrogate}]/u.test(value);

@@ -1,4 +1,4 @@
-import { refuse } from '@fleet/domain/refusal';
+import { isRefusal, refuse } from '@fleet/domain/refusal';
 import { canLead } from '@fleet/domain/staff';
 import { initTRPC } from '@trpc/server';
 import type { App } from '../app';
@@ -6,12 +6,15 @@ import type { Actor } from './actor';
 import { follow, type Pace } from './follow';
 import { Refused, refusedInput, unlessRefused } from './refused';
 import { authenticate } from './sessions';
+import type { SocketGuard } from './socket-limits';
 
 export interface Context {
   app: App;
   token: string | undefined;
   /** The caller's network address. */
   ip: string;
+  /** Only on a WebSocket. */
+  guard?: SocketGuard;
 }
 
 export const faultMessage = 'Something went wrong on the server. Try again.';
@@ -19,6 +22,8 @@ export const faultMessage = 'Something went wrong on the server. Try again.';
 const trpc = initTRPC.context<Context>().create({
   // Otherwise stack traces are sent whenever NODE_ENV is unset.
   isDev: false,
+  // A subscription over HTTP would escape the limits of a socket.
+  sse: { enabled: false },
   errorFormatter: ({ shape, error }) => ({
     ...shape,
     message: error.code === 'INTERNAL_SERVER_ERROR' ? faultMessage : shape.message,
@@ -41,7 +46,17 @@ export const publicProcedure = trpc.procedure.use(async ({ next }) => {
   return result;
 });
 
-export const staffProcedure = publicProcedure.use(async ({ ctx, next }) =>
+const guardedProcedure = publicProcedure.use(async ({ ctx, type, path, signal, next }) => {
+  if (type !== 'subscription' || !ctx.guard || !signal) return next();
+  // tRPC aborts the signal only of a subscription that has started.
+  const ended = new AbortController();
+  signal.addEventListener('abort', () => ended.abort());
+  const outcome = ctx.guard.admitSubscription(path, ended.signal) ?? (await next());
+  if (isRefusal(outcome) || !outcome.ok || signal.aborted) ended.abort();
+  return unlessRefused(outcome);
+});
+
+export const staffProcedure = guardedProcedure.use(async ({ ctx, next }) =>
   next({ ctx: { actor: unlessRefused(await authenticate(ctx.app, ctx.token)) } }),
 );
 

@@ -10,6 +10,8 @@ const errorCodes: Partial<Record<RefusalCode, TRPC_ERROR_CODE_KEY>> = {
   adminsOnly: 'FORBIDDEN',
   notFound: 'NOT_FOUND',
   tooManyRequests: 'TOO_MANY_REQUESTS',
+  tooManyOpen: 'TOO_MANY_REQUESTS',
+  tooLarge: 'PAYLOAD_TOO_LARGE',
 };
 
 /** A refusal on its way out through the transport, which only carries errors. */

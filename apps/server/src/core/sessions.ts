@@ -30,12 +30,14 @@ export async function startSession(
   return { token, staffId: staff.id, expiresAt };
 }
 
+/** Every call of a signed-in person starts here, so this is also where their rate is counted. */
 export async function authenticate(app: App, token = ''): Promise<Actor | Refusal> {
   const verified = await jwtVerify(token, signingKey(app), {
     algorithms: ['HS256'],
     issuer: app.config.tokenIssuer,
     currentDate: app.clock.now(),
   }).catch(() => undefined);
-  const sessionId = verified?.payload.jti;
-  return sessionId ? loadActor(app, sessionId) : refuse('signedOut');
+  const { sub: staffId, jti: sessionId } = verified?.payload ?? {};
+  if (!staffId || !sessionId) return refuse('signedOut');
+  return (await app.allowances.countCall(staffId)) ?? loadActor(app, sessionId);
 }

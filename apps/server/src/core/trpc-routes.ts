@@ -1,7 +1,6 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
-import { fastifyTRPCPlugin, type CreateFastifyContextOptions } from '@trpc/server/adapters/fastify';
 import { getWSConnectionHandler } from '@trpc/server/adapters/ws';
-import type { AnyTRPCRouter, TRPCError } from '@trpc/server';
+import type { AnyTRPCRouter } from '@trpc/server';
 import { sessionEndedCloseCode } from '@fleet/domain/fleet-feed';
 import type { FastifyInstance } from 'fastify';
 import type { App } from '../app';
@@ -10,32 +9,20 @@ import { follow } from './follow';
 import type { Context } from './procedures';
 import { Refused, unlessRefused } from './refused';
 import { authenticate } from './sessions';
-
-const maxSocketMessageBytes = 64 * 1024;
+import { overLimitCloseCode, SocketGuard, socketLimits } from './socket-limits';
+import { trpcOverHttp, type Served } from './trpc-http';
 
 /** Serves the router at /trpc, over HTTP and WebSocket. */
 export async function trpcRoutes(http: FastifyInstance, app: App, router: AnyTRPCRouter) {
-  const onError = ({ error, path }: { error: TRPCError; path: string | undefined }) => {
+  const onError: Served['onError'] = ({ error, path }) => {
     if (error.code === 'INTERNAL_SERVER_ERROR') app.log.error({ err: error.cause ?? error, path });
   };
 
-  await http.register(fastifyTRPCPlugin, {
-    prefix: '/trpc',
-    trpcOptions: {
-      router,
-      onError,
-      maxBatchSize: 20,
-      createContext: ({ req }: CreateFastifyContextOptions): Context => ({
-        app,
-        token: bearerToken(req),
-        ip: req.ip,
-      }),
-    },
-  });
+  trpcOverHttp(http, app, { router, onError });
 
   await http.register(websocket, {
     options: {
-      maxPayload: maxSocketMessageBytes,
+      maxPayload: socketLimits.messageBytes,
       // Only snapshots are this large, and they shrink about tenfold.
       perMessageDeflate: {
         threshold: 32 * 1024,
@@ -46,16 +33,19 @@ export async function trpcRoutes(http: FastifyInstance, app: App, router: AnyTRP
     },
   });
   http.get('/trpc', { websocket: true }, (socket, request) => {
+    const guard = new SocketGuard(socket);
     getWSConnectionHandler({
       wss: http.websocketServer,
       router,
       onError,
+      maxBatchSize: socketLimits.callsPerMessage,
       keepAlive: { enabled: true, pingMs: 30_000, pongWaitMs: 30_000 },
       createContext: ({ info }): Context => {
         // Browsers cannot set headers on a WebSocket.
         const token = info.connectionParams?.token ?? bearerToken(request);
+        guard.tokenArrived();
         void closeWithSession(app, socket, token);
-        return { app, token, ip: request.ip };
+        return { app, token, ip: request.ip, guard };
       },
     })(socket, request.raw);
   });
@@ -67,14 +57,19 @@ async function closeWithSession(app: App, socket: WebSocket, token: string | und
   socket.once('close', () => closed.abort());
   try {
     const actor = unlessRefused(await authenticate(app, token));
+    unlessRefused(app.allowances.sockets.take(actor.id, closed.signal));
     const turns = follow(actor, app, closed.signal, { everyMs: 1000 });
     while (!(await turns.next()).done);
   } catch (error) {
     const close = () =>
       error instanceof Refused
-        ? socket.close(sessionEndedCloseCode, error.refusal.code)
+        ? socket.close(closeCodeOf(error), error.refusal.code)
         : socket.terminate();
     // Gives the socket's calls a moment to deliver their own refusals.
     setTimeout(close, 250);
   }
+}
+
+function closeCodeOf({ code }: Refused): number {
+  return code === 'UNAUTHORIZED' ? sessionEndedCloseCode : overLimitCloseCode;
 }

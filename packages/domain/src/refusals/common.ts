@@ -11,6 +11,10 @@ export const common = {
   unreadableText: 'This text has a character that cannot be stored.',
   invalidEmail: 'Enter an e-mail address such as name@company.com.',
   tooManyRequests: 'Too many tries. Wait a few minutes and try again.',
+  tooManyOpen: 'At most {{limit}} live views can be open at once. Close some and try again.',
+  tooLarge: 'A request can hold at most {{megabytes}} MB.',
+  tooDeep: 'The data is nested more than {{limit}} levels deep.',
+  tooManyValues: 'The data holds more than {{limit}} values.',
   notSaved: 'This device could not store your work. Free some space and try again.',
   other: '{{text}}',
 } as const;
