@@ -5,11 +5,15 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { App } from '../app';
 import { loadActor, type Actor } from './actor';
 
-const signingKey = ({ config }: App) => new TextEncoder().encode(config.SESSION_SECRET);
+interface Signer extends Pick<App, 'db' | 'clock'> {
+  config: Pick<App['config'], 'SESSION_SECRET' | 'tokenIssuer'>;
+}
+
+const signingKey = ({ config }: Signer) => new TextEncoder().encode(config.SESSION_SECRET);
 
 /** For someone whose identity has just been proved. Deleting the row revokes the token. */
 export async function startSession(
-  app: App,
+  app: Signer,
   staff: { id: string; email: string },
   passkeyId?: string,
 ) {
