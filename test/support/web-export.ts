@@ -4,7 +4,12 @@ import { join, resolve } from 'node:path';
 
 export const webRoot = resolve('apps/mobile/dist/web');
 
-const sourceFolders = ['apps/mobile/src', 'apps/mobile/scripts', 'packages/domain/src'];
+const sourceFolders = [
+  'apps/mobile/src',
+  'apps/mobile/scripts',
+  'apps/mobile/assets',
+  'packages/domain/src',
+];
 const sourceFiles = ['apps/mobile/index.tsx', 'apps/mobile/app.config.ts', 'package-lock.json'];
 
 const changedAt = (path: string) => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
