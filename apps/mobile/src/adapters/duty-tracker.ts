@@ -1,7 +1,7 @@
 import { sharePositionEveryMs } from '@fleet/domain/duty';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import type { DutyTracker } from '../ports';
 
 const taskName = 'share-duty-position';
@@ -30,6 +30,8 @@ export function dutyTracker(): DutyTracker {
       // iOS brings a closed app back only with "Always"; without it, sharing lasts until the app is
       // closed. Android's foreground service outlives the app with no further permission.
       if (Platform.OS === 'ios') await Location.requestBackgroundPermissionsAsync();
+      // Sharing works without this, but Android would hide the notification that tells of it.
+      else await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
       deliveredAt = 0;
       await Location.startLocationUpdatesAsync(taskName, {
         accuracy: Location.Accuracy.High,

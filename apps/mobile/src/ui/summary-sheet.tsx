@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { bottomSheetDefaults, Grip } from './sheet-parts';
 import { space } from './theme';
+import { useAndroidBack } from './use-android-back';
 
 interface Props {
   open: boolean;
@@ -15,6 +16,7 @@ interface Props {
 /** Rises over the bottom of its parent and leaves the rest, such as a map, in use. */
 export function SummarySheet({ open, label, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  useAndroidBack(open, onClose);
   if (!open) return null;
   return (
     <BottomSheet

@@ -1,11 +1,17 @@
 import { toast as show } from 'burnt';
 import { Toaster } from 'burnt/web';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Alert, Platform } from 'react-native';
 import { radius, typography, useTheme } from './theme';
 
 const haptics = { done: 'success', error: 'error', none: 'none' } as const;
+/** A phone's own toast cuts longer text short, and Android's is gone in two seconds. */
+const phoneToastLength = 48;
 
 const toastOf = (preset: keyof typeof haptics, seconds: number) => (title: string) => {
+  if (preset === 'error' && Platform.OS !== 'web' && title.length > phoneToastLength) {
+    Alert.alert('', title);
+    return;
+  }
   show({ title, preset, haptic: haptics[preset], duration: seconds, from: 'top' });
   // Android and browsers read a toast aloud by themselves.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);

@@ -9,6 +9,7 @@ import { VehicleRow } from '../../parts/vehicle-row';
 import { Panel } from '../../ui/panel';
 import { SearchField } from '../../ui/search-field';
 import { radius } from '../../ui/theme';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { AddressRows } from './address-rows';
 import { useAddressSearch } from './use-address-search';
 import { useFloating } from './use-floating';
@@ -29,6 +30,7 @@ export function MapSearch({ onSelectVehicle, onSelectAddress, children }: Props)
   const isSearching = text.trim() !== '';
   const vehicles = isSearching ? findByCode(fleet.all(), text) : [];
   const search = useAddressSearch(text);
+  useAndroidBack(isSearching, finish);
 
   function finish() {
     setText('');

@@ -86,7 +86,15 @@ function CameraFlights({ camera }: { camera: Camera }) {
 
 function Marker({ position, anchor, label, onPress, children }: MarkerProps) {
   return (
-    <MapLibre.Marker lngLat={lonLat(position)} anchor={anchor} onPress={onPress}>
+    <MapLibre.Marker
+      lngLat={lonLat(position)}
+      anchor={anchor}
+      onPress={(event) => {
+        // It would bubble up, and count as a press on the map as well.
+        if (onPress) event.stopPropagation();
+        onPress?.();
+      }}
+    >
       <View
         accessible
         role={onPress ? 'button' : 'img'}

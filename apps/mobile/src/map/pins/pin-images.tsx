@@ -16,11 +16,12 @@ const pictures = [
   ...pinLooks.map((look) => ({ name: segmentImageName(look), art: <SegmentArt look={look} /> })),
 ];
 
-/** A phone draws at its screen's density by itself. A browser must be told the size. */
+/** iOS takes the size in points, and the others in pixels. Without one, iOS may draw nothing. */
 function rasterise(name: string, svg: Svg): Promise<MapImage> {
   const isWeb = Platform.OS === 'web';
   const scale = isWeb ? Math.max(2, Math.ceil(PixelRatio.get())) : PixelRatio.get();
-  const size = isWeb ? { width: artSize * scale, height: artSize * scale } : undefined;
+  const side = Platform.OS === 'ios' ? artSize : Math.round(artSize * scale);
+  const size = { width: side, height: side };
   return new Promise((resolve) => {
     svg.toDataURL((png) => resolve({ name, scale, uri: `data:image/png;base64,${png}` }), size);
   });
