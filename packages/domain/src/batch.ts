@@ -62,7 +62,8 @@ export interface BatchConflict {
 
 /** The rows that one update of a task or a batch item touched, as they now stand. */
 export interface WorkChange {
-  task: Task;
+  /** Null for late work by someone who no longer sees it. */
+  task: Task | null;
   item: BatchItem | null;
   batch: Batch | null;
   /** Only when its status changed. */

@@ -24,3 +24,14 @@ export function indexOf(boxes: Bounds[]): Flatbush {
   index.finish();
   return index;
 }
+
+/** How many pairs of the edges share some latitude. */
+export function sideBySidePairs(edges: Edge[]): number {
+  const souths = Float64Array.from(edges, (edge) => Math.min(edge[1], edge[3])).sort();
+  const norths = Float64Array.from(edges, (edge) => Math.max(edge[1], edge[3])).sort();
+  let ended = 0;
+  return souths.reduce((pairs, south, begun) => {
+    while ((norths[ended] ?? Infinity) < south) ended++;
+    return pairs + begun - ended;
+  }, 0);
+}

@@ -1,8 +1,11 @@
 import type { Position as Vertex } from 'geojson';
 import { z } from 'zod';
 import type { ZoneGeometry } from './zone';
+import { edgesOf, sideBySidePairs } from './zone-edges';
 
 export const maxZoneVertices = 100_000;
+/** Checking a shape takes a step for each such pair. A zigzag has billions. */
+const maxSideBySidePairs = 20_000_000;
 
 /** Each part of a zone, as its outer ring followed by its holes. */
 export function polygonsOf(geometry: ZoneGeometry): Vertex[][][] {
@@ -21,32 +24,46 @@ function closed(ring: Vertex[]): Vertex[] {
 }
 
 /** An open ring is closed. Either winding is fine, and so is a ring that crosses itself. */
-export const ringSchema = z
+const ring = z
   .array(vertex)
   .min(1, 'shapeEmpty')
   .transform(closed)
-  .refine((ring) => ring.length > 3, 'shapeTooFewCorners');
+  .refine((corners) => corners.length > 3, 'shapeTooFewCorners');
 
-const rings = z.array(ringSchema).min(1, 'shapeEmpty');
+const rings = z.array(ring).min(1, 'shapeEmpty');
+
+function countAt(depth: number, value: unknown): number {
+  if (depth === 0 || !Array.isArray(value)) return 1;
+  return (value as unknown[]).reduce<number>((sum, each) => sum + countAt(depth - 1, each), 0) || 1;
+}
+
+/** Counts the corners, `depth` lists down, before it spends time and memory on reading them. */
+function counted<Schema extends z.ZodType>(depth: number, schema: Schema) {
+  return z
+    .unknown()
+    .superRefine((coordinates, context) => {
+      if (countAt(depth, coordinates) <= maxZoneVertices) return;
+      const limit = { origin: 'array', maximum: maxZoneVertices };
+      context.addIssue({ code: 'too_big', ...limit, message: 'shapeTooDetailed' });
+    })
+    .pipe(schema as z.ZodType<z.output<Schema>>);
+}
+
+export const ringSchema = counted(1, ring);
 
 export const zoneGeometrySchema = z
   .discriminatedUnion(
     'type',
     [
-      z.object({ type: z.literal('Polygon'), coordinates: rings }),
+      z.object({ type: z.literal('Polygon'), coordinates: counted(2, rings) }),
       z.object({
         type: z.literal('MultiPolygon'),
-        coordinates: z.array(rings).min(1, 'shapeEmpty'),
+        coordinates: counted(3, z.array(rings).min(1, 'shapeEmpty')),
       }),
     ],
     { error: ({ input }) => (input ? 'shapeNotAnArea' : 'shapeMissing') },
   )
-  .superRefine((geometry, context) => {
-    if (polygonsOf(geometry).flat(2).length <= maxZoneVertices) return;
-    context.addIssue({
-      code: 'too_big',
-      origin: 'array',
-      maximum: maxZoneVertices,
-      message: 'shapeTooDetailed',
-    });
-  }) as z.ZodType<ZoneGeometry, ZoneGeometry>;
+  .refine(
+    (shape) => sideBySidePairs(polygonsOf(shape).flat().flatMap(edgesOf)) <= maxSideBySidePairs,
+    { error: 'shapeTooIntricate', when: ({ issues }) => issues.length === 0 },
+  ) as z.ZodType<ZoneGeometry, ZoneGeometry>;

@@ -28,6 +28,7 @@ test.each([
   ['an overlap that stays as it was', strip(3, 9), strip(3, 8), false],
   ['an overlap that grows', strip(2, 8), strip(3, 8), true],
   ['a zone that shrinks until it wins the overlap', strip(3, 5), strip(3, 8), true],
+  ['a twin that shrinks out of the tie', strip(0, 3), strip(0, 4), true],
 ])('%s', (_, after, before, expected) => {
   expect(encroaches(strip(0, 4), after, before)).toBe(expected);
 });

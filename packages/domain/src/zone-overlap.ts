@@ -5,7 +5,7 @@ import type { ZoneGeometry } from './zone';
 import { boundsOfEdge, edgesOf, indexOf, lonAt } from './zone-edges';
 import { polygonsOf } from './zone-geometry';
 
-/** Neighbours that share a border overlap by rounding errors. No vehicle fits in this. */
+/** Neighbours that share a border overlap by rounding errors. */
 const sliverM2 = 1;
 const metresPerDegree = 111_195;
 const leastStrips = 1000;
@@ -24,8 +24,11 @@ export function encroaches(other: ZoneGeometry, after: ZoneGeometry, before?: Zo
   const [south, north] = [Math.max(a[1], b[1]), Math.min(a[3], b[3])];
   if (south >= north || a[0] >= b[2] || b[0] >= a[2]) return false;
 
-  const startsWinning = before && area(before) > area(other) && area(after) <= area(other);
-  const shapes = { other, after, before: startsWinning ? undefined : before };
+  const shapes = {
+    other,
+    after,
+    before: before && startsWinning(other, after, before) ? undefined : before,
+  };
   const widthAt = newCoverAlongParallels(shapes);
 
   let coveredM2 = 0;
@@ -38,6 +41,12 @@ export function encroaches(other: ZoneGeometry, after: ZoneGeometry, before?: Zo
     from = to;
   }
   return false;
+}
+
+/** Zones of about one size tie, and their age decides. So shrinking into or out of a tie counts. */
+function startsWinning(other: ZoneGeometry, after: ZoneGeometry, before: ZoneGeometry): boolean {
+  const [otherM2, afterM2, beforeM2] = [area(other), area(after), area(before)];
+  return afterM2 < beforeM2 && beforeM2 > otherM2 - sliverM2 && afterM2 < otherM2 + sliverM2;
 }
 
 /** A strip ends at every corner, so that no part of a shape can lie between two of them. */

@@ -14,6 +14,7 @@ export async function storeWorkChange(
   { task, item, vehicle }: WorkChange,
 ): Promise<void> {
   if (vehicle) fleet.refresh([vehicle]);
+  if (!task) return;
   queryClient.setQueryData<Task[]>(myTasksKey, (tasks) => tasks && replacing(tasks, task));
   await patch<{ items: Task[] }>(queryClient, trpc.tasks.list.pathKey(), (list) => ({
     ...list,

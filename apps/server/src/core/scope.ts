@@ -53,6 +53,10 @@ export function vehicleInScope(actor: Actor): Expression<SqlBool> {
 }
 
 /** A task or a batch is seen by its unit and by its assignee. */
+export function seesWork(actor: Actor, work: { unitId: string; assigneeId: string | null }) {
+  return seesUnit(actor, work.unitId) || work.assigneeId === actor.id;
+}
+
 export function workInScope(actor: Actor, table: 'tasks' | 'batches'): Expression<SqlBool> {
   return sql`(
     ${unitInScope(actor, `${table}.unitId`)} or ${sql.ref(`${table}.assigneeId`)} = ${actor.id}
@@ -71,10 +75,13 @@ export const scopeGraceHours = 24;
 
 /**
  * Queued work may arrive after its vehicle has left the person's scope. Only the server's own
- * records decide that: the age that a phone claims never grants access.
+ * records decide that: the age that a phone claims never grants access. `since` is a
+ * column with the time at which the work came to be: nobody has queued work that they never saw.
  */
-export function vehicleLatelyInScope(actor: Actor, now: Date): Expression<SqlBool> {
-  const exits = sql`scope_exits where at > ${subHours(now, scopeGraceHours)}`;
+export function vehicleLatelyInScope(actor: Actor, now: Date, since?: string): Expression<SqlBool> {
+  const graceStart = sql`${subHours(now, scopeGraceHours)}::timestamptz`;
+  const from = since ? sql`greatest(${graceStart}, ${sql.ref(since)})` : graceStart;
+  const exits = sql`scope_exits where at > ${from}`;
   const unitsLeft = sql`select unit_id from ${exits} and vehicle_id is null and staff_id = ${actor.id}`;
   const units = sql`any(${[...actor.unitIds]}::bigint[] || ${reachedUnitIds(unitsLeft, sql.val(actor.role))})`;
   return sql`(

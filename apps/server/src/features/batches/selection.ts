@@ -1,15 +1,20 @@
 import type { BatchConflict } from '@fleet/domain/batch';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/actor';
-import { vehicleInScope, workInScope } from '../../core/scope';
+import { unitInScope, workInScope } from '../../core/scope';
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
 import { lockVehicles } from '../vehicles/queries';
 
-/** Locks those of the vehicles that the actor sees, and returns each once, in the order given. */
+/**
+ * Locks those of the vehicles that are in the actor's units, and returns each once, in the order
+ * given. One that they see only through a task is not theirs to make more work for.
+ */
 export async function lockSelection(actor: Actor, tx: Database, vehicleIds: string[]) {
   const ids = [...new Set(vehicleIds)];
-  const rows = await lockVehicles(tx, ids).where(vehicleInScope(actor)).execute();
+  const rows = await lockVehicles(tx, ids)
+    .where(unitInScope(actor, 'vehicleStates.unitId'))
+    .execute();
   const byId = new Map(rows.map((row) => [row.id, row]));
   return { vehicles: ids.flatMap((id) => byId.get(id) ?? []), isWhole: rows.length === ids.length };
 }

@@ -13,7 +13,7 @@ import type { Vehicle } from '@fleet/domain/vehicle';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
-import { seesVehicle, vehicleLatelyInScope, workInScope } from '../../core/scope';
+import { seesVehicle, seesWork, vehicleLatelyInScope, workInScope } from '../../core/scope';
 import type { Database } from '../../db/connect';
 import { selectBatches, selectItems } from '../batches/queries';
 import { performNotifying, type Notify } from '../notifications/notifying';
@@ -54,7 +54,8 @@ export function updateBatchItem(actor: Actor, app: App, input: BatchItemUpdate &
 }
 
 function latelyInScope(actor: Actor, { clock }: App) {
-  return sql<boolean>`(${workInScope(actor, 'tasks')} or ${vehicleLatelyInScope(actor, clock.now())})`;
+  const lately = vehicleLatelyInScope(actor, clock.now(), 'tasks.createdAt');
+  return sql<boolean>`(${workInScope(actor, 'tasks')} or ${lately})`;
 }
 
 function findItem(actor: Actor, tx: Database, { id, batchId, vehicleId }: BatchItemUpdate) {
@@ -79,6 +80,8 @@ async function advance(
   if (next === task) return readChange(actor, tx, task.id, null);
 
   if (step !== 'done') {
+    // Late work counts, but a late claim would show the vehicle again for as long as it stood.
+    if (!seesWork(actor, task)) return refuse('notFound');
     await changeTasks(tx, withIds([task.id]), { status: step, assigneeId: actor.id });
     return readChange(actor, tx, task.id, null);
   }
@@ -104,6 +107,7 @@ async function readChange(
   vehicle: Vehicle | null,
 ): Promise<WorkChange> {
   const task = await readTask(tx, taskId);
+  if (!seesWork(actor, task)) return { task: null, item: null, batch: null, vehicle };
   if (task.batchId === null) return { task, item: null, batch: null, vehicle };
   const item = await selectItems(tx).where('taskId', '=', taskId).executeTakeFirst();
   const batch = await selectBatches(tx)

@@ -2,6 +2,7 @@ import { refuse } from '@fleet/domain/refusal';
 import type { Unit } from '@fleet/domain/unit';
 import type { NewUnit, UnitChange } from '@fleet/domain/unit-input';
 import { branchIds } from '@fleet/domain/unit-tree';
+import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { announce } from '../../core/changes';
@@ -32,6 +33,7 @@ export function createUnit(actor: Actor, app: App, { parentUnitId = null, ...fie
     const parent = (await unitsById(actor, tx)).get(parentUnitId);
     if (parentUnitId && !parent) return refuse('notFound');
     if (!seesUnit(actor, parentUnitId)) return refuse('parentUnitRequired');
+    if (await isUnknownTimeZone(tx, fields.timeZone)) return refuse('invalidTimeZone');
     return addUnit(tx, authorOf(actor, app), fields, parent);
   });
 }
@@ -42,6 +44,7 @@ export function updateUnit(actor: Actor, app: App, change: UnitChange) {
     const before = units.get(change.id);
     if (!before) return refuse('notFound');
 
+    if (await isUnknownTimeZone(tx, change.timeZone)) return refuse('invalidTimeZone');
     const after = { ...before, ...change };
     const { id, name, parentUnitId, timeZone } = after;
     if (parentUnitId !== before.parentUnitId) {
@@ -62,6 +65,13 @@ export function updateUnit(actor: Actor, app: App, change: UnitChange) {
     await announce(tx, { topic: 'units' });
     return after;
   });
+}
+
+/** JavaScript knows names that PostgreSQL does not, and one of those would stop everyone's Stats. */
+async function isUnknownTimeZone(tx: Database, timeZone: string | undefined): Promise<boolean> {
+  if (timeZone === undefined) return false;
+  const known = sql`select from pg_timezone_names where lower(name) = lower(${timeZone})`;
+  return (await known.execute(tx)).rows.length === 0;
 }
 
 /** A lead needs both parents in scope, or the move would take the unit from someone above them. */

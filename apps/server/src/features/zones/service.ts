@@ -1,8 +1,11 @@
 import { at } from '@fleet/domain/at';
+import { hasPosition } from '@fleet/domain/geo';
 import { refuse } from '@fleet/domain/refusal';
 import type { Zone } from '@fleet/domain/zone';
+import { zoneBounds } from '@fleet/domain/zone-bounds';
 import { findCrossing } from '@fleet/domain/zone-crossing';
 import type { NewZone, ZoneChange } from '@fleet/domain/zone-input';
+import { zoneLocator } from '@fleet/domain/zone-locator';
 import { encroaches } from '@fleet/domain/zone-overlap';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
@@ -11,6 +14,7 @@ import type { Database } from '../../db/connect';
 import { authorOf } from '../audit/record';
 import { changeOrganisation } from '../units/change-organisation';
 import { holdUnits } from '../units/queries';
+import { selectVehicles } from '../vehicles/queries';
 import { addZones, changeZones, removeZone, zoneColumns } from './write-zones';
 
 function selectZones(actor: Actor, db: Database) {
@@ -61,7 +65,25 @@ export async function checkZoneScope(actor: Actor, tx: Database, after: NewZone,
     .select('geometry')
     .where((eb) => eb.not(unitInScope(actor, 'unitId')))
     .execute();
-  return others.some(({ geometry }) => encroaches(geometry, after.geometry, before?.geometry))
+  const takesGround = others.some(({ geometry }) =>
+    encroaches(geometry, after.geometry, before?.geometry),
+  );
+  return takesGround || (await coversOthersVehicle(actor, tx, after, before))
     ? refuse('zoneOverlapsOthers')
     : undefined;
+}
+
+/** An overlap may be too small to count as one, and still hold the point where a vehicle stands. */
+async function coversOthersVehicle(actor: Actor, tx: Database, after: NewZone, before?: Zone) {
+  const [west, south, east, north] = zoneBounds([after]) ?? [0, 0, 0, 0];
+  const vehicles = await selectVehicles(tx)
+    .clearSelect()
+    .select(['lat', 'lon'])
+    .where('zoneId', 'is not', null)
+    .where((eb) => eb.not(unitInScope(actor, 'unitId')))
+    .where((eb) => eb.between('lon', west, east).and(eb.between('lat', south, north)))
+    .execute();
+  const inAfter = zoneLocator([{ ...after, id: '' }]);
+  const inBefore = zoneLocator(before ? [before] : []);
+  return vehicles.filter(hasPosition).some((vehicle) => inAfter(vehicle) && !inBefore(vehicle));
 }
