@@ -54,6 +54,8 @@ test('check 11: a day of telemetry is a line, with timestamps on tap', async ({
   await expect(days).toHaveCount(8);
   await days.nth(3).click();
   await expect(readout).toContainText('10:00 to 11:30');
+  await page.reload();
+  await expect(readout).toContainText('10:00 to 11:30');
   await days.last().click();
   await expect(page.getByText('No positions')).toBeVisible();
 });

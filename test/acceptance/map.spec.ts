@@ -119,18 +119,29 @@ test.describe('with location denied and no base map', () => {
   });
 });
 
-test('a location request that never returns leaves the map working, and is explained', async ({
+test('a fix that is long in coming is explained, and never takes the map from the person', async ({
   server,
   page,
   open,
 }) => {
   const { omar } = await crewOf(server, { vehicleCount: 1 });
-  await page.addInitScript(() => (navigator.geolocation.watchPosition = () => 0));
+  await page.addInitScript(() => {
+    navigator.geolocation.watchPosition = (hear) => (window.hearFix = hear);
+  });
   await open(omar);
 
-  await restingPin(fleetMap(page), green);
+  const pin = await restingPin(fleetMap(page), green);
   await expect(page.getByText('Your position is not known')).toBeVisible();
   await expect(key(page, 'Nearest')).toBeDisabled();
+
+  await page.mouse.move(pin.x, pin.y - 80);
+  await page.mouse.down();
+  await page.mouse.move(pin.x - 90, pin.y - 120, { steps: 4 });
+  const dragged = await restingPin(fleetMap(page), green);
+  const { lat, lon } = offset({ north: 300 });
+  await page.evaluate((coords) => window.hearFix({ coords }), { latitude: lat, longitude: lon });
+  await expect(key(page, 'Nearest')).toBeEnabled();
+  expect(await restingPin(fleetMap(page), green)).toEqual(dragged);
 });
 
 test('at a desk, the list follows each filter, and a pile of vehicles opens as a list', async ({

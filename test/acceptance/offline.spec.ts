@@ -1,9 +1,18 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/browser-test';
+import { appUrl, test } from '../support/browser-test';
 import { crewOf } from '../support/crew';
 import { changeStatus, reportIssue } from '../support/kerb-steps';
+import { fileReport } from '../support/photos';
 
 const offlineBanner = /^Offline – last updated \d\d:\d\d$/;
+
+const cachedKeys = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('cache'));
+    return resultOf(database.transaction('values').objectStore('values').getAllKeys());
+  });
 
 test('Check 10: offline work arrives in order, and a command is refused', async ({
   server,
@@ -70,5 +79,48 @@ test.describe(() => {
     await context.setOffline(false);
     await page.getByRole('button', { name: '1 needs attention' }).click();
     await expect(page.getByRole('main').getByRole('alert')).toContainText('Pia');
+  });
+
+  test('Tasks, batches and serious reports that were never opened are there offline', async ({
+    server,
+    page,
+    context,
+    open,
+  }) => {
+    const { omar, pia, v1, v2, v3, newTask, newBatch } = await crewOf(server);
+    const { batch } = await newBatch([v1], { assigneeId: omar.id });
+    await newTask(v2);
+    await fileReport(server, pia, v3);
+    await open(omar, '/more');
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await expect
+      .poll(() => cachedKeys(page))
+      .toEqual(
+        expect.arrayContaining(
+          [/fleet$/, /tasks\.mine/, /"tasks"/, /"batches"/, /"reports"/].map(expect.stringMatching),
+        ),
+      );
+    await context.setOffline(true);
+    const restartAt = (path) => page.goto(appUrl(server) + path);
+
+    await restartAt('/tasks');
+    await expect(page.getByText('Charge V1')).toBeVisible();
+    await page.getByRole('radio', { name: 'Unit tasks' }).click();
+    await expect(page.getByText('Charge V2')).toBeVisible();
+
+    await restartAt(`/batches/${batch.id}`);
+    await page.getByRole('button').getByText('Done', { exact: true }).click();
+    await expect(page.getByText('1 of 1')).toBeVisible();
+
+    await restartAt(`/vehicles/${v3.id}`);
+    await changeStatus(page, 'Available');
+    await expect(page.getByText('Resolve the high-severity report')).toBeVisible();
+    await page.getByRole('checkbox').click();
+    await page.getByRole('button', { name: 'Resolve and save' }).click();
+    await page.getByRole('button', { name: '2 unsent' }).click();
+
+    await context.setOffline(false);
+    await expect(page.getByText('Everything is sent')).toBeVisible();
+    expect(await omar.api.vehicles.get.query({ id: v3.id })).toMatchObject({ status: 'available' });
   });
 });

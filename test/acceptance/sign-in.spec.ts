@@ -76,7 +76,7 @@ test('enrolment by e-mail, passkeys in Profile, sign-out and sign-in', async ({
   });
 });
 
-test('sign-out warns of unsent work, and needs no connection', async ({
+test('sign-out warns of unsent work, needs no connection, and reaches every tab', async ({
   server,
   page,
   open,
@@ -86,6 +86,10 @@ test('sign-out warns of unsent work, and needs no connection', async ({
   await page.setViewportSize(desk);
   await open(omar, `/vehicles/${vehicles[0].id}`);
   await expect(page.getByRole('button', { name: 'Change status' })).toBeVisible();
+  const otherTab = await context.newPage();
+  await otherTab.goto(page.url());
+  await expect(otherTab.getByRole('heading', { name: 'V1' })).toBeVisible();
+  await page.bringToFront();
   await context.setOffline(true);
   await changeStatus(page, 'To collect');
 
@@ -94,4 +98,8 @@ test('sign-out warns of unsent work, and needs no connection', async ({
   await expect(page.getByText('1 piece of work has not been sent')).toBeVisible();
   await press(page, 'Sign out');
   await expect(page).toHaveURL(/\/sign-in/);
+  await expect(otherTab).toHaveURL(/\/sign-in/);
+
+  await context.setOffline(false);
+  await expect(() => expect(omar.api.staff.me.query()).rejects.toThrow('has ended')).toPass();
 });

@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser-test';
 import { crewOf } from '../support/crew';
+import { iotPlatform } from '../support/iot-platform';
 import { changeStatus } from '../support/kerb-steps';
+import { offset } from '../support/seeder';
 
 test('Check 7: out of service is blocked without a note', async ({ server, page, open }) => {
   const { omar, zone, v1 } = await crewOf(server);
@@ -41,4 +43,21 @@ test('A vehicle that has never reported says unknown, not 0', async ({ server, p
 
   await server.seed.changeVehicle({ id }, { unitId: null });
   await expect(page.getByText('This does not exist, or is outside your zones.')).toBeVisible();
+});
+
+test('A note outlasts a ride out of the zones', async ({ server, page, open }) => {
+  const { omar, v1 } = await crewOf(server);
+  const elsewhere = offset({ east: 9000 });
+  await server.seed.district(elsewhere);
+  await open(omar, `/vehicles/${v1.id}`);
+  await page.getByRole('button', { name: 'Change status' }).click();
+  await page.getByRole('radio', { name: 'Out of service' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Loose stem');
+
+  await iotPlatform(server).report(v1, elsewhere);
+  await expect(page.getByText('This does not exist, or is outside your zones.')).toBeAttached();
+  await page.getByRole('button', { name: 'Save status' }).click();
+  await expect
+    .poll(() => server.app.db.selectFrom('statusChanges').select('note').execute())
+    .toContainEqual({ note: 'Loose stem' });
 });

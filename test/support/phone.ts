@@ -10,7 +10,7 @@ export class Phone {
   readonly photoFiles = new MemoryPhotoFiles();
   /** Replace it to spoil the phone's HTTP. */
   fetch = (url, init) => fetch(url, init);
-  networkChanged: (mayBeOnline: boolean) => void;
+  private readonly networkListeners = new Set<(mayBeOnline: boolean) => void>();
   account: Account;
 
   constructor(public serverUrl: string) {
@@ -48,14 +48,15 @@ export class Phone {
           return this.account === account ? response : new Promise(() => undefined);
         },
         onChange: (listener) => {
-          this.networkChanged = listener;
-          return () => undefined;
+          this.networkListeners.add(listener);
+          return () => this.networkListeners.delete(listener);
         },
       },
       sessionStorage: {
-        read: async () => disk('session').get('session') ?? null,
-        write: async (text) => disk('session').set('session', text),
-        clear: async () => disk('session').clear(),
+        read: async (key) => disk('session').get(key) ?? null,
+        write: async (key, text) => disk('session').set(key, text),
+        clear: async (key) => disk('session').delete(key),
+        onOutsideChange: () => () => undefined,
       },
       cacheStorage: {
         entries: async () => [...disk('cache')],
@@ -75,6 +76,10 @@ export class Phone {
     this.account = account;
     killed?.close();
     await account.restore();
+  }
+
+  networkChanged(mayBeOnline: boolean) {
+    for (const listener of this.networkListeners) listener(mayBeOnline);
   }
 
   loseHttp() {

@@ -1,6 +1,6 @@
 import { announce } from '@fleet/server/core/changes';
 import { registerVehicles } from '@fleet/server/features/registry/register-vehicles';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { crewOf } from '../support/crew';
 import { Phone } from '../support/phone';
 import { test } from '../support/server-test';
@@ -38,6 +38,15 @@ test('the app starts with no connection, on what it last saw', async ({ server }
   expect(phone.client.fleet.all()).toEqual(vehicles);
   expect(phone.client.queryClient.getQueryData(zones.queryKey())).toMatchObject([{ id: zone.id }]);
   await expect.poll(status).toBe('offline');
+});
+
+test('after a sleep, the fleet is as old as the last word from the server', async ({ server }) => {
+  const { phone } = await behindProxy(server);
+  const fellAsleepAt = Date.now();
+  const clock = vi.spyOn(Date, 'now').mockReturnValue(fellAsleepAt + 3_600_000);
+  phone.networkChanged(false);
+  clock.mockRestore();
+  expect(phone.client.feed.updatedAt).toBeLessThanOrEqual(fellAsleepAt);
 });
 
 test('a large scope arrives whole', async ({ server }) => {

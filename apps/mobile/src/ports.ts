@@ -7,11 +7,16 @@ import type { Outputs } from './sync/api';
 
 export type Unsubscribe = () => void;
 
+/** The present session, and the tokens of those whose end the server has yet to hear of. */
+type SessionKey = 'session' | 'sign-outs';
+
 /** The keychain, where there is one. */
 export interface SessionStorage {
-  read(): Promise<string | null>;
-  write(session: string): Promise<void>;
-  clear(): Promise<void>;
+  read(key: SessionKey): Promise<string | null>;
+  write(key: SessionKey, text: string): Promise<void>;
+  clear(key: SessionKey): Promise<void>;
+  /** Another browser tab has written. */
+  onOutsideChange(listener: () => void): Unsubscribe;
 }
 
 /** Holds only what the server can send again. */

@@ -38,6 +38,13 @@ test('a vehicle with no position is never the nearest', () => {
   expect(nearest([vehicle('1', { lat: null, lon: null })])).toBeNull();
 });
 
+test.each(['in_use', 'collected'])('a vehicle that is %s counts only if asked for', (status) => {
+  const fleet = [vehicle('1', { status }), vehicle('2', { lat: 60.01 })];
+  expect(nearest(fleet).vehicle.id).toBe('2');
+  expect(nearest(fleet, { batteryMax: 14 }).vehicle.id).toBe('2');
+  expect(nearest(fleet, { statuses: [status, 'low_battery'] }).vehicle.id).toBe('1');
+});
+
 test('no vehicle anywhere is closer than the answer', () => {
   const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
   const places = fc.array(fc.record({ lat: degrees(90), lon: degrees(180) }), { minLength: 1 });

@@ -21,6 +21,11 @@ function isChargingFilter({ statuses = [], batteryMax = 100 }: VehicleFilter): b
   return batteryMax < 100 || (statuses.length > 0 && statuses.every(isBatteryStatus));
 }
 
+/** One that is being ridden or is in a van cannot be walked up to, so it must be asked for. */
+function isCandidate({ status }: Vehicle, { statuses = [] }: VehicleFilter): boolean {
+  return (status !== 'in_use' && status !== 'collected') || statuses.includes(status);
+}
+
 const battery = ({ vehicle }: Nearest) => vehicle.batteryPct ?? 101;
 const reportedAt = ({ vehicle }: Nearest) => Date.parse(vehicle.lastTelemetryAt ?? '');
 
@@ -39,7 +44,7 @@ export function nearestVehicle(
 
   let best: Nearest | null = null;
   for (const vehicle of filterVehicles(vehicles, filter, nowMs)) {
-    if (!hasPosition(vehicle)) continue;
+    if (!hasPosition(vehicle) || !isCandidate(vehicle, filter)) continue;
     // Latitude alone rules out most of a fleet, with no trigonometry.
     const atLeastM = Math.abs(vehicle.lat - from.lat) * metresPerDegreeOfLatitude;
     if (best && atLeastM > best.distanceM + 1) continue;

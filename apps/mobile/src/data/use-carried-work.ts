@@ -1,8 +1,9 @@
 /** The work that the phone carries, so that it is there without a signal. */
 import type { Task } from '@fleet/domain/task';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import { pendingWork } from '../sync/pending-work';
+import { seriousReportsQuery } from '../sync/report-cache';
 import { myTasksKey } from '../sync/work-cache';
 import { useIsOffline } from './connection';
 import { useLiveQuery } from './live-query';
@@ -14,6 +15,8 @@ import { useClient, useTRPC } from './root';
 const refreshEveryMs = 20_000;
 /** When no change has been announced. */
 const trustedForMs = 600_000;
+/** The newest 1,000. For an older one, the server's refusal is the first that the phone hears. */
+const mostReportPages = 20;
 
 /** Mounted once, from sign-in on. */
 export function useKeepWorkCarried(): void {
@@ -35,6 +38,11 @@ export function useKeepWorkCarried(): void {
         Promise.allSettled([
           queryClient.query(trpc.tasks.list.queryOptions({}, { staleTime })),
           queryClient.query(trpc.batches.active.queryOptions(undefined, { staleTime })),
+          queryClient.infiniteQuery({
+            ...seriousReportsQuery(trpc),
+            staleTime,
+            pages: mostReportPages,
+          }),
         ]),
       );
     };
@@ -50,6 +58,8 @@ export const useCarriedMine = () => useQuery<Task[]>({ queryKey: myTasksKey, que
 export const useCarriedTasks = () => useQuery(useTRPC().tasks.list.queryOptions({}, asCached));
 export const useCarriedBatches = () =>
   useQuery(useTRPC().batches.active.queryOptions(undefined, asCached));
+export const useCarriedReports = () =>
+  useInfiniteQuery({ ...seriousReportsQuery(useTRPC()), ...asCached });
 
 export function usePendingWork() {
   const unsent = useUnsentActions();

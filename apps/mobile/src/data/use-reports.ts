@@ -1,41 +1,56 @@
-import type { ReportFilter } from '@fleet/domain/report';
+import { isSerious, type ReportFilter } from '@fleet/domain/report';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { Outputs } from '../sync/api';
 import { unsentReports, withPendingResolution, type ShownReport } from '../sync/pending-reports';
 import { reportFromLists } from '../sync/report-cache';
 import { useUnsentActions } from './queue';
-import { useClient } from './root';
+import { useClient, useTRPC } from './root';
+import { useCarriedReports, useStandsIn } from './use-carried-work';
 
 export type ReportWithSteps = ShownReport & Pick<Outputs['reports']['get'], 'steps'>;
 
-/** `reports` has the queue laid over it, and holds unsent reports even if nothing has loaded. */
-export function useReports(filter: ReportFilter, enabled = true) {
-  const client = useClient();
-  const unsent = useUnsentActions();
+function useListed(filter: ReportFilter, enabled = true) {
   const query = useInfiniteQuery(
-    client.trpc.reports.list.infiniteQueryOptions(filter, {
+    useTRPC().reports.list.infiniteQueryOptions(filter, {
       enabled,
       getNextPageParam: ({ nextCursor }) => nextCursor,
     }),
   );
+  return { query, listed: query.data?.pages.flatMap(({ items }) => items) ?? [] };
+}
 
-  const sent: ShownReport[] = query.data?.pages.flatMap(({ items }) => items) ?? [];
+function useWithQueue(sent: ShownReport[], filter: ReportFilter): ShownReport[] {
+  const client = useClient();
+  const unsent = useUnsentActions();
   const waiting = unsentReports(unsent, client).filter(({ id }) =>
     sent.every((report) => report.id !== id),
   );
-  const reports = [...waiting, ...sent]
+  return [...waiting, ...sent]
     .map((report) => withPendingResolution(report, unsent))
     .filter((report) => hasStatus(report, filter))
     .filter(
       (report) => !report.isUnsent || isOf(report, client.fleet.get(report.vehicleId), filter),
     );
-  return { query, reports };
 }
 
+/** `reports` has the queue laid over it, and holds unsent reports even if nothing has loaded. */
+export function useReports(filter: ReportFilter) {
+  const { query, listed } = useListed(filter);
+  return { query, reports: useWithQueue(listed, filter) };
+}
+
+/** Offline, the serious ones are known even of a vehicle that was never opened. */
 export function useOpenReports(vehicleId: string | undefined) {
-  const { query, reports } = useReports({ status: 'unresolved', vehicleId }, Boolean(vehicleId));
-  return { query, reports: vehicleId ? reports : [] };
+  const filter = { status: 'unresolved', vehicleId } as const;
+  const { query, listed } = useListed(filter, Boolean(vehicleId));
+  const carried = useCarriedReports();
+  const serious = carried.data?.pages.flatMap(({ items }) => items) ?? [];
+  const known = useStandsIn(carried, query)
+    ? [...serious, ...listed.filter((report) => !isSerious(report))]
+    : listed;
+  const reports = useWithQueue(known, filter).filter((report) => report.vehicleId === vehicleId);
+  return { query, reports };
 }
 
 export function useReport(id: string) {

@@ -14,6 +14,8 @@ import { useMapStyle } from './use-map-style';
 export interface MapHandle {
   /** Flies to a point or fits a box. Without a padding, the map's own is used. */
   show: (target: MapTarget, padding?: Padding) => void;
+  /** For a better first view that comes late. It does nothing once the map has been moved. */
+  suggest: (target: MapTarget) => void;
   /** For a point measured from the map's top left corner. */
   positionAt: (point: ScreenPoint) => Position;
   zoomBy: (steps: number) => void;
@@ -31,7 +33,7 @@ interface MapViewProps {
   /** A press that no layer and no marker took. */
   onPress?: (position: Position) => void;
   /** Called at the start, and whenever the map comes to rest. */
-  onViewportChange?: (viewport: Viewport, byHand: boolean) => void;
+  onViewportChange?: (viewport: Viewport) => void;
   children?: ReactNode;
 }
 
@@ -42,10 +44,11 @@ export function MapView({ ref, ...props }: MapViewProps) {
   const [images, setImages] = useState<MapImage[]>([]);
   const [pressTargets] = useState(() => new Set<PressTarget>());
   const { mapStyle, dropBaseMap } = useMapStyle();
-  const { camera, viewport, show, positionAt, onMove, onMoveEnd } = useCamera(size, props);
+  const { camera, viewport, show, suggest, positionAt, onMove, onMoveEnd } = useCamera(size, props);
 
   useImperativeHandle(ref, () => ({
     show,
+    suggest,
     positionAt,
     viewport: viewport.getState,
     zoomBy(steps) {

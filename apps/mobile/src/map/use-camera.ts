@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 import {
   cameraFor,
@@ -15,7 +15,7 @@ import {
 interface CameraOptions {
   initialView: MapTarget;
   padding?: Padding;
-  onViewportChange?: (viewport: Viewport, byHand: boolean) => void;
+  onViewportChange?: (viewport: Viewport) => void;
 }
 
 const unmeasured: Size = { width: 0, height: 0 };
@@ -27,6 +27,7 @@ export function useCamera(size: Size | undefined, options: CameraOptions) {
     target: initialView,
   });
   const [camera, setCamera] = useState<Camera>();
+  const isInUse = useRef(false);
   const [viewport] = useState(() =>
     createStore(() => viewportOf(cameraFor(initialView, unmeasured), unmeasured)),
   );
@@ -36,11 +37,14 @@ export function useCamera(size: Size | undefined, options: CameraOptions) {
     setWaiting(undefined);
   }
 
-  const onMove = (now: Camera) => viewport.setState(viewportOf(now, size ?? unmeasured));
+  function onMove(now: Camera, byHand: boolean) {
+    if (byHand) isInUse.current = true;
+    viewport.setState(viewportOf(now, size ?? unmeasured));
+  }
 
   function onMoveEnd(now: Camera, byHand: boolean) {
-    onMove(now);
-    onViewportChange?.(viewport.getState(), byHand);
+    onMove(now, byHand);
+    onViewportChange?.(viewport.getState());
   }
 
   const onMeasured = useEffectEvent(() => {
@@ -54,10 +58,13 @@ export function useCamera(size: Size | undefined, options: CameraOptions) {
     viewport,
     onMove,
     onMoveEnd,
-    show: useCallback(
-      (target: MapTarget, cover?: Padding) => setWaiting({ target, padding: cover }),
-      [],
-    ),
+    show: useCallback((target: MapTarget, cover?: Padding) => {
+      isInUse.current = true;
+      setWaiting({ target, padding: cover });
+    }, []),
+    suggest: (target: MapTarget) => {
+      if (!isInUse.current) setWaiting({ target });
+    },
     positionAt: (point: ScreenPoint) => positionAt(viewport.getState(), size ?? unmeasured, point),
   };
 }

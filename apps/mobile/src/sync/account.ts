@@ -2,10 +2,10 @@ import { refuse, type Refusal } from '@fleet/domain/refusal';
 import { sessionHours } from '@fleet/domain/staff';
 import { addHours } from 'date-fns/addHours';
 import { createStore } from 'zustand/vanilla';
-import type { Ports } from '../ports';
+import type { Ports, Unsubscribe } from '../ports';
 import { httpAccess, type Api } from './api';
 import { openClient, type Client, type Session } from './client';
-import { createQueryClient } from './query-cache';
+import { SignOuts } from './sign-outs';
 
 /** A timer for the whole session would stand still while the phone sleeps. */
 const expiryCheckMs = 10_000;
@@ -19,64 +19,115 @@ export interface AccountState {
 }
 
 export async function storedSession(ports: Pick<Ports, 'sessionStorage'>) {
-  const text = await ports.sessionStorage.read();
+  const text = await ports.sessionStorage.read('session');
   return text ? (JSON.parse(text) as Session) : undefined;
 }
 
-/** Who is signed in on this device. */
+/** Who is signed in on this device. Every tab of a browser follows the one stored session. */
 export class Account {
   readonly state = createStore<AccountState>(() => ({ status: 'restoring' }));
-  readonly queryClient = createQueryClient();
   /** For the procedures that need no session. */
   readonly publicApi: Api;
 
+  private readonly signOuts: SignOuts;
+  private session?: Session;
+  private lastStep: Promise<unknown> = Promise.resolve();
   private expiryCheck?: ReturnType<typeof setInterval>;
+  private stopFollowingTabs?: Unsubscribe;
 
   constructor(private readonly ports: Ports) {
     this.publicApi = httpAccess(ports.network).api;
+    this.signOuts = new SignOuts(ports);
   }
 
   /** Needs no connection. */
-  async restore(): Promise<void> {
-    const session = await storedSession(this.ports).catch(() => undefined);
-    if (!session) this.state.setState({ status: 'signedOut' });
-    else if (Date.now() < session.endsAt) await this.begin(session);
-    else await this.endSession(refuse('signedOut'));
+  restore(): Promise<void> {
+    const follow = () => this.inTurn(() => this.followStorage());
+    this.signOuts.open();
+    this.stopFollowingTabs = this.ports.sessionStorage.onOutsideChange(() => void follow());
+    return follow();
   }
 
   /** Takes the token that a sign-in has earned. */
   async signIn(token: string): Promise<void> {
     const me = await httpAccess(this.ports.network, { token }).api.staff.me.query();
     const session: Session = { token, me, endsAt: addHours(Date.now(), sessionHours).getTime() };
-    await this.endSession();
-    await this.ports.sessionStorage.write(JSON.stringify(session));
-    await this.begin(session);
+    await this.inTurn(async () => {
+      await this.wipe();
+      await this.ports.sessionStorage.write('session', JSON.stringify(session));
+      await this.begin(session);
+    });
   }
 
-  /** Wipes the session and the fleet's data from the device. Unsent work stays for its author. */
-  async endSession(endedBy?: Refusal): Promise<void> {
-    this.close();
-    this.state.setState({ status: 'signedOut', endedBy });
-    await Promise.all([this.ports.sessionStorage.clear(), this.ports.cacheStorage.clear()]);
+  /** Never waits for the server: a shared phone is handed over with or without a signal. */
+  signOut(): Promise<void> {
+    return this.inTurn(async () => {
+      if (!this.session) return;
+      await this.signOuts.add(this.session.token).catch(console.warn);
+      await this.wipe();
+      this.signOuts.send();
+    });
   }
 
   close(): void {
-    clearInterval(this.expiryCheck);
-    this.state.getState().client?.close();
-    this.queryClient.getQueryCache().clear();
+    this.stopFollowingTabs?.();
+    this.signOuts.close();
+    this.closeClient();
+  }
+
+  /** Each step reads and writes storage, so two must not interleave. */
+  private inTurn(step: () => Promise<void>): Promise<void> {
+    const done = this.lastStep.then(step);
+    this.lastStep = Promise.allSettled([done]);
+    return done;
+  }
+
+  /** `ended` says that this tab's own session is over, whatever is stored. */
+  private async followStorage(ended?: Refusal): Promise<void> {
+    const stored = await storedSession(this.ports).catch(() => undefined);
+    if (!stored) {
+      this.leave(ended);
+      await this.ports.cacheStorage.clear();
+    } else if (stored.token === this.session?.token) {
+      if (ended) await this.wipe(ended);
+    } else if (Date.now() >= stored.endsAt) {
+      await this.wipe(refuse('signedOut'));
+    } else {
+      if (this.session) this.leave();
+      await this.begin(stored);
+    }
   }
 
   private async begin(session: Session): Promise<void> {
-    const end = (why: Refusal) => {
-      const { status, client } = this.state.getState();
-      // A late reply to an earlier session must not end this one.
-      if (status === 'signedIn' && client?.session === session) void this.endSession(why);
-    };
-    const { ports, queryClient } = this;
-    const client = await openClient({ ports, session, queryClient }, end);
+    const end = (why: Refusal) =>
+      void this.inTurn(async () => {
+        // A late reply to an earlier session must not end this one.
+        if (this.session === session) await this.followStorage(why);
+      });
+    const client = await openClient({ ports: this.ports, session }, end);
+    this.session = session;
     this.expiryCheck = setInterval(() => {
       if (Date.now() >= session.endsAt) end(refuse('signedOut'));
     }, expiryCheckMs);
     this.state.setState({ status: 'signedIn', client, endedBy: undefined });
+  }
+
+  /** Takes the session and the fleet's data off the device. Unsent work stays for its author. */
+  private async wipe(endedBy?: Refusal): Promise<void> {
+    const { sessionStorage, cacheStorage } = this.ports;
+    this.leave(endedBy);
+    await Promise.all([sessionStorage.clear('session'), cacheStorage.clear()]);
+  }
+
+  private leave(endedBy?: Refusal): void {
+    if (this.state.getState().status === 'signedOut') return;
+    this.closeClient();
+    this.state.setState({ status: 'signedOut', endedBy });
+  }
+
+  private closeClient(): void {
+    clearInterval(this.expiryCheck);
+    if (this.session) this.state.getState().client?.close();
+    this.session = undefined;
   }
 }

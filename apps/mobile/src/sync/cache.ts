@@ -1,7 +1,7 @@
 import type { CacheStorage } from '../ports';
 
 /** Raise it when a cached shape changes. The old entries are then dropped and fetched again. */
-const prefix = '1/';
+const version = 2;
 
 /** What one session keeps on the device. It is wiped when the session ends. */
 export class Cache {
@@ -9,14 +9,18 @@ export class Cache {
 
   private constructor(
     private readonly storage: CacheStorage,
+    private readonly prefix: string,
     private readonly texts: Map<string, string>,
   ) {}
 
-  static async open(storage: CacheStorage): Promise<Cache> {
+  /** Keys name their owner, as a browser tab may write once more after its person has left. */
+  static async open(storage: CacheStorage, staffId: string): Promise<Cache> {
+    const prefix = `${version}/${staffId}/`;
     const entries = await storage.entries().catch(() => []);
     const current = entries.filter(([key]) => key.startsWith(prefix));
     return new Cache(
       storage,
+      prefix,
       new Map(current.map(([key, text]) => [key.slice(prefix.length), text])),
     );
   }
@@ -35,12 +39,12 @@ export class Cache {
     if (!this.isOpen) return;
     const text = JSON.stringify(value);
     this.texts.set(key, text);
-    await this.storage.set(prefix + key, text).catch(console.warn);
+    await this.storage.set(this.prefix + key, text).catch(console.warn);
   }
 
   async remove(key: string): Promise<void> {
     if (!this.isOpen || !this.texts.delete(key)) return;
-    await this.storage.remove(prefix + key).catch(console.warn);
+    await this.storage.remove(this.prefix + key).catch(console.warn);
   }
 
   /** A reply that arrives after sign-out must not reach the device. */

@@ -10,7 +10,7 @@ import { FleetFeed } from './fleet-feed';
 import { FleetStore } from './fleet-store';
 import { LiveConnection } from './live-connection';
 import { MyPositionStore } from './my-position';
-import { followChanges, keepQueries } from './query-cache';
+import { createQueryClient, followChanges, keepQueries } from './query-cache';
 import { ActionQueue } from './queue/action-queue';
 import { RouteStore } from './route/route-store';
 
@@ -39,19 +39,31 @@ export interface Client extends ReturnType<typeof httpAccess> {
 }
 
 export async function openClient(
-  parts: Pick<Client, 'ports' | 'session' | 'queryClient'>,
+  parts: Pick<Client, 'ports' | 'session'>,
   onSessionEnd: (why: Refusal) => void,
 ): Promise<Client> {
-  const { ports, session, queryClient } = parts;
+  const { ports, session } = parts;
+  // Of its own, so that a reply that comes after sign-out cannot reach the next person's screens.
+  const queryClient = createQueryClient();
   const credentials = { token: session.token, onSessionEnd };
   const http = httpAccess(ports.network, credentials);
   const trpc = createTRPCOptionsProxy<AppRouter>({ client: http.api, queryClient });
-  const cache = await Cache.open(ports.cacheStorage);
+  const cache = await Cache.open(ports.cacheStorage, session.me.id);
   const connection = new LiveConnection(ports.network, credentials);
   const fleet = new FleetStore();
-  const feed = new FleetFeed(fleet, cache);
+  const feed = new FleetFeed(fleet, cache, connection);
   const myPosition = new MyPositionStore(ports.locator);
-  const context = { ...parts, ...http, trpc, cache, connection, fleet, feed, myPosition };
+  const context = {
+    ...parts,
+    ...http,
+    queryClient,
+    trpc,
+    cache,
+    connection,
+    fleet,
+    feed,
+    myPosition,
+  };
   const queue = new ActionQueue(context);
   const routes = new RouteStore({ ...context, queue });
 
@@ -59,10 +71,11 @@ export async function openClient(
     () => cache.close(),
     keepQueries(queryClient, cache),
     followChanges(queryClient, connection),
-    feed.follow(connection, ports.newId),
+    feed.follow(ports.newId),
     routes.open(),
     queue.open(),
     () => connection.close(),
+    () => queryClient.getQueryCache().clear(),
   ];
   connection.open();
   return { ...context, queue, routes, close: () => stops.forEach((stop) => stop()) };

@@ -27,6 +27,7 @@ export class FleetFeed {
   constructor(
     private readonly fleet: FleetStore,
     private readonly cache: Cache,
+    private readonly connection: LiveConnection,
   ) {
     const cached = cache.read(cacheKey) as CachedFleet | undefined;
     if (cached) fleet.replace(cached.vehicles);
@@ -34,8 +35,8 @@ export class FleetFeed {
     fleet.refresh(this.newerRows());
   }
 
-  follow(connection: LiveConnection, newId: () => string): Unsubscribe {
-    return connection.whileOnline((socket) => {
+  follow(newId: () => string): Unsubscribe {
+    return this.connection.whileOnline((socket) => {
       const [watchId, focus] = [newId(), this.focus()];
       const snapshot: Vehicle[] = [];
       const onData = (message: FleetMessage) => {
@@ -49,7 +50,7 @@ export class FleetFeed {
       };
       const feed = socket.vehicles.inViewport.subscribe(
         { watchId, ...focus },
-        { onData, onError: connection.drop },
+        { onData, onError: this.connection.drop },
       );
       const saving = setInterval(() => void this.save(), saveEveryMs);
       return {
@@ -77,7 +78,7 @@ export class FleetFeed {
 
   async save(): Promise<void> {
     if (!this.fleet.isLoaded) return;
-    if (this.watch) this.updatedAt = Date.now();
+    if (this.watch) this.updatedAt = this.connection.heardAt;
     const cached: CachedFleet = {
       updatedAt: this.updatedAt,
       vehicles: this.fleet.confirmedVehicles(),

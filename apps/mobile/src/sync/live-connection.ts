@@ -21,12 +21,14 @@ export interface ConnectionState {
  */
 export class LiveConnection {
   readonly state = createStore<ConnectionState>(() => ({ status: 'connecting' }));
+  /** The last sign of life from the socket. A phone may have slept for hours since. */
+  heardAt = 0;
 
   private attempt?: TRPCWebSocketClient;
   /** The next attempt while there is no socket, and the silence limit while there is one. */
   private timer?: ReturnType<typeof setTimeout>;
-  private heardAt = 0;
   private failures = 0;
+  private isClosed = false;
   private stopWatchingNetwork?: Unsubscribe;
 
   constructor(
@@ -43,6 +45,7 @@ export class LiveConnection {
   }
 
   close(): void {
+    this.isClosed = true;
     this.stopWatchingNetwork?.();
     this.hangUp();
   }
@@ -65,6 +68,7 @@ export class LiveConnection {
 
   /** Gives the socket up, and tries again soon. */
   readonly drop = (): void => {
+    if (this.isClosed) return;
     this.hangUp();
     this.state.setState({ status: 'offline' });
     this.timer = setTimeout(() => this.connect(), backoffMs(++this.failures, retryLimitMs));

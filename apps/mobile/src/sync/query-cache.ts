@@ -1,11 +1,6 @@
+import type { RefusalCode } from '@fleet/domain/refusal';
 import { sessionHours } from '@fleet/domain/staff';
-import {
-  matchQuery,
-  QueryClient,
-  type Query,
-  type QueryFilters,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { matchQuery, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import type { Unsubscribe } from '../ports';
 import type { Cache } from './cache';
@@ -39,28 +34,38 @@ export function createQueryClient(): QueryClient {
   for (const path of passingPaths) {
     queryClient.setQueryDefaults([path], { gcTime: 60_000, staleTime: 0, meta: { passing: true } });
   }
-  // Large, rarely changed, and always announced when they do.
-  queryClient.setQueryDefaults([['zones', 'list']], { staleTime: Infinity });
   return queryClient;
 }
+
+interface KeptAnswer {
+  data: unknown;
+  updatedAt: number;
+}
+
+const accessRefusals: (RefusalCode | undefined)[] = ['notFound', 'leadsOnly', 'adminsOnly'];
 
 /** Restores the answers kept on the device, and keeps each new one. */
 export function keepQueries(queryClient: QueryClient, cache: Cache): Unsubscribe {
   for (const key of cache.keys().filter((each) => each.startsWith(prefix))) {
     const queryKey = JSON.parse(key.slice(prefix.length)) as QueryKey;
-    queryClient.setQueryData(queryKey, cache.read(key), { updatedAt: 1 });
+    const { data, updatedAt } = cache.read(key) as KeptAnswer;
+    queryClient.setQueryData(queryKey, data, { updatedAt });
   }
+  void queryClient.invalidateQueries();
+
   return queryClient.getQueryCache().subscribe((event) => {
     const { query } = event;
+    const key = prefix + query.queryHash;
     if (query.meta?.passing) return;
-    if (event.type === 'removed') void cache.remove(prefix + query.queryHash);
+    if (event.type === 'removed') void cache.remove(key);
     if (event.type !== 'updated') return;
-    if (event.action.type === 'success')
-      void cache.write(prefix + query.queryHash, query.state.data);
+
+    const answer: KeptAnswer = { data: query.state.data, updatedAt: query.state.dataUpdatedAt };
+    if (event.action.type === 'success') void cache.write(key, answer);
     // What the server now refuses to show must not live on here.
-    if (event.action.type === 'error' && refusalOf(event.action.error)?.code === 'notFound') {
+    if (answer.data !== undefined && accessRefusals.includes(refusalOf(query.state.error)?.code)) {
       query.setState({ data: undefined });
-      void cache.remove(prefix + query.queryHash);
+      void cache.remove(key);
     }
   });
 }
@@ -74,15 +79,23 @@ function isAbout(query: Query, topic: string): boolean {
 
 /** Reads a router's queries again whenever the server announces its topic. */
 export function followChanges(queryClient: QueryClient, connection: LiveConnection): Unsubscribe {
-  async function readAgain(topic: string) {
-    const filter: QueryFilters = { predicate: (query) => isAbout(query, topic) };
-    // A first fetch that is still in flight may predate the change, and invalidation spares it.
-    await queryClient.cancelQueries({ ...filter, type: 'active' });
-    await queryClient.invalidateQueries(filter);
+  async function readAgain(query: Query) {
+    // A fetch in flight may predate the change, but it is left to finish: on a weak signal, news
+    // can come faster than answers. All the news that has waited for it then shares one new fetch.
+    await query.promise?.catch(() => undefined);
+    await queryClient.invalidateQueries(
+      { predicate: (each) => each === query },
+      { cancelRefetch: false },
+    );
   }
+  const queriesAbout = (topics: string[]) =>
+    queryClient
+      .getQueryCache()
+      .findAll({ predicate: (query) => topics.some((topic) => isAbout(query, topic)) });
+
   return connection.whileOnline((socket) =>
     socket.live.changes.subscribe(undefined, {
-      onData: (topics) => topics.forEach((topic) => void readAgain(topic)),
+      onData: (topics) => queriesAbout(topics).forEach((query) => void readAgain(query)),
       onError: connection.drop,
     }),
   );

@@ -6,6 +6,13 @@ export type ListedReport = Outputs['reports']['list']['items'][number];
 
 const asDetailed = (report: ListedReport) => ({ ...report, photos: [], steps: [] });
 
+/** The reports that keep a vehicle off the street. The status rules need them without a signal. */
+export const seriousReportsQuery = (trpc: ActionContext['trpc']) =>
+  trpc.reports.list.infiniteQueryOptions(
+    { status: 'unresolved', severity: 'high' },
+    { getNextPageParam: ({ nextCursor }) => nextCursor },
+  );
+
 /** A report that a list has shown opens at once, and offline. */
 export function reportFromLists({ queryClient, trpc }: ActionContext, id: string) {
   const listed = queryClient
@@ -24,24 +31,24 @@ export function storeNewReport(context: ActionContext, report: ListedReport): vo
     trpc.reports.get.queryKey({ id: report.id }),
     (known) => known ?? asDetailed(report),
   );
-  editUnresolvedLists(context, report.vehicleId, (items, page) => {
+  editUnresolvedLists(context, report, (items, page) => {
     const isNew = page === 0 && !items.some(({ id }) => id === report.id);
     return isNew ? [report, ...items] : items;
   });
 }
 
 export function storeResolved(context: ActionContext, vehicleId: string, reportIds: string[]) {
-  editUnresolvedLists(context, vehicleId, (items) =>
+  editUnresolvedLists(context, { vehicleId, severity: 'high' }, (items) =>
     items.filter(({ id }) => !reportIds.includes(id)),
   );
 }
 
 function editUnresolvedLists(
   { queryClient, trpc }: ActionContext,
-  vehicleId: string,
+  { vehicleId, severity }: Pick<ListedReport, 'vehicleId' | 'severity'>,
   edit: (items: ListedReport[], page: number) => ListedReport[],
 ) {
-  for (const filter of [{}, { vehicleId }]) {
+  for (const filter of [{}, { vehicleId }, { severity }]) {
     queryClient.setQueryData(
       trpc.reports.list.infiniteQueryKey({ status: 'unresolved', ...filter }),
       (list) =>

@@ -42,7 +42,6 @@ export function FleetMap() {
   const floating = useFloating();
   const map = useRef<MapHandle>(null);
   const [bounds, setBounds] = useState<Bounds>();
-  const [hasMovedByHand, setHasMovedByHand] = useState(false);
   const [listing, setListing] = useState<Listing>();
   const [address, setAddress] = useState<Address>();
 
@@ -61,7 +60,6 @@ export function FleetMap() {
     selected,
     address,
     nearest: nearest.found,
-    hasMovedByHand,
     selectionPadding: {
       top: top + heights.selectedPin,
       bottom: isDesk ? heights.keys : heights.summarySheet,
@@ -93,10 +91,7 @@ export function FleetMap() {
           initialView={initialView}
           padding={{ top, bottom: isDesk ? 0 : space.sm }}
           onPress={deselect}
-          onViewportChange={(viewport, byHand) => {
-            setBounds(viewport.bounds);
-            if (byHand) setHasMovedByHand(true);
-          }}
+          onViewportChange={(viewport) => setBounds(viewport.bounds)}
         >
           <ZoneLayer zones={zones} />
           <FleetLayer

@@ -3,7 +3,7 @@ import { boundsOf, hasPosition, type Position } from '@fleet/domain/geo';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
 import type { Zone } from '@fleet/domain/zone';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { useClient } from '../../data/root';
 import { zooms, type MapTarget, type Padding } from '../../map/camera';
 import type { MapHandle } from '../../map/map-view';
@@ -20,34 +20,29 @@ interface Scene {
   nearest: object | undefined;
   /** What covers the map while a vehicle is selected. */
   selectionPadding: Padding;
-  hasMovedByHand: boolean;
 }
 
 /** Moves the camera as the selection, the filter and the first fix ask. Returns where it starts. */
 export function useCameraRules(map: RefObject<MapHandle | null>, scene: Scene): MapTarget {
-  const { zones, me, filter, selected, address, nearest, selectionPadding, hasMovedByHand } = scene;
+  const { zones, me, filter, selected, address, nearest, selectionPadding } = scene;
   const { fleet } = useClient();
   const surroundings = () => ({ vehicles: fleet.all(), zones });
-  const [initialView] = useState(() => firstView(surroundings(), me));
-  const hasBeenSent = useRef(false);
+  const bestView = () => viewOfFilter(surroundings(), filter) ?? firstView(surroundings(), me);
+  const [initialView] = useState(bestView);
 
   function send(target: MapTarget | undefined, padding?: Padding) {
-    if (!target) return;
-    hasBeenSent.current = true;
-    map.current?.show(target, padding);
+    if (target) map.current?.show(target, padding);
   }
 
   // A fix or the zones may come late, but never take the map from someone who is using it.
-  const settle = useEffectEvent(() => {
-    if (!hasBeenSent.current && !hasMovedByHand) map.current?.show(firstView(surroundings(), me));
-  });
+  const settle = useEffectEvent(() => map.current?.suggest(bestView()));
   const hasFix = me !== null;
   const hasZones = zones.length > 0;
   useEffect(() => settle(), [hasFix, hasZones]);
 
   const showPlace = useEffectEvent(() => send(viewOfFilter(surroundings(), filter)));
   const zoneIds = filter.zoneIds?.join();
-  useEffect(() => showPlace(), [zoneIds, filter.outsideZones, hasZones]);
+  useEffect(() => showPlace(), [zoneIds, filter.outsideZones]);
 
   const showSelected = useEffectEvent(() => {
     if (!selected || !hasPosition(selected)) return;

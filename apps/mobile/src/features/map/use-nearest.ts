@@ -11,11 +11,13 @@ const patienceMs = 2500;
 
 /** The server's positions are fresher than the cache's, which lag a minute outside the viewport. */
 async function findNearest(
-  { api, connection, fleet }: Client,
+  { api, connection, fleet, queue }: Client,
   question: NearestQuestion,
 ): Promise<Nearest | null> {
   const fromCache = () => nearestVehicle(fleet.all(), question, Date.now());
-  if (connection.state.getState().status === 'offline') return fromCache();
+  // The server would offer the very vehicle that the person has just served.
+  const hasUnsentWork = queue.state.getState().unsent.length > 0;
+  if (hasUnsentWork || connection.state.getState().status === 'offline') return fromCache();
 
   const request = new AbortController();
   const timer = setTimeout(() => request.abort(), patienceMs);

@@ -1,7 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../data/connection';
 import { useActionsNeedingAttention, useUnsentActions } from '../../data/queue';
-import { useAccount, useClient } from '../../data/root';
+import { useAccount } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
@@ -10,15 +11,14 @@ import { toast } from '../../ui/toast';
 export function SignOutButton() {
   const { t } = useTranslation();
   const account = useAccount();
-  const { api } = useClient();
+  const isOffline = useIsOffline();
   const confirm = useConfirm();
   const { run, busy } = useAttempt();
   const count = useUnsentActions().length + useActionsNeedingAttention().length;
 
-  /** A shared phone has to be handed over whether or not there is a signal. */
   async function signOut() {
-    await api.auth.signOut.mutate().catch(() => toast.info(t('profile.signOut.onlyHere')));
-    await account.endSession();
+    await account.signOut();
+    if (isOffline) toast.info(t('profile.signOut.onlyHere'));
   }
 
   async function ask() {

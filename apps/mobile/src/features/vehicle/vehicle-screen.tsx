@@ -27,21 +27,32 @@ export function VehicleScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useVehicleQuery(id);
-  if (query.data) return <Details key={id} vehicle={query.data} />;
+  // The sheet and its note outlast a ride out of the person's zones. The server takes the change.
+  const [changing, setChanging] = useState<Vehicle>();
+  const vehicle = query.data;
+
   return (
-    <Screen title={t('vehicle.title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <>
+      {vehicle ? (
+        <Details key={id} vehicle={vehicle} onChangeStatus={() => setChanging(vehicle)} />
+      ) : (
+        <Screen title={t('vehicle.title')}>
+          <QueryView query={query}>{() => null}</QueryView>
+        </Screen>
+      )}
+      {changing?.id === id && (
+        <StatusSheet open vehicles={[vehicle ?? changing]} onClose={() => setChanging(undefined)} />
+      )}
+    </>
   );
 }
 
-function Details({ vehicle }: { vehicle: Vehicle }) {
+function Details({ vehicle, onChangeStatus }: { vehicle: Vehicle; onChangeStatus: () => void }) {
   const { id } = vehicle;
   const { t } = useTranslation();
   const router = useRouter();
   const isDesk = useIsDesk();
   const params = useLocalSearchParams<{ tab?: string }>();
-  const [isChangingStatus, setIsChangingStatus] = useState(false);
   useFocus({ vehicleIds: [id] });
 
   const tabs = isDesk ? deskTabs : phoneTabs;
@@ -91,12 +102,7 @@ function Details({ vehicle }: { vehicle: Vehicle }) {
             label={t('vehicle.reportIssue')}
             onPress={() => router.push(`/vehicles/${id}/report`)}
           />
-          <Button
-            grow
-            kind="trigger"
-            label={t('vehicle.changeStatus')}
-            onPress={() => setIsChangingStatus(true)}
-          />
+          <Button grow kind="trigger" label={t('vehicle.changeStatus')} onPress={onChangeStatus} />
         </Inline>
       }
     >
@@ -111,11 +117,6 @@ function Details({ vehicle }: { vehicle: Vehicle }) {
       ) : (
         pages[tab]
       )}
-      <StatusSheet
-        open={isChangingStatus}
-        vehicles={[vehicle]}
-        onClose={() => setIsChangingStatus(false)}
-      />
     </Screen>
   );
 }

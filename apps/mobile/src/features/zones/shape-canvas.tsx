@@ -38,12 +38,11 @@ export function ShapeCanvas({ editor, zone, otherZones }: Props) {
   const [bounds] = useState(
     () => zoneBounds(zone ? [zone] : otherZones) ?? boundsOf(fleet.all().filter(hasPosition)),
   );
-  const [movedByHand, setMovedByHand] = useState(false);
 
   // In an empty install, where the person stands is the only clue to which city it is.
-  const followsMe = !bounds && !movedByHand && !editor.isEdited;
+  const followsMe = !bounds && !editor.isEdited;
   useEffect(() => {
-    if (followsMe && position) map.current?.show({ center: position, zoom: districtZoom });
+    if (followsMe && position) map.current?.suggest({ center: position, zoom: districtZoom });
   }, [followsMe, position]);
   const aroundMe = position && { center: position, zoom: districtZoom };
 
@@ -59,10 +58,7 @@ export function ShapeCanvas({ editor, zone, otherZones }: Props) {
         initialView={bounds ? { bounds } : (aroundMe ?? wholeWorld)}
         padding={underHint}
         onPress={editor.tap}
-        onViewportChange={(viewport, byHand) => {
-          editor.setViewport(viewport);
-          if (byHand) setMovedByHand(true);
-        }}
+        onViewportChange={editor.setViewport}
       >
         <ZoneLayer zones={otherZones} color={colors.inkMuted} />
         <DraftLayer editor={editor} />

@@ -27,6 +27,6 @@ export const profile = {
       '{{count}} piece of work has not been sent. It waits on this device until you sign in here again.',
     unsent_other:
       '{{count}} pieces of work have not been sent. They wait on this device until you sign in here again.',
-    onlyHere: 'Signed out here. The server could not be told',
+    onlyHere: 'Signed out. The server is told when the signal returns',
   },
 } as const;

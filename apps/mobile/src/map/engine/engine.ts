@@ -38,7 +38,7 @@ export interface CanvasProps {
   /** What covers the map's edges. The attribution stays clear of it. */
   padding: Padding;
   panEnabled: boolean;
-  onMove: (camera: Camera) => void;
+  onMove: (camera: Camera, byHand: boolean) => void;
   onMoveEnd: (camera: Camera, byHand: boolean) => void;
   onPress: (press: MapPress) => void;
   /** The layers over which a mouse pointer becomes a hand. */

@@ -49,7 +49,9 @@ function Canvas({ images, padding: { bottom = 0 }, ...props }: CanvasProps) {
       logo={false}
       attribution
       attributionPosition={{ bottom: bottom + space.sm, left: space.sm }}
-      onRegionIsChanging={({ nativeEvent }) => props.onMove(toCamera(nativeEvent))}
+      onRegionIsChanging={({ nativeEvent }) =>
+        props.onMove(toCamera(nativeEvent), nativeEvent.userInteraction)
+      }
       onRegionDidChange={({ nativeEvent }) =>
         props.onMoveEnd(toCamera(nativeEvent), nativeEvent.userInteraction)
       }

@@ -65,7 +65,9 @@ function Canvas({ camera, padding, ...props }: CanvasProps) {
       renderWorldCopies={false}
       fadeDuration={0}
       attributionControl={false}
-      onMove={({ viewState }) => props.onMove(toCamera(viewState))}
+      onMove={({ viewState, originalEvent }) =>
+        props.onMove(toCamera(viewState), Boolean(originalEvent))
+      }
       onMoveEnd={({ viewState, originalEvent }) =>
         props.onMoveEnd(toCamera(viewState), Boolean(originalEvent))
       }

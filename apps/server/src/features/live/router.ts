@@ -3,14 +3,15 @@ import { follow } from '../../core/follow';
 import { router, staffProcedure } from '../../core/procedures';
 
 export const liveRouter = router({
-  /** The topics to read again. The first message names all, since any may have been missed. */
+  /** The topics to read again: all of them at first, and whenever the person's reach changes. */
   changes: staffProcedure.subscription(async function* ({ ctx, signal }) {
     const pace = { topics, everyMs: 60_000, restMs: 250 };
-    let isFirst = true;
+    let lastReach: string | undefined;
     for await (const turn of follow(ctx.actor, ctx.app, signal, pace)) {
-      if (isFirst) yield [...topics];
+      const reach = [turn.actor.role, ...turn.actor.unitIds].sort().join();
+      if (reach !== lastReach) yield [...topics];
       else if (turn.topics.length) yield turn.topics;
-      isFirst = false;
+      lastReach = reach;
     }
   }),
 });

@@ -7,6 +7,7 @@ import { findCrossing } from '@fleet/domain/zone-crossing';
 import type { NewZone, ZoneChange } from '@fleet/domain/zone-input';
 import { zoneLocator } from '@fleet/domain/zone-locator';
 import { encroaches } from '@fleet/domain/zone-overlap';
+import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { seesUnit, unitInScope } from '../../core/scope';
@@ -23,6 +24,17 @@ function selectZones(actor: Actor, db: Database) {
 
 export function listZones(actor: Actor, { db }: Pick<App, 'db'>): Promise<Zone[]> {
   return selectZones(actor, db).orderBy('id').execute();
+}
+
+/** Changes whenever the person's list would. `xmin` is the transaction that last wrote a row. */
+export async function stampZones(actor: Actor, { db }: Pick<App, 'db'>): Promise<string> {
+  const { stamp } = await selectZones(actor, db)
+    .clearSelect()
+    .select(
+      sql<string>`md5(coalesce(string_agg(id || ':' || xmin, ',' order by id), ''))`.as('stamp'),
+    )
+    .executeTakeFirstOrThrow();
+  return stamp;
 }
 
 export function createZone(actor: Actor, app: App, zone: NewZone) {
