@@ -29,6 +29,7 @@ const fingerprint = z
 /** Every setting, by the name of its environment variable. */
 export const settings = z.object({
   DATABASE_URL: z.string(required),
+  DATABASE_TIMEOUT_SECONDS: z.coerce.number('must be a number').int().min(5).max(3600).default(30),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
   PUBLIC_URL: url(/^https?$/, 'https://fleet.example.com'),
@@ -47,6 +48,11 @@ export const settings = z.object({
     .string()
     .default('.data')
     .transform((path) => resolve(path)),
+  /** With it, photos go to this bucket instead of DATA_DIR. */
+  S3_URL: url(/^https?$/, 'https://s3.example.com/fleet-photos').optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   MAP_STYLE_URL: z.string().optional(),
   MAP_STYLE_DARK_URL: z.string().optional(),
   QR_PATTERNS: list

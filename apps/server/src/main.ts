@@ -5,6 +5,8 @@ import { exitWithAdvice } from './core/advice';
 import { createServer } from './server';
 
 const finishRequestsMs = 10_000;
+/** With the database away, a stop could wait for ever. Nothing unfinished has been acknowledged. */
+const giveUpMs = 25_000;
 
 try {
   const config: Config = {
@@ -16,6 +18,7 @@ try {
   await http.listen({ host: config.HOST, port: config.PORT });
   const stop = () => {
     setTimeout(() => http.server.closeAllConnections(), finishRequestsMs).unref();
+    setTimeout(() => process.exit(1), giveUpMs).unref();
     void http.close();
   };
   process.once('SIGINT', stop).once('SIGTERM', stop);

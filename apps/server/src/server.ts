@@ -12,6 +12,7 @@ import { trpcRoutes } from './core/trpc-routes';
 import { webAppRoutes } from './core/web-app-routes';
 import { connect, type Database } from './db/connect';
 import { migrate } from './db/migrate';
+import { withTimeLimits } from './db/time-limits';
 import { associationRoutes } from './features/auth/association-routes';
 import { CommandCourier } from './features/commands/courier';
 import { LiveFleet } from './features/fleet/live-fleet';
@@ -36,9 +37,9 @@ export async function createServer(
   portsFor: (db: Database) => Ports,
 ): Promise<Server> {
   const log = pino({ level: config.LOG_LEVEL });
-  const db = connect(config.DATABASE_URL, log);
+  const db = connect(withTimeLimits(config), log);
   const ports = portsFor(db);
-  const changes = new ChangeListener(config.DATABASE_URL, log);
+  const changes = new ChangeListener(config, log);
   const fleet = new LiveFleet({ db, log, changes, clock: ports.clock });
   const courier = new CommandCourier({ ...ports, db, log });
   const census = new Census({ db, changes, fleet, clock: ports.clock });
@@ -59,7 +60,8 @@ export async function createServer(
   http.addHook('onClose', () => courier.close());
 
   try {
-    await migrate(db);
+    const patient = connect(config.DATABASE_URL, log);
+    await migrate(patient).finally(() => patient.destroy());
     await changes.open();
     await fleet.open();
     await courier.open();

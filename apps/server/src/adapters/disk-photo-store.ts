@@ -4,8 +4,10 @@ import { dirname, join } from 'node:path';
 import type { PhotoStore } from '../ports';
 
 /** One file for each photo, spread over 256 folders. */
+export const photoPath = (storageId: string) => `${storageId.slice(0, 2)}/${storageId}.jpg`;
+
 export function diskPhotoStore(root: string): PhotoStore {
-  const pathOf = (storageId: string) => join(root, storageId.slice(0, 2), `${storageId}.jpg`);
+  const pathOf = (storageId: string) => join(root, photoPath(storageId));
 
   return {
     async put(storageId, jpeg) {

@@ -7,6 +7,7 @@ import { httpDeviceGateway } from './http-device-gateway';
 import { diskPhotoStore } from './disk-photo-store';
 import { liveNotifier } from './live-notifier';
 import { roadRoutePlanner } from './road-route-planner';
+import { s3PhotoStore } from './s3-photo-store';
 import { smtpMailer } from './smtp-mailer';
 
 export function realPorts(config: Config, db: Database): Ports {
@@ -17,6 +18,8 @@ export function realPorts(config: Config, db: Database): Ports {
     deviceGateway: httpDeviceGateway(config),
     routePlanner: roadRoutePlanner(config.DATA_DIR),
     geocoder: addressTableGeocoder(db),
-    photoStore: diskPhotoStore(join(config.DATA_DIR, 'photos')),
+    photoStore: config.S3_URL
+      ? s3PhotoStore(config.S3_URL, config)
+      : diskPhotoStore(join(config.DATA_DIR, 'photos')),
   };
 }

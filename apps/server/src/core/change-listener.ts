@@ -1,28 +1,36 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { topics } from '@fleet/domain/topic';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import type { Config } from '../config';
+import { withTimeLimits } from '../db/time-limits';
 import { changesChannel, type Change } from './changes';
 
 export const telemetryChannel = 'telemetry';
 
 const reconnectAfterMs = 1000;
+const heartbeatMs = 2000;
 
 interface Events {
   change: [change: Change];
   telemetry: [payload: string];
+  /** Nothing is heard from now until `reconnect`. */
+  lost: [];
   /** Notices may have been missed. */
   reconnect: [];
 }
 
 /** Hears what every server, this one included, announces through PostgreSQL. */
 export class ChangeListener extends EventEmitter<Events> {
+  isListening = false;
+
   private client?: pg.Client;
   private retry?: ReturnType<typeof setTimeout>;
   private closed = false;
 
   constructor(
-    private readonly databaseUrl: string,
+    private readonly config: Config,
     private readonly log: Logger,
   ) {
     super();
@@ -30,21 +38,20 @@ export class ChangeListener extends EventEmitter<Events> {
   }
 
   async open(): Promise<void> {
-    const client = new pg.Client({
-      connectionString: this.databaseUrl,
-      connectionTimeoutMillis: 10_000,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10_000,
-    });
+    const client = new pg.Client(withTimeLimits(this.config));
     this.client = client;
     client.on('error', (err) => this.log.warn({ err }, 'Lost the connection for live changes'));
-    client.once('end', () => this.reopenSoon());
+    client.once('end', () => {
+      if (this.client === client) this.reopenSoon();
+    });
     client.on('notification', ({ channel, payload = '' }) => {
       if (channel === telemetryChannel) this.emit('telemetry', payload);
       else this.emit('change', JSON.parse(payload) as Change);
     });
     await client.connect();
     await client.query(`listen ${changesChannel}; listen ${telemetryChannel}`);
+    this.isListening = true;
+    void keepAsking(client).catch(() => client.end());
   }
 
   async close(): Promise<void> {
@@ -54,7 +61,9 @@ export class ChangeListener extends EventEmitter<Events> {
   }
 
   private reopenSoon(): void {
+    this.isListening = false;
     if (this.closed) return;
+    this.emit('lost');
     clearTimeout(this.retry);
     this.retry = setTimeout(() => {
       this.open().then(
@@ -65,5 +74,13 @@ export class ChangeListener extends EventEmitter<Events> {
         () => this.reopenSoon(),
       );
     }, reconnectAfterMs);
+  }
+}
+
+/** Only a question tells a quiet night from a dead line. It throws when the connection ends. */
+async function keepAsking(client: pg.Client): Promise<never> {
+  for (;;) {
+    await sleep(heartbeatMs, undefined, { ref: false });
+    await client.query('select');
   }
 }

@@ -1,5 +1,11 @@
-import { Logger, parseCronItems, run } from 'graphile-worker';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
+import type { Pool } from 'pg';
 import type { App } from '../app';
+import { openPool } from '../db/connect';
+import { withTimeLimits } from '../db/time-limits';
+
+const restartAfterMs = 2000;
 
 /** Work on a schedule. However many servers there are, one of them runs each turn. */
 export interface Job {
@@ -9,10 +15,43 @@ export interface Job {
   run(app: App): Promise<unknown>;
 }
 
-export function startJobs(app: App, jobs: Job[]) {
+export async function startJobs(app: App, jobs: Job[]) {
+  const pool = openPool({ ...withTimeLimits(app.config), max: 3 }, app.log);
+  const closing = new AbortController();
+  const rest = () => sleep(restartAfterMs, true, { signal: closing.signal }).catch(() => false);
+  let worker: Runner | undefined;
+
+  async function start() {
+    worker = await startWorker(app, jobs, pool);
+    worker.events.once('stop', () => (worker = undefined));
+  }
+
+  /** A worker gives up for good when the database stays away for some minutes. */
+  async function keepRunning() {
+    while (await rest()) {
+      if (worker) continue;
+      app.log.warn('Scheduled jobs have stopped, and are being started again');
+      await start().catch((err: unknown) => app.log.warn({ err }, 'Could not start the jobs'));
+    }
+    await worker?.stop();
+    await pool.end();
+  }
+
+  await start();
+  const running = keepRunning();
+  return {
+    stop() {
+      closing.abort();
+      return running;
+    },
+  };
+}
+
+function startWorker(app: App, jobs: Job[], pgPool: Pool) {
   return run({
-    connectionString: app.config.DATABASE_URL,
-    maxPoolSize: 3,
+    pgPool,
+    // Without batches, a failure to record a job's end is an unhandled rejection, and so a crash.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     concurrency: 2,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {

@@ -9,6 +9,7 @@ import { follow } from './follow';
 import type { Context } from './procedures';
 import { Refused, unlessRefused } from './refused';
 import { authenticate } from './sessions';
+import { endStaleSockets } from './socket-health';
 import { overLimitCloseCode, SocketGuard, socketLimits } from './socket-limits';
 import { trpcOverHttp, type Served } from './trpc-http';
 
@@ -32,6 +33,7 @@ export async function trpcRoutes(http: FastifyInstance, app: App, router: AnyTRP
       },
     },
   });
+  endStaleSockets(http, app);
   http.get('/trpc', { websocket: true }, (socket, request) => {
     const guard = new SocketGuard(socket);
     getWSConnectionHandler({

@@ -6,18 +6,21 @@ import type { Tables } from './tables/index';
 /** The pool, or one transaction on it. */
 export type Database = Kysely<Tables>;
 
-export function connect(databaseUrl: string, log: Pick<Logger, 'warn'>): Database {
+type Log = Pick<Logger, 'warn'>;
+
+export function openPool(settings: pg.PoolConfig, log: Log): pg.Pool {
+  // Without these listeners, a connection that PostgreSQL drops would crash the process.
+  const warn = ({ message }: Error) => log.warn({ cause: message }, 'Lost a database connection');
+  return new pg.Pool({ connectionTimeoutMillis: 10_000, ...settings })
+    .on('error', () => undefined)
+    .on('connect', (client) => client.on('error', warn));
+}
+
+export function connect(database: string | pg.PoolConfig, log: Log): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
-
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: 10_000,
-    types,
-  });
-  // Without these listeners, a connection that PostgreSQL drops would crash the process.
-  const warn = (err: Error) => log.warn({ err }, 'Lost a database connection');
-  pool.on('error', warn).on('connect', (client) => client.on('error', warn));
+  const settings = typeof database === 'string' ? { connectionString: database } : database;
+  const pool = openPool({ ...settings, types }, log);
 
   return new Kysely({
     dialect: new PostgresDialect({ pool }),

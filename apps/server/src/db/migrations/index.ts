@@ -8,6 +8,7 @@ import { actions } from './07-actions';
 import { commands } from './08-commands';
 import { routes } from './09-routes';
 import { duty } from './10-duty';
+import { commandTries } from './13-command-tries';
 
 /** Run in order of name. A released migration is never edited: add a new one. */
 export const migrations = {
@@ -21,4 +22,5 @@ export const migrations = {
   '08-commands': commands,
   '09-routes': routes,
   '10-duty': duty,
+  '13-command-tries': commandTries,
 };

@@ -21,6 +21,8 @@ export interface CommandsTables {
     deviceId: string | null;
     state: CommandState;
     failure: Json<CommandFailure> | null;
+    /** When any server is to send it to the IoT platform again. Null once there is no need. */
+    nextTryAt: Instant | null;
     /** Also set by a late acknowledgement, which leaves the state as it is. */
     acknowledgedAt: Instant | null;
     acknowledgedOk: boolean | null;

@@ -1,6 +1,7 @@
-import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { DeviceCommandKind } from '@fleet/domain/command';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { App } from '../../app';
 import type { DeviceCommand } from '../../ports';
 import { lockVehicles } from '../vehicles/queries';
@@ -8,18 +9,20 @@ import { settleStaffUnlock } from './acknowledgements';
 import { announceResults, failedWith } from './queries';
 
 const sweepEveryMs = 500;
-const firstRetryAfterMs = 500;
+const retryAfterMs = 1000;
+/** Longer than a try can take, so only the commands of a server that died are taken over. */
+const takeOverAfterMs = 7000;
+
+export const takeOverFrom = (now: Date) => addMilliseconds(now, takeOverAfterMs);
 
 /** Carries commands to the IoT platform, and fails those that nobody has answered in time. */
 export class CommandCourier {
   private readonly closing = new AbortController();
   private readonly errands = new Set<Promise<void>>();
 
-  constructor(private readonly app: Pick<App, 'db' | 'log' | 'clock' | 'deviceGateway'>) {
-    setMaxListeners(0, this.closing.signal);
-  }
+  constructor(private readonly app: Pick<App, 'db' | 'log' | 'clock' | 'deviceGateway'>) {}
 
-  /** Deadlines live in the database and every server sweeps them, so a restart loses none. */
+  /** Tries and deadlines live in the database and every server sweeps them, so a crash loses none. */
   async open(): Promise<void> {
     await this.failOverdue();
     this.track(this.keepSweeping());
@@ -32,30 +35,59 @@ export class CommandCourier {
 
   /** Call it after the commit: an acknowledgement can arrive before the platform's own reply. */
   deliver(vehicleId: string, command: DeviceCommand): void {
-    this.track(this.keepTrying(vehicleId, command));
+    this.track(this.tryOnce(vehicleId, command, { isFirst: true }));
   }
 
-  private async keepTrying(vehicleId: string, command: DeviceCommand): Promise<void> {
-    const { clock, deviceGateway } = this.app;
-    const { signal } = this.closing;
-    const isLive = () => !signal.aborted && clock.now().getTime() < Date.parse(command.expiresAt);
-    for (let tries = 0; isLive(); tries++) {
-      try {
-        const outcome = await deviceGateway.send(command);
-        // An earlier try may have got through, so only a refusal of the first is definite.
-        if (isRefusal(outcome) && tries === 0) await this.fail(vehicleId, command, outcome);
-        return;
-      } catch (err) {
-        this.warn(err, 'Could not deliver a command');
-        await this.rest(firstRetryAfterMs * 2 ** tries);
-      }
+  private async tryOnce(vehicleId: string, command: DeviceCommand, { isFirst = false } = {}) {
+    const { db, clock, deviceGateway } = this.app;
+    let nextTryAt: Date | null = null;
+    try {
+      const outcome = await deviceGateway.send(command);
+      // An earlier try may have got through, so only a refusal of the first is definite.
+      if (isRefusal(outcome) && isFirst) await this.fail(vehicleId, command, outcome);
+    } catch (err) {
+      this.warn(err, 'Could not deliver a command');
+      nextTryAt = addMilliseconds(clock.now(), retryAfterMs);
     }
+    await db
+      .updateTable('commandResults')
+      .set({ nextTryAt })
+      .where((eb) => eb.and({ commandId: command.commandId, vehicleId }))
+      .where('nextTryAt', 'is not', null)
+      .execute()
+      .catch((err: unknown) => this.warn(err, 'Could not record the try of a command'));
   }
 
   private async keepSweeping(): Promise<void> {
     while (await this.rest(sweepEveryMs)) {
-      await this.failOverdue().catch((err: unknown) => this.warn(err, 'Could not sweep commands'));
+      await this.failOverdue()
+        .then(() => this.tryAgain())
+        .catch((err: unknown) => this.warn(err, 'Could not sweep commands'));
     }
+  }
+
+  private async tryAgain(): Promise<void> {
+    const { db, clock } = this.app;
+    const now = clock.now();
+    const due = db
+      .selectFrom('commandResults')
+      .select(['commandId', 'vehicleId'])
+      .where('state', '=', 'sent')
+      .where('nextTryAt', '<=', now.toISOString())
+      .forUpdate()
+      .skipLocked()
+      .$asTuple('commandId', 'vehicleId');
+    const taken = await db
+      .updateTable('commandResults')
+      .from('commands')
+      .set({ nextTryAt: takeOverFrom(now) })
+      .whereRef('commands.id', '=', 'commandId')
+      .where((eb) => eb(eb.refTuple('commandId', 'vehicleId'), 'in', due))
+      .where('expiresAt', '>', now.toISOString())
+      .returning(['vehicleId', 'commandId', 'deviceId', 'kind', 'expiresAt'])
+      .$narrowType<{ deviceId: string; kind: DeviceCommandKind }>()
+      .execute();
+    for (const { vehicleId, ...command } of taken) this.track(this.tryOnce(vehicleId, command));
   }
 
   private fail(vehicleId: string, { commandId, kind }: DeviceCommand, refusal: Refusal) {

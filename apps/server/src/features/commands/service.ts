@@ -9,6 +9,7 @@ import type { Database } from '../../db/connect';
 import { transaction } from '../../db/transaction';
 import { changeStatus } from '../status/change-status';
 import { lockVehicles } from '../vehicles/queries';
+import { takeOverFrom } from './courier';
 import { getCommand } from './get-command';
 import { announceResults, failedWith } from './queries';
 
@@ -72,6 +73,7 @@ async function prepareDevices(
   targets: Target[],
   now: Date,
 ): Promise<Start[]> {
+  if (kind === 'lock' || kind === 'unlock') await stopRetryingLocks(tx, targets);
   if (kind === 'unlock') {
     await tx
       .updateTable('vehicleStates')
@@ -83,6 +85,19 @@ async function prepareDevices(
     const isUnsafe = kind === 'lock' && isBeingRidden(target, now.getTime());
     return { ...target, outcome: isUnsafe ? refuse('beingRidden') : 'sent' };
   });
+}
+
+/** An Unlock that waited out an outage must not arrive after the Lock that followed it. */
+async function stopRetryingLocks(tx: Database, targets: Target[]): Promise<void> {
+  await tx
+    .updateTable('commandResults')
+    .from('commands')
+    .set({ nextTryAt: null })
+    .whereRef('commands.id', '=', 'commandId')
+    .where('vehicleId', '=', anyOf(targets.map(({ id }) => id)))
+    .where('state', '=', 'sent')
+    .where('kind', 'in', ['lock', 'unlock'])
+    .execute();
 }
 
 async function insertCommand(
@@ -107,7 +122,8 @@ async function insertCommand(
     const start = starts.find(({ id }) => id === vehicleId);
     const outcome = start?.outcome ?? refuse('notFound');
     const state = isRefusal(outcome) ? failedWith(outcome) : { state: outcome };
-    return { commandId, vehicleId, order, deviceId: start?.iotDeviceId, ...state };
+    const nextTryAt = outcome === 'sent' ? takeOverFrom(now) : null;
+    return { commandId, vehicleId, order, deviceId: start?.iotDeviceId, nextTryAt, ...state };
   });
   await tx.insertInto('commandResults').values(results).execute();
   await announceResults(tx, results);

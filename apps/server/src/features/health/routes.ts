@@ -2,12 +2,10 @@ import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 
-export function healthRoutes(http: FastifyInstance, { db }: App): void {
+export function healthRoutes(http: FastifyInstance, { db, changes }: App): void {
   http.get('/healthz', () => ({ status: 'alive' }));
-  http.get('/readyz', (_request, reply) =>
-    sql`select 1`.execute(db).then(
-      () => ({ status: 'ready' }),
-      () => reply.code(503).send({ status: 'database unreachable' }),
-    ),
-  );
+  http.get('/readyz', async (_request, reply) => {
+    const isReady = changes.isListening && (await sql`select`.execute(db).catch(() => false));
+    return isReady ? { status: 'ready' } : reply.code(503).send({ status: 'database unreachable' });
+  });
 }
