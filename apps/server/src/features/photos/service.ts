@@ -8,7 +8,7 @@ import { reportsInScope } from '../reports/queries';
 import { cleanPhoto } from './clean-photo';
 
 /** Of one person, with no report yet. A phone sends at most five ahead of their report. */
-const maxWaitingPhotos = 500;
+export const maxWaitingPhotos = 500;
 
 /**
  * A phone calls this before every try at a report. It saves the photos that have arrived from the
@@ -36,7 +36,8 @@ export async function uploadPhoto(
   { db, clock, photoStore }: App,
   { id, upload }: { id: string; upload: Buffer },
 ) {
-  if ((await countWaitingPhotos(actor, db)) >= maxWaitingPhotos) return refuse('tooManyRequests');
+  if ((await countOthersWaiting(actor, db, id)) >= maxWaitingPhotos)
+    return refuse('tooManyRequests');
   const photo = await cleanPhoto(upload);
   if (isRefusal(photo)) return photo;
 
@@ -63,12 +64,14 @@ export async function uploadPhoto(
   return { id, ...measures };
 }
 
-async function countWaitingPhotos(actor: Actor, db: Database): Promise<number> {
+/** A photo that is sent again takes no new place. */
+async function countOthersWaiting(actor: Actor, db: Database, id: string): Promise<number> {
   const { count } = await db
     .selectFrom('photos')
     .select(sql<number>`count(*)::int`.as('count'))
     .where('reportId', 'is', null)
     .where('staffId', '=', actor.id)
+    .where('id', '<>', id)
     .executeTakeFirstOrThrow();
   return count;
 }

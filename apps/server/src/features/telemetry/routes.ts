@@ -5,12 +5,14 @@ import {
 } from '@fleet/domain/telemetry-message';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { App } from '../../app';
+import { checkJsonSize } from '../../core/json-size';
 import { WebhookSigner } from '../../core/webhook-signer';
 import { GroupCommit } from './group-commit';
 import { telemetryWriter } from './service';
 
 const maxBodyBytes = 2 * 1024 * 1024;
 const maxMessages = 5000;
+const maxValues = 100 * maxMessages;
 /** About half a second of work. */
 const maxWaitingMessages = 25_000;
 
@@ -34,7 +36,10 @@ export function telemetryRoutes(http: FastifyInstance, app: App): Promise<void> 
       if (fault) return turnAway(reply, 401, fault);
       if (queue.isFull) return askToRetry(reply, 'The server is overloaded.');
 
-      const sent = listIn(body);
+      const text = body.toString();
+      const excess = checkJsonSize(text, maxValues);
+      if (excess) return turnAway(reply, 413, excess.message);
+      const sent = listIn(text);
       if (!sent) return turnAway(reply, 400, 'The body is not JSON.');
       if (sent.length > maxMessages) {
         return turnAway(reply, 413, `Send at most ${maxMessages} messages in a request.`);
@@ -50,9 +55,9 @@ export function telemetryRoutes(http: FastifyInstance, app: App): Promise<void> 
   return Promise.resolve();
 }
 
-function listIn(body: Buffer): unknown[] | undefined {
+function listIn(text: string): unknown[] | undefined {
   try {
-    const json: unknown = JSON.parse(body.toString());
+    const json: unknown = JSON.parse(text);
     return Array.isArray(json) ? (json as unknown[]) : [json];
   } catch {
     return undefined;
