@@ -6,10 +6,10 @@ const at = { lat: 41.012, lon: 28.976 };
 const read = (data) => readGbfsVehicles(Buffer.from(JSON.stringify({ data })));
 const readOne = (fields) => read({ vehicles: [{ vehicle_id: 'a1', ...at, ...fields }] });
 
-test('versions 2 and 3 give the same vehicle', () => {
+test('versions 2 and 3 give the same vehicle', async () => {
   const rows = [{ number: 1, id: 'a1', ...at, type: 'scooter', batteryPct: null }];
-  expect(read({ bikes: [{ bike_id: 'a1', ...at }] })).toEqual({ rows, refused: [] });
-  expect(readOne({})).toEqual({ rows, refused: [] });
+  expect(await read({ bikes: [{ bike_id: 'a1', ...at }] })).toEqual({ rows, refused: [] });
+  expect(await readOne({})).toEqual({ rows, refused: [] });
 });
 
 test.each([
@@ -21,12 +21,12 @@ test.each([
   [{ vehicle_id: 27 }, { id: '27' }],
   [{ vehicle_id: '027000000123' }, { id: '027000000123' }],
   [{ vehicle_type_id: 'e-bike' }, { type: 'bicycle' }],
-])('%j is read as %j', (fields, vehicle) => {
-  expect(readOne(fields).rows).toMatchObject([vehicle]);
+])('%j is read as %j', async (fields, vehicle) => {
+  expect((await readOne(fields)).rows).toMatchObject([vehicle]);
 });
 
-test('each bad vehicle is named with its reason, and the good ones are read', () => {
-  const { rows, refused } = read({
+test('each bad vehicle is named with its reason, and the good ones are read', async () => {
+  const { rows, refused } = await read({
     bikes: [
       { bike_id: 'docked', station_id: '4' },
       { bike_id: 'no-fix', lat: 0, lon: 0 },
@@ -47,15 +47,15 @@ test('each bad vehicle is named with its reason, and the good ones are read', ()
   ]);
 });
 
-test("another of the feed's files is refused whole", () => {
-  expect(read({ stations: [] })).toMatchObject({ code: 'fileNotGbfsVehicles' });
+test("another of the feed's files is refused whole", async () => {
+  expect(await read({ stations: [] })).toMatchObject({ code: 'fileNotGbfsVehicles' });
 });
 
-test('whatever an entry holds, it is either read or refused', () => {
-  fc.assert(
-    fc.property(fc.jsonValue(), (value) => {
+test('whatever an entry holds, it is either read or refused', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.jsonValue(), async (value) => {
       const odd = [value, { bike_id: value, ...at }, { bike_id: 'a', lat: value, lon: value }];
-      const { rows, refused } = read({ bikes: odd });
+      const { rows, refused } = await read({ bikes: odd });
       expect(rows.length + refused.length).toBe(3);
     }),
   );

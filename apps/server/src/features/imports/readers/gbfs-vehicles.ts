@@ -4,8 +4,9 @@ import { refusalOfInput } from '@fleet/domain/invalid-input';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import type { VehicleType } from '@fleet/domain/vehicle';
 import { z } from 'zod';
-import { readJsonFile } from './json-file';
+import { readJson } from './json-file';
 import { readEach, type Reading } from './reading';
+import { readText } from './text';
 
 export interface SnapshotVehicle extends Position {
   /** The feed's own id. */
@@ -58,8 +59,9 @@ function readVehicle(entry: Entry): SnapshotVehicle | Refusal {
   return { ...vehicle, type: typeOf(entry), batteryPct };
 }
 
-export function readGbfsVehicles(bytes: Uint8Array): Reading<SnapshotVehicle> | Refusal {
-  const file = readJsonFile(bytes);
+export async function readGbfsVehicles(bytes: Buffer): Promise<Reading<SnapshotVehicle> | Refusal> {
+  const text = readText(bytes);
+  const file = isRefusal(text) ? text : readJson(text);
   if (isRefusal(file)) return file;
   const vehicles = snapshot.safeParse(file.json).data?.data;
   if (!vehicles) return refuse('fileNotGbfsVehicles');

@@ -1,12 +1,14 @@
 import { refuse, type Refusal } from '@fleet/domain/refusal';
+import { checkJsonSize } from '../../../core/json-size';
+import { oneLine } from './text';
 
-/** JSON is UTF-8 by definition. Any other encoding is refused, rather than garbling names. */
-export function readJsonFile(bytes: Uint8Array): { json: unknown } | Refusal {
+/** Above what the most corners that a zone file may have come to. */
+const maxFileValues = 2_500_000;
+
+export function readJson(text: string): { json: unknown } | Refusal {
   try {
-    return { json: JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)) };
+    return checkJsonSize(text, maxFileValues) ?? { json: JSON.parse(text) };
   } catch (error) {
-    return error instanceof SyntaxError
-      ? refuse('fileNotJson', { reason: error.message.replace(/\s+/g, ' ') })
-      : refuse('fileNotUtf8');
+    return refuse('fileNotJson', { reason: oneLine((error as SyntaxError).message) });
   }
 }

@@ -1,33 +1,34 @@
+import type { Remark } from '@fleet/domain/files';
 import { isRefusal, type Refusal } from '@fleet/domain/refusal';
+import { mapInTurns } from '../in-turns';
 
 /** What a reader made of one file. A bad entry is refused alone, and the others are kept. */
 export interface Reading<Row> {
-  rows: (Row & Numbered)[];
-  refused: RefusedEntry[];
+  rows: Numbered<Row>[];
+  refused: Remark[];
 }
 
-interface Numbered {
-  /** The entry's place in the file, from 1. */
-  number: number;
-}
+export type Numbered<Row> = Row & Pick<Remark, 'number'>;
 
-interface RefusedEntry extends Numbered {
-  /** What the file calls it, where it does. */
-  name: string | undefined;
-  refusal: Refusal;
-}
-
-export function readEach<Entry, Row extends object>(
+export async function readEach<Entry, Row extends object>(
   entries: Entry[],
-  read: (entry: Entry, number: number) => Row | Refusal,
+  read: (entry: Entry) => Row | Refusal,
   nameOf: (entry: Entry) => string | undefined,
-): Reading<Row> {
-  const reading: Reading<Row> = { rows: [], refused: [] };
-  for (const [index, entry] of entries.entries()) {
+): Promise<Reading<Row>> {
+  const { rows, refused }: Reading<Row> = { rows: [], refused: [] };
+  await mapInTurns(entries, (entry, index) => {
     const number = index + 1;
-    const outcome = read(entry, number);
-    if (isRefusal(outcome)) reading.refused.push({ number, name: nameOf(entry), refusal: outcome });
-    else reading.rows.push({ ...outcome, number });
-  }
-  return reading;
+    const outcome = read(entry);
+    const name = nameOf(entry);
+    if (isRefusal(outcome)) refused.push({ number, name: name && quoted(name), refusal: outcome });
+    else rows.push({ ...outcome, number });
+  });
+  return { rows, refused };
+}
+
+const mostQuoted = 120;
+
+/** As much of a file's text as a message should repeat. */
+export function quoted(text: string): string {
+  return text.length > mostQuoted ? `${text.slice(0, mostQuoted)}…` : text;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readGeoJsonZones } from './geojson-zones';
+import { readZones } from './zones';
 
 const ring = [
   [28.9, 41],
@@ -11,11 +11,11 @@ const ring = [
 const triangle = { type: 'Polygon', coordinates: [ring] };
 const feature = (properties, geometry = triangle) => ({ type: 'Feature', properties, geometry });
 const collection = (...features) => ({ type: 'FeatureCollection', features });
-const read = (json) => readGeoJsonZones(Buffer.from(JSON.stringify(json)));
+const read = (json) => readZones(Buffer.from(JSON.stringify(json)));
 
-test('each bad zone is named with its reason, and the good ones are read', () => {
+test('each bad zone is named with its reason, and the good ones are read', async () => {
   const inMetres = ring.map((corner) => corner.map((degrees) => degrees * 100_000));
-  const { rows, refused } = read(
+  const { rows, refused } = await read(
     collection(
       feature({ name: 'Nowhere' }, null),
       feature({ name: 'Old Town' }),
@@ -42,32 +42,33 @@ test.each([
   [{ name: '', DistrictName: 'Mitte' }, 'Mitte'],
   [{ name: 'Old\r\nTown\0' }, 'Old Town'],
   [{ zone: 7 }, '7'],
-  [null, 'Zone 1'],
-])('the properties %j name the zone %s', (properties, name) => {
-  expect(read(collection(feature(properties))).rows).toMatchObject([{ name }]);
+  [{ name: [{ text: 'Marais', language: 'fr' }] }, 'Marais'],
+  [null, undefined],
+])('the properties %j name the zone %s', async (properties, name) => {
+  expect((await read(collection(feature(properties)))).rows).toMatchObject([{ name }]);
 });
 
-test('a single feature, a bare shape and a byte order mark are all read', () => {
-  const marked = readGeoJsonZones(Buffer.from(`\uFEFF${JSON.stringify(triangle)}`));
+test('a single feature, a bare shape and a byte order mark are all read', async () => {
+  const marked = readZones(Buffer.from(`\uFEFF${JSON.stringify(triangle)}`));
   for (const reading of [read(feature({})), read(triangle), marked]) {
-    expect(reading.rows).toMatchObject([{ geometry: triangle }]);
+    expect((await reading).rows).toMatchObject([{ geometry: triangle }]);
   }
 });
 
 test.each([
-  ['fileNotJson', Buffer.from('<kml/>')],
+  ['fileNotJson', Buffer.from('{"type":')],
   ['fileNotUtf8', Buffer.from(JSON.stringify(feature({ name: 'Köln' })), 'latin1')],
-  ['fileNotGeoJson', Buffer.from('{"type":"Topology"}')],
+  ['fileNotZones', Buffer.from('{"type":"Topology"}')],
   ['fileHasNoEntries', Buffer.from(JSON.stringify(collection()))],
-])('a whole file is refused as %s', (code, bytes) => {
-  expect(readGeoJsonZones(bytes)).toMatchObject({ code });
+])('a whole file is refused as %s', async (code, bytes) => {
+  expect(await readZones(bytes)).toMatchObject({ code });
 });
 
-test('whatever a feature holds, it is either read or refused', () => {
-  fc.assert(
-    fc.property(fc.jsonValue(), fc.jsonValue(), (one, other) => {
+test('whatever a feature holds, it is either read or refused', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.jsonValue(), fc.jsonValue(), async (one, other) => {
       const shape = { type: 'Polygon', coordinates: other };
-      const { rows, refused } = read(collection(one, feature(one, other), feature(one, shape)));
+      const { rows, refused } = await read(collection(one, feature(one, other), feature(one, shape)));
       expect(rows.length + refused.length).toBe(3);
     }),
   );

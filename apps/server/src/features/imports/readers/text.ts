@@ -1,0 +1,33 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import { refuse, type Refusal } from '@fleet/domain/refusal';
+
+/** UTF-8, or what the byte order mark says. It throws on anything else, rather than garbling names. */
+export const decoderFor = (start: Uint8Array) =>
+  new TextDecoder(getBOMEncoding(start) ?? 'utf-8', { fatal: true });
+
+export function readText(bytes: Uint8Array): string | Refusal {
+  try {
+    const text = decoderFor(bytes).decode(bytes);
+    return text.includes('\0') ? refuse('fileNotUtf8') : text;
+  } catch {
+    return refuse('fileNotUtf8');
+  }
+}
+
+/** What a person sees in a cell or a name, without the line breaks and unseen marks of pasted text. */
+export const oneLine = (text: string) =>
+  text
+    .normalize()
+    .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+/** "QR code", "qr_code" and "qrCode" fold to one word. */
+export const folded = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+export const damaged = (error: unknown) =>
+  refuse('fileDamaged', { reason: oneLine((error as Error).message).slice(0, 200) });
