@@ -36,6 +36,7 @@ test('every format gives the same record, so each after the first changes nothin
     'OpenAddresses lines': `\ufeff${json({ number: 12, street: 'Çeşme Sokağı', unit: '', city: 'Sampletown' })}\r\n\r\n`,
     'OpenAddresses CSV': csv,
     'a whole number with a point': csv.replace(',12,', ',12.0,'),
+    'UTF-16 with its mark': Buffer.from(`\ufeff${csv}`, 'utf16le'),
     'decomposed accents': csv.normalize('NFD'),
     'a spreadsheet':
       '\ufeffAddresses, May;;\r\n\r\nStreet;House number;City;Latitude;Longitude\r\n;;;;\r\n" Çeşme  Sokağı";12;Sampletown;41,012;28,976',
@@ -52,10 +53,10 @@ test('every format gives the same record, so each after the first changes nothin
 test('a file that cannot be read is refused whole', async ({ server }) => {
   const many = Array.from({ length: 6000 }, (_, number) => json({ street: 'Long Road', number }));
   const files = [
-    [collection(...many).slice(0, -50), 'damagedAddressFile'],
-    [`${csv}28.9,41.0,1,"Open Street,,\n28.9,41.0,2,Lost Street,,\n`, 'damagedAddressFile'],
-    [Buffer.from(csv, 'latin1'), 'addressFileNotUtf8'],
-    [Buffer.from(csv, 'utf16le'), 'addressFileNotUtf8'],
+    [collection(...many).slice(0, -50), 'fileDamaged'],
+    [`${csv}28.9,41.0,1,"Open Street,,\n28.9,41.0,2,Lost Street,,\n`, 'quoteNotClosed'],
+    [Buffer.from(csv, 'latin1'), 'fileNotUtf8'],
+    [Buffer.from(csv, 'utf16le'), 'fileNotUtf8'],
     ['code,model\nV1,Glide', 'noAddressColumns'],
     ['', 'noAddressColumns'],
     [collection(json({ highway: 'crossing' })), 'noAddresses'],

@@ -15,9 +15,11 @@ import { migrate } from './db/migrate';
 import { withTimeLimits } from './db/time-limits';
 import { associationRoutes } from './features/auth/association-routes';
 import { CommandCourier } from './features/commands/courier';
+import { exportRoutes } from './features/exports/routes';
 import { LiveFleet } from './features/fleet/live-fleet';
 import { observeRequests } from './features/health/metrics';
 import { healthRoutes } from './features/health/routes';
+import { importRoutes } from './features/imports/routes';
 import { photoRoutes } from './features/photos/routes';
 import { Census } from './features/stats/census';
 import { telemetryRoutes } from './features/telemetry/routes';
@@ -94,5 +96,7 @@ async function staffRoutes(http: FastifyInstance, app: App): Promise<void> {
   });
   await http.register((scope) => trpcRoutes(scope, app, appRouter));
   await http.register((scope) => photoRoutes(scope, app));
+  await http.register((scope) => importRoutes(scope, app));
+  exportRoutes(http, app);
   if (app.config.webRoot) await webAppRoutes(http, app.config.webRoot);
 }

@@ -5,8 +5,8 @@ import type { Position } from '@fleet/domain/geo';
 import { isRefusal, type Refusal } from '@fleet/domain/refusal';
 import { SettingsError } from '@fleet/server/config';
 import { readGbfsVehicles } from '@fleet/server/features/imports/readers/gbfs-vehicles';
-import { readGeoJsonZones } from '@fleet/server/features/imports/readers/geojson-zones';
 import type { Reading } from '@fleet/server/features/imports/readers/reading';
+import { readZones } from '@fleet/server/features/imports/readers/zones';
 import { offset, shifted } from '../town/metres';
 import { subdivided } from '../town/plane';
 import { zoneFinder, type City } from './city';
@@ -16,11 +16,11 @@ const name = 'City';
 const modelNames = { scooter: 'Scooter', bicycle: 'Bicycle' };
 
 /** Names each entry that is left out, and stops if nothing is left. */
-async function rowsOf<Row>(path: string, read: (bytes: Uint8Array) => Reading<Row> | Refusal) {
+async function rowsOf<Row>(path: string, read: (bytes: Buffer) => Promise<Reading<Row> | Refusal>) {
   const bytes = await readFile(path).catch(() => {
     throw new SettingsError(`${path}: This file cannot be opened. Check its path.`);
   });
-  const reading = read(bytes);
+  const reading = await read(bytes);
   if (isRefusal(reading)) throw new SettingsError(`${path}: ${reading.message}`);
   for (const { number, name = 'no name', refusal } of reading.refused) {
     console.warn(`${path}: Entry ${number} (${name}) is left out. ${refusal.message}`);
@@ -34,9 +34,13 @@ const codeFor = (number: number) => `V${String(number).padStart(4, '0')}`;
 
 /** A city from its GeoJSON zones and a GBFS snapshot of its vehicles. */
 export async function realCity(files: { zones: string; fleet: string }): Promise<City> {
-  const shapes = await rowsOf(files.zones, readGeoJsonZones);
+  const shapes = await rowsOf(files.zones, readZones);
   const fleet = await rowsOf(files.fleet, readGbfsVehicles);
-  const zones = shapes.map((zone) => ({ name: zone.name, geometry: zone.geometry, unit: name }));
+  const zones = shapes.map((zone) => ({
+    name: zone.name ?? `Zone ${zone.number}`,
+    geometry: zone.geometry,
+    unit: name,
+  }));
   const zoneAt = zoneFinder({ zones });
   const spotsNear = neighbourFinder(fleet);
 

@@ -14,5 +14,6 @@ test('however a guarded cell is split, no part is a formula, and it reads back a
 });
 
 test('plain text is left alone', () => {
-  for (const cell of ['iot-7731', "'t Hooft", 'a@b.example']) expect(guardFormulas(cell)).toBe(cell);
+  for (const cell of ['iot-7731', "'t Hooft", 'a@b.example'])
+    expect(guardFormulas(cell)).toBe(cell);
 });

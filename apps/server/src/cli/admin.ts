@@ -1,15 +1,8 @@
 import { email, name } from '@fleet/domain/fields';
-import { refusalOfInput } from '@fleet/domain/invalid-input';
-import { Command, InvalidArgumentError } from 'commander';
-import type { ZodType } from 'zod';
+import { Command } from 'commander';
 import { makeAdmin } from '../features/staff/make-admin';
+import { parsedBy } from './arguments';
 import { withDatabase } from './with-database';
-
-const parsedBy = (schema: ZodType<string>) => (argument: string) => {
-  const parsed = schema.safeParse(argument);
-  if (!parsed.success) throw new InvalidArgumentError(refusalOfInput(parsed.error).message);
-  return parsed.data;
-};
 
 export const adminCommand = new Command('admin').description('Manage administrators.');
 

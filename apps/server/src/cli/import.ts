@@ -1,8 +1,11 @@
 import { Command } from 'commander';
+import { importStaffCommand, importVehiclesCommand, importZonesCommand } from './import-files';
 import { importAddressesCommand, importAreaCommand } from './import-places';
 
-/** Each kind of file has a command of its own, in `import-<kind>.ts`. */
 export const importCommand = new Command('import')
   .description('Load a file.')
+  .addCommand(importZonesCommand)
+  .addCommand(importVehiclesCommand)
+  .addCommand(importStaffCommand)
   .addCommand(importAddressesCommand)
   .addCommand(importAreaCommand);

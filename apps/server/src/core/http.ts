@@ -1,5 +1,6 @@
+import type { Refusal } from '@fleet/domain/refusal';
 import { getHTTPStatusCodeFromError } from '@trpc/server/http';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { faultMessage } from './procedures';
 import { Refused } from './refused';
 
@@ -24,4 +25,14 @@ export function answerError(
   }
   request.log.error({ err: error });
   return reply.code(500).send({ message: faultMessage });
+}
+
+/** For a scope of routes that take files. */
+export function readBodiesAsBytes(http: FastifyInstance, tooLarge: Refusal): void {
+  http.removeAllContentTypeParsers();
+  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+  // A phone tries again for ever, unless it is given a refusal.
+  http.setErrorHandler((error: FastifyError, request, reply) =>
+    answerError(error.statusCode === 413 ? new Refused(tooLarge) : error, request, reply),
+  );
 }

@@ -26,11 +26,14 @@ export function assignedVehicleIds(staffId: Expression<string>) {
   )`;
 }
 
-export function seesUnit(actor: Actor, unitId: string | null): boolean {
+/** Which units someone reaches. The command line has this, though it is no actor. */
+export type Reach = Pick<Actor, 'role' | 'unitIds'>;
+
+export function seesUnit(actor: Reach, unitId: string | null): boolean {
   return actor.role === 'admin' || (unitId !== null && actor.unitIds.has(unitId));
 }
 
-export function unitInScope(actor: Actor, unitIdColumn: string): Expression<SqlBool> {
+export function unitInScope(actor: Reach, unitIdColumn: string): Expression<SqlBool> {
   if (actor.role === 'admin') return sql`true`;
   return sql`${sql.ref(unitIdColumn)} = ${anyOf(actor.unitIds)}`;
 }

@@ -10,14 +10,10 @@ export const routes = {
   areaWithoutRoads: 'This extract has no roads. Export the area with its nodes and highway ways.',
   roadsNotBuilt: 'The roads could not be built, so nothing was changed: {{reason}}',
 
-  addressFileNotUtf8: 'This file is not UTF-8 text. Save it as UTF-8 GeoJSON or CSV.',
-  damagedAddressFile: 'This file is cut short or damaged ({{reason}}). Nothing was imported.',
   noAddressColumns:
     'No row names the columns LON, LAT and STREET. Give GeoJSON or OpenAddresses CSV.',
   noAddresses: 'Nothing in this file has a street or a name.',
   addressNotAFeature: 'This is not a GeoJSON feature.',
-  addressCellCount:
-    'The row has more cells than the header. Put quotes around text with a separator.',
   addressWithoutPosition: 'The position is missing, or is not a pair of numbers.',
   addressNotInDegrees:
     'The position is not in degrees. A projected file must be changed to WGS 84.',

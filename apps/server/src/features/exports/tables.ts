@@ -37,7 +37,21 @@ export const vehiclesTable = table({
       .execute();
     return rows.map(toVehicle);
   },
-  columns: ['qrCode', 'iotDeviceId', 'type', 'model', 'unit', 'zone', 'status', 'batteryPct', 'rangeKm', 'lat', 'lon', 'locked', 'lastTelemetryAt'],
+  columns: [
+    'qrCode',
+    'iotDeviceId',
+    'type',
+    'model',
+    'unit',
+    'zone',
+    'status',
+    'batteryPct',
+    'rangeKm',
+    'lat',
+    'lon',
+    'locked',
+    'lastTelemetryAt',
+  ],
 });
 
 export const reportsTable = table({
@@ -54,7 +68,21 @@ export const reportsTable = table({
       .orderBy('reports.id')
       .limit(pageSize)
       .execute(),
-  columns: ['id', 'qrCode', 'unit', 'category', 'severity', 'status', 'description', 'address', 'lat', 'lon', 'staffName', 'createdAt', 'resolvedAt'],
+  columns: [
+    'id',
+    'qrCode',
+    'unit',
+    'category',
+    'severity',
+    'status',
+    'description',
+    'address',
+    'lat',
+    'lon',
+    'staffName',
+    'createdAt',
+    'resolvedAt',
+  ],
 });
 
 export const tasksTable = table({
@@ -66,5 +94,18 @@ export const tasksTable = table({
       .orderBy('tasks.id')
       .limit(pageSize)
       .execute(),
-  columns: ['id', 'qrCode', 'type', 'status', 'unit', 'zone', 'assigneeName', 'batchId', 'note', 'createdAt', 'dueAt', 'closedAt'],
+  columns: [
+    'id',
+    'qrCode',
+    'type',
+    'status',
+    'unit',
+    'zone',
+    'assigneeName',
+    'batchId',
+    'note',
+    'createdAt',
+    'dueAt',
+    'closedAt',
+  ],
 });

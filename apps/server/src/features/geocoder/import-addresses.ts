@@ -1,10 +1,11 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { refuse, type Refusal } from '@fleet/domain/refusal';
 import { Refused } from '../../core/refused';
 import type { Database } from '../../db/connect';
+import { damaged, decoderFor } from '../imports/readers/text';
 import { csvAddresses } from './csv-addresses';
 import { geoJsonAddresses, looksLikeJson } from './geojson-addresses';
 import { unwatched, type Progress } from './progress';
@@ -36,23 +37,22 @@ export async function importAddresses(
 /** A fault in the file is thrown as `Refused`, which tells it apart from one in the database. */
 async function* entriesOf(file: string, progress = unwatched): AsyncIterable<AddressEntry> {
   try {
-    const head = await text(createReadStream(file, { end: headBytes }));
+    const start = await buffer(createReadStream(file, { end: headBytes }));
+    const head = decoderFor(start).decode(start, { stream: true });
     const read = looksLikeJson(head) ? geoJsonAddresses : csvAddresses;
-    yield* read(Readable.from(textOf(file, progress)), head);
+    yield* read(Readable.from(textOf(file, start, progress)), head);
   } catch (error) {
     if (error instanceof Refused) throw error;
-    const { code, message } = error as NodeJS.ErrnoException;
+    const { code } = error as NodeJS.ErrnoException;
     throw new Refused(
-      code === 'ERR_ENCODING_INVALID_ENCODED_DATA'
-        ? refuse('addressFileNotUtf8')
-        : refuse('damagedAddressFile', { reason: message }),
+      code === 'ERR_ENCODING_INVALID_ENCODED_DATA' ? refuse('fileNotUtf8') : damaged(error),
     );
   }
 }
 
-async function* textOf(file: string, progress: Progress): AsyncIterable<string> {
+async function* textOf(file: string, start: Buffer, progress: Progress): AsyncIterable<string> {
   const { size } = await stat(file);
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const decoder = decoderFor(start);
   const bytes = createReadStream(file);
   for await (const chunk of bytes) {
     yield decoder.decode(chunk as Buffer, { stream: true });

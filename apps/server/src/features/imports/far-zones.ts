@@ -37,7 +37,10 @@ export const kmBetween = (one: Shape, other: Shape) => kmFrom(boundsOfZone(one),
 export async function fleetPlaces(tx: Database, reach: Reach, zones: Shape[]): Promise<Position[]> {
   const places = await selectVehicles(tx)
     .clearSelect()
-    .select([sql<number>`round(lat * 10) / 10`.as('lat'), sql<number>`round(lon * 10) / 10`.as('lon')])
+    .select([
+      sql<number>`round(lat * 10) / 10`.as('lat'),
+      sql<number>`round(lon * 10) / 10`.as('lon'),
+    ])
     .distinct()
     .where('lat', 'is not', null)
     .where(unitInScope(reach, 'vehicleStates.unitId'))
@@ -56,7 +59,9 @@ export async function warnOfFarZones(
     if (places.some((place) => kmFrom(bounds, place) <= farKm)) return [];
     const distances = places.map((place) => kmFrom(bounds, place));
     const km = Math.min(...distances);
-    const looksSwapped = places.some(({ lat, lon }) => kmFrom(bounds, { lat: lon, lon: lat }) <= farKm);
+    const looksSwapped = places.some(
+      ({ lat, lon }) => kmFrom(bounds, { lat: lon, lon: lat }) <= farKm,
+    );
     const refusal = refuse(looksSwapped ? 'zoneLooksSwapped' : 'zoneFarAway', { km });
     const warning = { number: zone.number, name: zone.name, refusal };
     return [{ warning, fleetAt: at(places, distances.indexOf(km)) }];

@@ -52,7 +52,9 @@ export async function importStaff(job: ImportJob): Promise<ImportReport | Refusa
 
   const plans = await inDestination(job, async (destination) => {
     const planned = await plan(destination, sheet.rows);
-    return job.dryRun ? planned : ((await carryOut(destination.tx, job.author, planned)) ?? planned);
+    return job.dryRun
+      ? planned
+      : ((await carryOut(destination.tx, job.author, planned)) ?? planned);
   });
   if (isRefusal(plans)) return plans;
 
@@ -95,7 +97,9 @@ async function plan(destination: Destination, rows: StaffRow[]): Promise<Plan[]>
 function unitsIn(cell: string, { units, home }: Destination): Unit[] | Refusal {
   if (!cell) return home ? [home] : [];
   // A unit's own name may hold a comma.
-  const labels = isRefusal(units.find(cell)) ? cell.split(/[;|]/.test(cell) ? /[;|]/ : ',') : [cell];
+  const labels = isRefusal(units.find(cell))
+    ? cell.split(/[;|]/.test(cell) ? /[;|]/ : ',')
+    : [cell];
   const found = labels.filter(isFilled).map((label) => units.find(label.trim()));
   return found.find(isRefusal) ?? (found as Unit[]);
 }

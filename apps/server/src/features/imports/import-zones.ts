@@ -4,7 +4,8 @@ import type { Zone } from '@fleet/domain/zone';
 import type { NewZone } from '@fleet/domain/zone-input';
 import type { Database } from '../../db/connect';
 import type { Author } from '../audit/record';
-import { listZones, overlapCheck } from '../zones/service';
+import { overlapCheck } from '../zones/overlap-check';
+import { listZones } from '../zones/service';
 import { addZones, changeZones } from '../zones/write-zones';
 import { farKm, fleetPlaces, kmBetween, warnOfFarZones } from './far-zones';
 import { mapInTurns } from './in-turns';
@@ -27,7 +28,7 @@ export async function importZones(job: ImportJob): Promise<ImportReport | Refusa
     if (rows.length < reading.rows.length) return refuse('unitRequired');
 
     const stored = await listZones(job.reach, { db: tx });
-    const checkOverlap = await overlapCheck(job.reach, tx);
+    const checkOverlap = await overlapCheck(job.reach, tx, rows);
     const plans = await mapInTurns(await pairZones(rows, stored), (zone): Plan => {
       const { before, isUnchanged } = zone;
       if (isUnchanged) return { ...zone, outcome: 'unchanged' };

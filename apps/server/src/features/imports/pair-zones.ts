@@ -39,7 +39,8 @@ export async function pairZones<Row extends Shape>(rows: Row[], stored: Zone[]) 
     const twin = twins[index];
     if (twin) return { ...row, name: twin.name, before: twin, isUnchanged: true };
     const namesakes = free.filter((old) => old.name === name);
-    const isPair = namesakes.length === 1 && unpaired.filter((each) => each.name === name).length === 1;
+    const isPair =
+      namesakes.length === 1 && unpaired.filter((each) => each.name === name).length === 1;
     const before = isPair ? namesakes[0]?.zone : undefined;
     return { ...row, name: row.name ?? unusedName(row), before, isUnchanged: false };
   });

@@ -1,9 +1,9 @@
 import { maxPhotoBytes, photoId } from '@fleet/domain/photo';
 import { refuse } from '@fleet/domain/refusal';
-import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import sharp from 'sharp';
 import type { App } from '../../app';
-import { answerError, bearerToken } from '../../core/http';
+import { bearerToken, readBodiesAsBytes } from '../../core/http';
 import { Refused, unlessRefused } from '../../core/refused';
 import { authenticate } from '../../core/sessions';
 import { tooLarge } from './clean-photo';
@@ -21,12 +21,7 @@ const renditions: Record<string, (jpeg: Buffer) => Buffer | Promise<Buffer>> = {
 
 /** Register it in a scope of its own: it reads every body as bytes. */
 export function photoRoutes(http: FastifyInstance, app: App): void {
-  http.removeAllContentTypeParsers();
-  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
-  // A phone tries again for ever, unless it is given a refusal.
-  http.setErrorHandler((error: FastifyError, request, reply) =>
-    answerError(error.statusCode === 413 ? new Refused(tooLarge) : error, request, reply),
-  );
+  readBodiesAsBytes(http, tooLarge);
 
   const readCall = async (request: PhotoRequest) => ({
     actor: unlessRefused(await authenticate(app, bearerToken(request))),

@@ -9,7 +9,7 @@ import { announceScopeChange } from '../units/change-organisation';
 import { holdUnits } from '../units/queries';
 import { joinUnits, staffFacts, type Member } from './add-staff';
 
-type Standing = Member & { active: boolean };
+export type Standing = Member & { active: boolean };
 
 /** Call it inside `changeOrganisation`. It checks no scope. */
 export async function changeStaff(tx: Database, author: Author, before: Standing, after: Standing) {

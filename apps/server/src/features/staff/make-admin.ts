@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 import type { Author } from '../audit/record';
 import { changeOrganisation } from '../units/change-organisation';
 import { addStaff } from './add-staff';
 import { changeStaff } from './change-staff';
+import { staffByEmail } from './queries';
 
 /** Someone who is already on the staff is promoted and reactivated: the way back in when locked out. */
 export function makeAdmin(
@@ -13,14 +13,7 @@ export function makeAdmin(
 ) {
   const admin = { ...person, role: 'admin', active: true } as const;
   return changeOrganisation(db, async (tx) => {
-    const known = await tx
-      .selectFrom('staff')
-      .selectAll()
-      .select(
-        sql<string[]>`array(select unit_id from staff_units where staff_id = id)`.as('unitIds'),
-      )
-      .where('email', '=', person.email)
-      .executeTakeFirst();
+    const known = (await staffByEmail(tx, [person.email])).get(person.email);
     if (known) await changeStaff(tx, author, known, { ...known, ...admin });
     else await addStaff(tx, author, [{ ...admin, unitIds: [] }]);
   });

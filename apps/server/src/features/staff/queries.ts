@@ -3,6 +3,12 @@ import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { staffInScope } from '../../core/scope';
+import { anyOf } from '../../db/any-of';
+import type { Database } from '../../db/connect';
+
+const unitIds = sql<string[]>`array(
+  select unit_id from staff_units where staff_id = staff.id order by 1
+)`.as('unitIds');
 
 /** The staff whom the actor sees. Only leads and admins see where someone else is. */
 export function selectStaff(actor: Actor, { db, clock }: Pick<App, 'db' | 'clock'>) {
@@ -24,13 +30,21 @@ export function selectStaff(actor: Actor, { db, clock }: Pick<App, 'db' | 'clock
       'staff.displayName',
       'staff.role',
       'staff.active',
-      sql<string[]>`array(select unit_id from staff_units where staff_id = staff.id order by 1)`.as(
-        'unitIds',
-      ),
+      unitIds,
       sql<boolean>`duties.staff_id is not null`.as('onDuty'),
       ifLocatable<number>('duties.lastLat').as('lastLat'),
       ifLocatable<number>('duties.lastLon').as('lastLon'),
       ifLocatable<string>('duties.lastSeenAt').as('lastSeenAt'),
     ])
     .where(staffInScope(actor, 'staff.id'));
+}
+
+/** With no scope applied. */
+export async function staffByEmail(db: Database, emails: string[]) {
+  const staff = await db
+    .selectFrom('staff')
+    .select(['id', 'email', 'displayName', 'role', 'active', unitIds])
+    .where('email', '=', anyOf(emails))
+    .execute();
+  return new Map(staff.map((person) => [person.email, person]));
 }

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { announce } from '../../core/changes';
-import { seesUnit, unitInScope } from '../../core/scope';
+import { seesUnit, unitInScope, type Reach } from '../../core/scope';
 import type { Database } from '../../db/connect';
 import { unlessViolated } from '../../db/violations';
 import { audit, auditEvent, authorOf } from '../audit/record';
@@ -14,7 +14,7 @@ import { selectVehicles } from '../vehicles/queries';
 import { addUnit, unitFacts } from './add-unit';
 import { announceScopeChange, changeOrganisation } from './change-organisation';
 
-export function listUnits(actor: Actor, { db }: Pick<App, 'db'>): Promise<Unit[]> {
+export function listUnits(actor: Reach, { db }: Pick<App, 'db'>): Promise<Unit[]> {
   return db
     .selectFrom('units')
     .select(['id', 'name', 'parentUnitId', 'timeZone'])

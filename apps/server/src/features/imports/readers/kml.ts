@@ -20,7 +20,9 @@ export function readKml(text: string): { json: unknown } | Refusal {
       list.textContent = numbers?.join(',') ?? '';
     }
     // A picture that is laid over the map has an outline too.
-    const features = kml(document).features.filter(({ properties }) => !properties?.['@geometry-type']);
+    const features = kml(document).features.filter(
+      ({ properties }) => !properties?.['@geometry-type'],
+    );
     return { json: { features } };
   } catch (error) {
     return error instanceof Refused ? error.refusal : damaged(error);

@@ -22,9 +22,13 @@ export async function readSheetRows(
   return rows.length - 1 > limit ? refuse('fileTooManyEntries', { limit }) : rows;
 }
 
-const topOf = (rows: SheetRow[]) => rows.slice(0, mostRowsAboveHeader + 1).map(({ cells }) => cells);
+const topOf = (rows: SheetRow[]) =>
+  rows.slice(0, mostRowsAboveHeader + 1).map(({ cells }) => cells);
 
-function withBestHeader<Option extends { top: string[][] }>(options: Option[], rules: ColumnRule[]) {
+function withBestHeader<Option extends { top: string[][] }>(
+  options: Option[],
+  rules: ColumnRule[],
+) {
   const scores = options.map(({ top }) => findHeader(top, rules).score);
   return options.filter((_, index) => scores[index] === Math.max(...scores));
 }

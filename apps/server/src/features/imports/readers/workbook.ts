@@ -37,7 +37,8 @@ export async function readWorkbook(bytes: Buffer): Promise<Worksheet[] | Refusal
  */
 function numberAsText(stored: string): string {
   const number = Number(Number(stored).toPrecision(15));
-  const mayBeRounded = number >= 1e15 || (number >= 1e11 && Number(number.toPrecision(6)) === number);
+  const mayBeRounded =
+    number >= 1e15 || (number >= 1e11 && Number(number.toPrecision(6)) === number);
   return mayBeRounded ? number.toExponential().toUpperCase() : String(number);
 }
 

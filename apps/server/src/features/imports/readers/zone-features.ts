@@ -63,7 +63,9 @@ const geography = z
 
 const groups: z.ZodType<FeatureGroup[]> = z.union([
   geoJson.transform((features) => [{ features }]),
-  z.object({ geofencing_zones: geoJson }).transform((gbfs) => [{ features: gbfs.geofencing_zones }]),
+  z
+    .object({ geofencing_zones: geoJson })
+    .transform((gbfs) => [{ features: gbfs.geofencing_zones }]),
   z.object({ geographies: z.array(geography) }).transform((mds) => mds.geographies),
   z.object({ geography }).transform((mds) => [mds.geography]),
 ]);

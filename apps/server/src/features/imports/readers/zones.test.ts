@@ -68,7 +68,9 @@ test('whatever a feature holds, it is either read or refused', async () => {
   await fc.assert(
     fc.asyncProperty(fc.jsonValue(), fc.jsonValue(), async (one, other) => {
       const shape = { type: 'Polygon', coordinates: other };
-      const { rows, refused } = await read(collection(one, feature(one, other), feature(one, shape)));
+      const { rows, refused } = await read(
+        collection(one, feature(one, other), feature(one, shape)),
+      );
       expect(rows.length + refused.length).toBe(3);
     }),
   );

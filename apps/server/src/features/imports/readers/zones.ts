@@ -35,7 +35,11 @@ export async function readZones(bytes: Buffer): Promise<Reading<ZoneRow> | Refus
   const limit = maxImportRows.zones;
   if (count > limit) return refuse('fileTooManyEntries', { limit });
 
-  const { rows, refused } = await readEach(groups.flatMap(featuresOf), readZone, (zone) => zone.name);
+  const { rows, refused } = await readEach(
+    groups.flatMap(featuresOf),
+    readZone,
+    (zone) => zone.name,
+  );
   const isProjected = refused.some(({ refusal }) => refusal.code === 'shapeProjected');
   return isProjected && rows.length === 0 ? refuse('fileProjected') : { rows, refused };
 }
