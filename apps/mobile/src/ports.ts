@@ -114,6 +114,16 @@ export interface PhotoFiles {
   keptBefore(staffId: string, timeMs: number): Promise<string[]>;
 }
 
+/** The person's own files. */
+export interface Files {
+  /** Opens the system's picker. Nothing comes of it when the person cancels. */
+  pick(): Promise<
+    { name: string; size: number; read(): Promise<Uint8Array<ArrayBuffer>> } | undefined
+  >;
+  /** The share sheet on a phone, and a download in a browser. */
+  share(file: { name: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> }): Promise<void>;
+}
+
 export type PasskeyOffer = Outputs['auth']['beginEnrolment'];
 
 /** Each call opens the device's own prompt. */
@@ -138,6 +148,7 @@ export interface Ports {
   cacheStorage: CacheStorage;
   queueStorage: QueueStorage;
   photoFiles: PhotoFiles;
+  files: Files;
   /** A viewfinder that fills its parent. */
   PhotoCamera: ComponentType<PhotoCameraProps>;
   /** A viewfinder that fills its parent. */

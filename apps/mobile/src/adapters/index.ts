@@ -5,6 +5,7 @@ import { cameraPermission } from './camera-permission';
 import { prepareCodeDecoder } from './code-decoder';
 import { hapticTick } from './haptic-tick';
 import { dutyTracker } from './duty-tracker';
+import { files } from './files';
 import { locator } from './locator';
 import { mapsApp } from './maps-app';
 import { deviceNetwork } from './network';
@@ -25,6 +26,7 @@ export function realPorts(serverUrl?: string): Ports {
     cacheStorage: cacheStorage(),
     queueStorage: queueStorage(),
     photoFiles: photoFiles(),
+    files,
     PhotoCamera,
     Scanner,
     cameraPermission,

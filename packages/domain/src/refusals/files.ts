@@ -40,6 +40,7 @@ export const files = {
   staffRepeated: 'Row {{row}} has the same e-mail address, with other details.',
   staffAccessDiffers:
     'This person is on the staff with another role or account state. Change that under Staff.',
+  zonesNeedUnit: 'Zones belong to a unit. Choose one, or make one first.',
   zoneWouldMove:
     'It would replace a zone of that name {{km}} km away. Check that longitude comes before latitude.',
   zoneFarAway: 'It lies {{km}} km from your fleet.',

@@ -25,7 +25,9 @@ export function ColumnPanel({ match, onChoose }: Props) {
         {match.fields.map(({ field, column, isOptional, isOpen }) => {
           const name = t(`files.field.${field}`);
           const chosen = columns.find(({ value }) => value === column);
-          const source = chosen ? [chosen.label, chosen.hint].filter(Boolean).join(' · ') : none.label;
+          const source = chosen
+            ? [chosen.label, chosen.hint].filter(Boolean).join(' · ')
+            : none.label;
           return (
             <ChoiceRow<number | null>
               key={field}

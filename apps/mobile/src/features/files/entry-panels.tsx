@@ -52,7 +52,10 @@ export function SamplePanel({ sample, total }: Pick<ImportReport, 'sample'> & { 
           title={name}
           subtitle={facts.join(' · ')}
           trailing={
-            <Badge label={t(`files.outcome.${outcome}`)} tone={outcome === 'added' ? 'good' : 'accent'} />
+            <Badge
+              label={t(`files.outcome.${outcome}`)}
+              tone={outcome === 'added' ? 'good' : 'accent'}
+            />
           }
         />
       )}

@@ -21,7 +21,9 @@ export function ImportScreen() {
   if (!kind) return <Redirect href="/files" />;
 
   const title = t(`files.importOf.${kind}`);
-  const chooseKey = <Button kind="trigger" icon={FileUp} label={t('files.choose')} onPress={choose} />;
+  const chooseKey = (
+    <Button kind="trigger" icon={FileUp} label={t('files.choose')} onPress={choose} />
+  );
   return (
     <RoleGate needs={roleToImport[kind]} title={title}>
       {file && units.data ? (

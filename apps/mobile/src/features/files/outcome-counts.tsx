@@ -8,7 +8,10 @@ import { Text } from '../../ui/text';
 
 const tones = { added: 'good', changed: 'accent', unchanged: 'ink', refused: 'danger' } as const;
 
-export function OutcomeCounts({ title, counts }: Pick<ImportReport, 'counts'> & { title?: string }) {
+export function OutcomeCounts({
+  title,
+  counts,
+}: Pick<ImportReport, 'counts'> & { title?: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (

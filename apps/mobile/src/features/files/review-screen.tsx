@@ -75,11 +75,21 @@ export function ReviewScreen({ kind, file, units, onChoose }: Props) {
     <>
       <OutcomeCounts title={t('files.preview')} counts={report.counts} />
       <ZonePreview report={report} />
-      <RemarkPanel kind={kind} title={t('files.farAway')} tone="caution" remarks={report.warnings} />
+      <RemarkPanel
+        kind={kind}
+        title={t('files.farAway')}
+        tone="caution"
+        remarks={report.warnings}
+      />
       <UnitPanel kind={kind} units={units} value={unitId} onChange={setUnitId} />
       {kind === 'staff' && report.counts.added > 0 && (
         <Panel>
-          <Toggle label={t('files.invite')} hint={t('files.inviteHint')} value={invite} onChange={setInvite} />
+          <Toggle
+            label={t('files.invite')}
+            hint={t('files.inviteHint')}
+            value={invite}
+            onChange={setInvite}
+          />
         </Panel>
       )}
       <RemarkPanel kind={kind} title={t('files.leftOut')} tone="danger" remarks={report.refused} />
@@ -90,12 +100,21 @@ export function ReviewScreen({ kind, file, units, onChoose }: Props) {
   return (
     <Screen {...header} back="/files" footer={mainKey()}>
       {refusal ? (
-        <EmptyState tone="danger" icon={FileX} title={t('files.unreadable')} message={refusalText(refusal)} />
+        <EmptyState
+          tone="danger"
+          icon={FileX}
+          title={t('files.unreadable')}
+          message={refusalText(refusal)}
+        />
       ) : (
         <QueryView query={preview}>
           {(report) => (
             <>
-              {hasOpenFields(report) ? <Banner message={t('files.matchColumns')} /> : findings(report)}
+              {hasOpenFields(report) ? (
+                <Banner message={t('files.matchColumns')} />
+              ) : (
+                findings(report)
+              )}
               {report.match && (
                 <ColumnPanel
                   match={report.match}

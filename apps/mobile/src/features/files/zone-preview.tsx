@@ -23,7 +23,10 @@ export function ZonePreview({ report: { zones, fleetAt } }: { report: ImportRepo
   if (!zones || !around) return null;
 
   const [west, south, east, north] = around;
-  const corners = [{ lat: south, lon: west }, { lat: north, lon: east }];
+  const corners = [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
   const bounds = (fleetAt && boundsOf([...corners, fleetAt])) ?? around;
   return (
     <View style={[styles.frame, { height }]}>

@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Boxes from 'lucide-react-native/icons/boxes';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Flag from 'lucide-react-native/icons/flag';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LandPlot from 'lucide-react-native/icons/land-plot';
@@ -50,12 +51,14 @@ const groups: Record<(typeof groupNames)[number], readonly Section[]> = {
     { href: '/reports', label: 'common.section.reports', icon: Flag },
     { href: '/vehicles', label: 'common.section.vehicles', icon: Scooter },
     { href: '/stats', label: 'common.section.stats', icon: ChartColumn },
+    { href: '/files', label: 'common.section.exports', icon: FileSpreadsheet, roles: ['operator'] },
   ],
   manage: [
     { href: '/zones', label: 'common.section.zones', icon: LandPlot, roles: leaders },
     { href: '/units', label: 'common.section.units', icon: Network, roles: leaders },
     { href: '/admin/staff', label: 'common.section.staff', icon: UsersRound, roles: leaders },
     { href: '/admin/vehicles', label: 'common.section.registry', icon: QrCode, roles: ['admin'] },
+    { href: '/files', label: 'common.section.files', icon: FileSpreadsheet, roles: leaders },
     { href: '/admin/audit', label: 'common.section.audit', icon: ScrollText, roles: ['admin'] },
   ],
   personal: [

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ImportKey } from '../../parts/import-key';
 import { RoleGate } from '../../parts/role-gate';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
@@ -26,6 +27,7 @@ export function RegistryScreen() {
       <Screen
         title={title}
         back="/more"
+        actions={<ImportKey of="vehicles" kind="housing" />}
         width="wide"
         scroll={false}
         toolbar={

@@ -1,3 +1,4 @@
+import type { ImportKind } from '@fleet/domain/files';
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import LandPlot from 'lucide-react-native/icons/land-plot';
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../data/organisation';
 import { usePorts } from '../../data/root';
 import { useSetup } from '../../data/use-setup';
+import { ImportKey } from '../../parts/import-key';
 import { QueryView } from '../../parts/query-view';
 import { RoleGate } from '../../parts/role-gate';
 import { Banner } from '../../ui/banner';
@@ -27,6 +29,13 @@ const icons = {
   vehicles: QrCode,
   staff: UserPlus,
   telemetry: RadioTower,
+};
+
+/** The steps that a file can do. */
+const imports: Partial<Record<keyof typeof icons, ImportKind>> = {
+  zone: 'zones',
+  vehicles: 'vehicles',
+  staff: 'staff',
 };
 
 export function SetupScreen() {
@@ -61,6 +70,7 @@ export function SetupScreen() {
                     leading={isDone ? tick : undefined}
                     title={t(`admin.setup.${name}.title`)}
                     subtitle={isDone ? t('common.done') : t(`admin.setup.${name}.hint`, { url })}
+                    action={imports[name] && <ImportKey of={imports[name]} />}
                     onPress={() => router.push(href)}
                   />
                 ))}

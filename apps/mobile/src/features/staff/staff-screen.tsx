@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../data/me';
 import { useStaff } from '../../data/organisation';
 import { useTRPC } from '../../data/root';
+import { ImportKey } from '../../parts/import-key';
 import { QueryView } from '../../parts/query-view';
 import { RoleGate } from '../../parts/role-gate';
 import { Button } from '../../ui/button';
@@ -31,6 +32,7 @@ export function StaffScreen() {
       <Screen
         title={title}
         back="/more"
+        actions={<ImportKey of="staff" kind="housing" />}
         width="wide"
         scroll={false}
         toolbar={<SearchField label={t('staff.search')} value={search} onChangeText={setSearch} />}

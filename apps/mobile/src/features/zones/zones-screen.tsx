@@ -11,6 +11,7 @@ import { useZones } from '../../data/organisation';
 import { useUnitNames } from '../../data/use-unit-names';
 import { ZoneLayer } from '../../map/layers/zone-layer';
 import { MapView } from '../../map/map-view';
+import { ImportKey } from '../../parts/import-key';
 import { QueryView } from '../../parts/query-view';
 import { RoleGate } from '../../parts/role-gate';
 import { Button } from '../../ui/button';
@@ -35,7 +36,14 @@ export function ZonesScreen() {
   );
   return (
     <RoleGate needs="lead" title={title}>
-      <Screen title={title} back="/more" width="full" scroll={false} footer={newKey}>
+      <Screen
+        title={title}
+        back="/more"
+        actions={<ImportKey of="zones" kind="housing" />}
+        width="full"
+        scroll={false}
+        footer={newKey}
+      >
         <QueryView query={query}>{(zones) => <Atlas zones={zones} />}</QueryView>
       </Screen>
     </RoleGate>

@@ -12,13 +12,19 @@ export const admin = {
     ready: 'Your city is ready for its first shift.',
     openMap: 'Open the map',
     unit: { title: 'Make a unit', hint: 'A city, a district or a depot. It has the time zone.' },
-    zone: { title: 'Draw a zone', hint: 'Vehicles inside a zone belong to its unit.' },
-    vehicles: { title: 'Register vehicles', hint: 'Scan each sticker and give its device id.' },
+    zone: {
+      title: 'Draw a zone',
+      hint: 'Or import the city’s file. Vehicles inside a zone belong to its unit.',
+    },
+    vehicles: { title: 'Register vehicles', hint: 'Scan each sticker, or import a spreadsheet.' },
     telemetry: {
       title: 'Connect your IoT platform',
       hint: 'Have it send signed reports to {{url}}. The first one ticks this off.',
     },
-    staff: { title: 'Invite your team', hint: 'Each person gets an e-mail and makes a passkey.' },
+    staff: {
+      title: 'Invite your team',
+      hint: 'One by one, or from a spreadsheet. Each gets an e-mail.',
+    },
   },
 
   audit: {

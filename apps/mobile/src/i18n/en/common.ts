@@ -85,6 +85,8 @@ export const common = {
     units: 'Units',
     staff: 'Staff',
     registry: 'Vehicle registry',
+    files: 'Import & export',
+    exports: 'Export',
     audit: 'Audit log',
     inbox: 'Inbox',
     queue: 'Unsent work',

@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { batches } from './batches';
 import { common } from './common';
 import { duty } from './duty';
+import { files } from './files';
 import { history } from './history';
 import { inbox } from './inbox';
 import { map } from './map';
@@ -26,6 +27,7 @@ export const en = {
   batches,
   common,
   duty,
+  files,
   history,
   inbox,
   map,

@@ -25,7 +25,7 @@ export async function importZones(job: ImportJob): Promise<ImportReport | Refusa
   return inDestination(job, async (destination) => {
     const { tx } = destination;
     const rows = reading.rows.flatMap((row) => withUnit(row, destination) ?? []);
-    if (rows.length < reading.rows.length) return refuse('unitRequired');
+    if (rows.length < reading.rows.length) return refuse('zonesNeedUnit');
 
     const stored = await listZones(job.reach, { db: tx });
     const checkOverlap = await overlapCheck(job.reach, tx, rows);
