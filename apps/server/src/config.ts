@@ -44,6 +44,8 @@ export const settings = z.object({
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().optional(),
   IOT_COMMAND_URL: url(/^https?$/, 'https://iot.example.com/commands').optional(),
+  RIDER_WEBHOOK_URL: url(/^https?$/, 'https://riders.example.com/fleet').optional(),
+  RIDER_WEBHOOK_SECRET: webhookSecret.optional(),
   DATA_DIR: z
     .string()
     .default('.data')

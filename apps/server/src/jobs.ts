@@ -1,9 +1,14 @@
 import type { Job } from './core/jobs';
 import { forgetScopeExits } from './core/scope-exits-job';
+import type { Sweep } from './core/sweeps';
 import { forgetExpiredSignIns } from './features/auth/expiry-job';
 import { forgetOldNotifications } from './features/notifications/cleanup-job';
 import { removeOrphanPhotos } from './features/photos/orphans-job';
+import { deliverStatusEvents } from './features/rider-platform/delivery-sweep';
+import { reviewRecording } from './features/rider-platform/recording';
 import { forgetRoutes } from './features/routes/forget-routes-job';
+import { watchSoughtVehicles } from './features/searches/close-searches';
+import { verifySwaps } from './features/swaps/verify';
 import { cleanUpTelemetry } from './features/telemetry/cleanup-job';
 
 export const jobs: Job[] = [
@@ -13,4 +18,7 @@ export const jobs: Job[] = [
   removeOrphanPhotos,
   forgetRoutes,
   forgetScopeExits,
+  reviewRecording,
 ];
+
+export const sweeps: Sweep[] = [deliverStatusEvents, verifySwaps, watchSoughtVehicles];

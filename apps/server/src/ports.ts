@@ -4,6 +4,7 @@ import type { Position } from '@fleet/domain/geo';
 import type { Refusal } from '@fleet/domain/refusal';
 import type { Notification } from '@fleet/domain/notification';
 import type { Plan, PlanOptions } from '@fleet/domain/route';
+import type { VehicleStatus } from '@fleet/domain/vehicle';
 
 export interface Clock {
   now(): Date;
@@ -58,6 +59,26 @@ export interface DeviceGateway {
   send(command: DeviceCommand): Promise<Refusal | undefined>;
 }
 
+export interface StatusEvent {
+  /** The same on every try. */
+  id: string;
+  type: 'vehicle.status';
+  vehicleId: string;
+  qrCode: string;
+  deviceId: string;
+  /** Counts this vehicle's events from 1, with no gaps. */
+  sequence: number;
+  status: VehicleStatus;
+  retired: boolean;
+  rentable: boolean;
+  at: string;
+}
+
+export interface RiderPlatform {
+  /** Resolves once the platform has accepted the event. */
+  tell(event: StatusEvent): Promise<void>;
+}
+
 /** All that the server needs of the outside world, apart from PostgreSQL. */
 export interface Ports {
   clock: Clock;
@@ -66,5 +87,7 @@ export interface Ports {
   mailer: Mailer;
   notifier: Notifier;
   photoStore: PhotoStore;
+  /** Undefined when none is set up. */
+  riderPlatform: RiderPlatform | undefined;
   routePlanner: RoutePlanner;
 }

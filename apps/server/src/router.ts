@@ -3,6 +3,7 @@ import { auditRouter } from './features/audit/router';
 import { authRouter } from './features/auth/router';
 import { batchesRouter, batchItemsRouter } from './features/batches/router';
 import { commandsRouter } from './features/commands/router';
+import { custodyRouter } from './features/custody/router';
 import { devicesRouter } from './features/devices/router';
 import { dutyRouter } from './features/duty/router';
 import { fleetRouter } from './features/fleet/router';
@@ -13,12 +14,15 @@ import { nearestRouter } from './features/nearest/router';
 import { notificationsRouter } from './features/notifications/router';
 import { registryRouter } from './features/registry/router';
 import { reportsRouter } from './features/reports/router';
+import { riderPlatformRouter } from './features/rider-platform/router';
 import { routesRouter } from './features/routes/router';
 import { scanRouter } from './features/scan/router';
+import { searchesRouter } from './features/searches/router';
 import { settingsRouter } from './features/settings/router';
 import { staffRouter } from './features/staff/router';
 import { statsRouter } from './features/stats/router';
 import { statusRouter } from './features/status/router';
+import { swapsRouter } from './features/swaps/router';
 import { tasksRouter } from './features/tasks/router';
 import { timelineRouter } from './features/timeline/router';
 import { unitsRouter } from './features/units/router';
@@ -38,17 +42,20 @@ export const appRouter = router({
   notifications: notificationsRouter,
   reports: reportsRouter,
   routes: routesRouter,
+  searches: searchesRouter,
   settings: settingsRouter,
   staff: staffRouter,
   stats: statsRouter,
-  tasks: tasksRouter,
+  tasks: mergeRouters(tasksRouter, swapsRouter),
   units: unitsRouter,
   vehicles: mergeRouters(
     vehiclesRouter,
+    custodyRouter,
     fleetRouter,
     historyRouter,
     nearestRouter,
     registryRouter,
+    riderPlatformRouter,
     scanRouter,
     statusRouter,
     timelineRouter,

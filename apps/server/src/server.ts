@@ -8,6 +8,7 @@ import { ChangeListener } from './core/change-listener';
 import { answerError } from './core/http';
 import { startJobs } from './core/jobs';
 import { securityHeaders } from './core/security-headers';
+import { startSweeps } from './core/sweeps';
 import { trpcRoutes } from './core/trpc-routes';
 import { webAppRoutes } from './core/web-app-routes';
 import { connect, type Database } from './db/connect';
@@ -21,9 +22,10 @@ import { observeRequests } from './features/health/metrics';
 import { healthRoutes } from './features/health/routes';
 import { importRoutes } from './features/imports/routes';
 import { photoRoutes } from './features/photos/routes';
+import { startRecording } from './features/rider-platform/recording';
 import { Census } from './features/stats/census';
 import { telemetryRoutes } from './features/telemetry/routes';
-import { jobs } from './jobs';
+import { jobs, sweeps } from './jobs';
 import type { Ports } from './ports';
 import { appRouter } from './router';
 
@@ -69,6 +71,9 @@ export async function createServer(
     await courier.open();
     const worker = await startJobs(app, jobs);
     http.addHook('onClose', () => worker.stop());
+    await startRecording(app);
+    const sweeping = startSweeps(app, sweeps);
+    http.addHook('onClose', () => sweeping.stop());
     await addRoutes(http, app);
   } catch (error) {
     await http.close();

@@ -7,7 +7,7 @@ import { vehicleStatuses, type VehicleStatus } from './vehicle';
 export const maxCommandVehicles = 50;
 export const commandDeadlineMs = 30_000;
 
-export const deviceCommandKinds = ['lock', 'unlock', 'alarm'] as const;
+export const deviceCommandKinds = ['lock', 'unlock', 'alarm', 'open_battery'] as const;
 export type DeviceCommandKind = (typeof deviceCommandKinds)[number];
 export type CommandKind = DeviceCommandKind | 'set_status';
 export type CommandState = 'sent' | 'confirmed' | 'failed';

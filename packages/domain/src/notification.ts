@@ -4,6 +4,8 @@ import type { VehicleStatus } from './vehicle';
 
 /** Facts as they stood at the time. The app words them in the reader's language. */
 export type Notice =
+  | { kind: 'loadHandedOver'; byName: string }
+  | { kind: 'missingSignalled'; vehicleId: string; qrCode: string }
   | { kind: 'taskAssigned'; byName: string; taskType: TaskType; vehicleId: string; qrCode: string }
   | {
       kind: 'batchAssigned' | 'batchExtended';

@@ -29,6 +29,8 @@ export interface Task {
   note: string | null;
   /** When it was done or cancelled. */
   closedAt: string | null;
+  /** For a charge task that is done: whether the battery has been seen to rise. */
+  swapVerified?: boolean | null;
 }
 
 export const maxListedTasks = 1000;

@@ -6,6 +6,7 @@ export const topics = [
   'notifications',
   'reports',
   'routes',
+  'searches',
   'staff',
   'tasks',
   'units',

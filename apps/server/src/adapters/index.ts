@@ -5,6 +5,7 @@ import type { Ports } from '../ports';
 import { addressTableGeocoder } from './address-table-geocoder';
 import { httpDeviceGateway } from './http-device-gateway';
 import { diskPhotoStore } from './disk-photo-store';
+import { httpRiderPlatform } from './http-rider-platform';
 import { liveNotifier } from './live-notifier';
 import { roadRoutePlanner } from './road-route-planner';
 import { s3PhotoStore } from './s3-photo-store';
@@ -16,6 +17,7 @@ export function realPorts(config: Config, db: Database): Ports {
     mailer: smtpMailer(config),
     notifier: liveNotifier(db),
     deviceGateway: httpDeviceGateway(config),
+    riderPlatform: httpRiderPlatform(config),
     routePlanner: roadRoutePlanner(config.DATA_DIR),
     geocoder: addressTableGeocoder(db),
     photoStore: config.S3_URL

@@ -1,6 +1,7 @@
 import { auth } from './auth';
 import { commands } from './commands';
 import { common } from './common';
+import { custody } from './custody';
 import { duty } from './duty';
 import { files } from './files';
 import { geometry } from './geometry';
@@ -25,4 +26,5 @@ export const refusalMessages = {
   ...routes,
   ...files,
   ...duty,
+  ...custody,
 } as const;

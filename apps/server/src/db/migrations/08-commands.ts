@@ -4,7 +4,7 @@ export const commands = sql`
   -- A random id cannot repeat after a restored backup, so no old acknowledgement can match it.
   create table commands (
     id uuid primary key default gen_random_uuid(),
-    kind text not null check (kind in ('lock', 'unlock', 'alarm', 'set_status')),
+    kind text not null check (kind in ('lock', 'unlock', 'alarm', 'open_battery', 'set_status')),
     payload vehicle_status,
     staff_id bigint not null references staff,
     created_at timestamptz not null,

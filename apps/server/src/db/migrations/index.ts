@@ -8,6 +8,7 @@ import { actions } from './07-actions';
 import { commands } from './08-commands';
 import { routes } from './09-routes';
 import { duty } from './10-duty';
+import { fieldWork } from './11-field-work';
 import { commandTries } from './13-command-tries';
 
 /** Run in order of name. A released migration is never edited: add a new one. */
@@ -22,5 +23,6 @@ export const migrations = {
   '08-commands': commands,
   '09-routes': routes,
   '10-duty': duty,
+  '11-field-work': fieldWork,
   '13-command-tries': commandTries,
 };

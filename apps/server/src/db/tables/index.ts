@@ -2,6 +2,7 @@ import type { ActionsTables } from './actions';
 import type { AuthTables } from './auth';
 import type { CommandsTables } from './commands';
 import type { DutyTables } from './duty';
+import type { FieldWorkTables } from './field-work';
 import type { OrganisationTables } from './organisation';
 import type { ReportsTables } from './reports';
 import type { RoutesTables } from './routes';
@@ -15,6 +16,7 @@ export interface Tables
     AuthTables,
     CommandsTables,
     DutyTables,
+    FieldWorkTables,
     OrganisationTables,
     ReportsTables,
     RoutesTables,

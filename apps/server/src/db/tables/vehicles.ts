@@ -50,6 +50,9 @@ export interface VehiclesTables {
     /** When a person's change reached the server. */
     receivedAt: Instant | null;
     superseded: Generated<boolean>;
+    /** For a collected vehicle that only changed hands: where it went, and into whose van. */
+    movedTo: 'depot' | 'van' | null;
+    receiverId: string | null;
     lat: number | null;
     lon: number | null;
     batteryPct: number | null;

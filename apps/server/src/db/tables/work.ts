@@ -39,6 +39,8 @@ export interface WorkTables {
     batchId: string | null;
     note: string | null;
     origin: Generated<TaskOrigin>;
+    /** The vehicle's level when the task was made. */
+    startBatteryPct: number | null;
     createdAt: DefaultedInstant;
     /** When it was done or cancelled. */
     closedAt: Instant | null;

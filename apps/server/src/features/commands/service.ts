@@ -81,8 +81,9 @@ async function prepareDevices(
       .where('vehicleId', '=', anyOf(targets.map(({ id }) => id)))
       .execute();
   }
+  const stopsRide = kind === 'lock' || kind === 'open_battery';
   return targets.map((target) => {
-    const isUnsafe = kind === 'lock' && isBeingRidden(target, now.getTime());
+    const isUnsafe = stopsRide && isBeingRidden(target, now.getTime());
     return { ...target, outcome: isUnsafe ? refuse('beingRidden') : 'sent' };
   });
 }

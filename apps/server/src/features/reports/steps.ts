@@ -13,7 +13,7 @@ interface Step {
 
 /** Moves reports of one vehicle, which the caller has locked. */
 export async function recordStep(
-  actor: Actor,
+  actor: Pick<Actor, 'id'>,
   tx: Database,
   vehicle: Vehicle,
   reportIds: string[],

@@ -6,9 +6,10 @@ import type { Actor } from '../../core/actor';
 import type { Database } from '../../db/connect';
 import type { Notify } from '../notifications/notifying';
 import { recordStep } from '../reports/steps';
+import { markFound } from '../searches/close-searches';
 import { completeCollectTasks } from '../tasks/close-tasks';
 import { lockVehicles, toVehicle } from '../vehicles/queries';
-import { readFacts } from './facts';
+import { readFacts, type Author } from './facts';
 import { planChange, type Plan } from './plan-change';
 import { vehicleAfter, writeStatuses } from './write-status';
 
@@ -27,7 +28,7 @@ interface StatusOutcome extends Pick<Plan, 'supersededBy' | 'overruled'> {
  * A person's change of status, with every rule, inside the caller's transaction. The caller has
  * checked the scope. Each vehicle has its own outcome, by id, and a refused one is left untouched.
  */
-export async function changeStatus(actor: Actor, app: App, tx: Database, request: StatusRequest) {
+export async function changeStatus(actor: Author, app: App, tx: Database, request: StatusRequest) {
   const { vehicleIds, status, note, doneAt } = request;
   const outcomes = new Map<string, StatusOutcome | Refusal>(
     vehicleIds.map((id) => [id, refuse('notFound')]),
@@ -50,6 +51,7 @@ export async function changeStatus(actor: Actor, app: App, tx: Database, request
   if (status === 'collected') {
     const collectedIds = plans.filter(({ state }) => state).map(({ vehicle }) => vehicle.id);
     await completeCollectTasks(tx, collectedIds, { at: doneAt, staffId: actor.id });
+    await markFound(tx, collectedIds, app.clock.now());
   }
   return outcomes;
 }

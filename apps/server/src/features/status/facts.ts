@@ -4,11 +4,14 @@ import type { Actor } from '../../core/actor';
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
 
+/** Whom a change is put down to. They need not be signed in any more. */
+export type Author = Pick<Actor, 'id' | 'sessionId' | 'role'>;
+
 /**
  * When an action on a vehicle counts as done. A phone's clock can jump between two actions, so one
  * never counts as earlier than the same session's previous action on that vehicle.
  */
-export async function timesDone(actor: Actor, tx: Database, vehicleIds: string[], doneAt: Date) {
+export async function timesDone(actor: Author, tx: Database, vehicleIds: string[], doneAt: Date) {
   const ofSession = sql`vehicle_id = ${anyOf(vehicleIds)} and session_id = ${actor.sessionId}`;
   const { rows } = await sql<{ vehicleId: string; at: string }>`
     select vehicle_id, max(at) as at from (
@@ -23,7 +26,7 @@ export async function timesDone(actor: Actor, tx: Database, vehicleIds: string[]
 }
 
 /** What the status rules need to know of each vehicle. The caller has locked them. */
-export async function readFacts(actor: Actor, tx: Database, vehicles: Vehicle[], doneAt: Date) {
+export async function readFacts(actor: Author, tx: Database, vehicles: Vehicle[], doneAt: Date) {
   const ids = vehicles.map(({ id }) => id);
   const timeDone = await timesDone(actor, tx, ids, doneAt);
   const standing = await lastStaffChanges(tx, ids);

@@ -9,8 +9,7 @@ import {
   type SetStatus,
 } from '@fleet/domain/status-change';
 import type { VehicleStatus } from '@fleet/domain/vehicle';
-import type { Actor } from '../../core/actor';
-import type { Facts } from './facts';
+import type { Author, Facts } from './facts';
 import type { StatusWrite } from './write-status';
 
 export interface Plan extends StatusWrite {
@@ -24,7 +23,7 @@ export interface Plan extends StatusWrite {
 
 /** What one person's choice does to one vehicle. It writes nothing. */
 export function planChange(
-  actor: Actor,
+  actor: Author,
   { status, note, seenStatus, resolveReportIds: named = [] }: Omit<SetStatus, 'vehicleId'>,
   { vehicle, at, standing, inActiveCollectionBatch, openReports }: Facts,
   receivedAt: Date,

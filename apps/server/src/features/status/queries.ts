@@ -5,6 +5,7 @@ export function selectStatusChanges(db: Database, vehicleId: string) {
   return db
     .selectFrom('statusChanges')
     .leftJoin('staff', 'staff.id', 'statusChanges.staffId')
+    .leftJoin('staff as receiver', 'receiver.id', 'statusChanges.receiverId')
     .where('statusChanges.vehicleId', '=', vehicleId)
     .select([
       'statusChanges.id',
@@ -18,6 +19,8 @@ export function selectStatusChanges(db: Database, vehicleId: string) {
       'statusChanges.at',
       'statusChanges.receivedAt',
       'statusChanges.superseded',
+      'statusChanges.movedTo',
+      'receiver.displayName as receiverName',
       'statusChanges.lat',
       'statusChanges.lon',
       'statusChanges.batteryPct',

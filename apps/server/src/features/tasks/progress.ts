@@ -17,7 +17,9 @@ import { seesVehicle, seesWork, vehicleLatelyInScope, workInScope } from '../../
 import type { Database } from '../../db/connect';
 import { selectBatches, selectItems } from '../batches/queries';
 import { performNotifying, type Notify } from '../notifications/notifying';
+import { markFound } from '../searches/close-searches';
 import { changeStatusOf } from '../status/change-status';
+import { recordSwap } from '../swaps/verify';
 import { closeTasks } from './close-tasks';
 import { lockTask } from './lock-task';
 import { readTask } from './queries';
@@ -88,6 +90,8 @@ async function advance(
   const vehicle = await collect(actor, app, tx, task, { doneAt, notify });
   if (isRefusal(vehicle)) return vehicle;
   await closeTasks(tx, withIds([task.id]), 'done', { at: doneAt, staffId: actor.id });
+  await markFound(tx, [task.vehicleId], doneAt);
+  if (task.type === 'charge') await recordSwap(actor, app, tx, task, doneAt);
   return readChange(actor, tx, task.id, vehicle);
 }
 

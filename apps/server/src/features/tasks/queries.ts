@@ -2,6 +2,10 @@ import { subHours } from 'date-fns/subHours';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db/connect';
 
+const swapVerified = sql<boolean | null>`(
+  select verified_at is not null from battery_swaps where task_id = tasks.id
+)`;
+
 /** With no scope applied. */
 export function selectTasks(db: Database) {
   return db
@@ -20,6 +24,7 @@ export function selectTasks(db: Database) {
       'tasks.closedAt',
       codeOf(eb.ref('tasks.vehicleId')).as('qrCode'),
       nameOf(eb.ref('tasks.assigneeId')).as('assigneeName'),
+      swapVerified.as('swapVerified'),
     ]);
 }
 

@@ -47,13 +47,14 @@ export async function openTasks(
   { type, origin, createdAt, assigneeId = null, dueAt = null, note }: NewTasks,
 ): Promise<string[]> {
   const { rows } = await sql<Pick<Task, 'id' | 'unitId' | 'assigneeId'>>`
-    insert into tasks (vehicle_id, unit_id, zone_id, type, origin, created_at, assignee_id, due_at, note)
-    select *, ${type}, ${origin}, ${createdAt}, ${assigneeId}, ${dueAt}, ${note || null}
+    insert into tasks (vehicle_id, unit_id, zone_id, type, origin, created_at, assignee_id, due_at, note, start_battery_pct)
+    select *, ${type}, ${origin}, ${createdAt}, ${assigneeId}, ${dueAt}, ${note || null},
+      (select battery_pct from vehicle_states where vehicle_id = vehicle.id)
     from unnest(
       ${vehicles.map(({ id }) => id)}::bigint[],
       ${vehicles.map(({ unitId }) => unitId)}::bigint[],
       ${vehicles.map(({ zoneId }) => zoneId)}::bigint[]
-    )
+    ) as vehicle (id, unit_id, zone_id)
     on conflict do nothing
     returning id, unit_id, assignee_id`.execute(tx);
   await announceWork(tx, 'tasks', rows);

@@ -68,3 +68,17 @@ export function commandEntries(db: Database, { vehicleId, before, limit }: Span)
     .limit(limit)
     .execute();
 }
+
+export function searchEntries(db: Database, { vehicleId, before, limit }: Span) {
+  return db
+    .selectFrom('failedSearches')
+    .innerJoin('staff', 'staff.id', 'failedSearches.staffId')
+    .select([entryType('search'), 'failedSearches.id', 'address', 'at'])
+    .select(['staffId', 'staff.displayName as staffName'])
+    .where('vehicleId', '=', vehicleId)
+    .where('at', '<', before)
+    .orderBy('at', 'desc')
+    .orderBy('failedSearches.id', 'desc')
+    .limit(limit)
+    .execute();
+}

@@ -5,7 +5,13 @@ import { z } from 'zod';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { getVehicle } from '../vehicles/service';
-import { commandEntries, reportEntries, statusEntries, stepEntries } from './entries';
+import {
+  commandEntries,
+  reportEntries,
+  searchEntries,
+  statusEntries,
+  stepEntries,
+} from './entries';
 
 const pageSize = 20;
 
@@ -19,7 +25,7 @@ interface TimelineInput {
   cursor?: z.infer<typeof timelineCursor> | null;
 }
 
-/** A vehicle's status changes, reports and commands, newest first. */
+/** A vehicle's status changes, reports, commands and failed searches, newest first. */
 export async function readTimeline(actor: Actor, app: App, input: TimelineInput) {
   const { id, staffOnly = false, cursor } = input;
   const vehicle = await getVehicle(actor, app, { id });
@@ -35,6 +41,7 @@ export async function readTimeline(actor: Actor, app: App, input: TimelineInput)
     stepEntries(app.db, span),
     reportEntries(app.db, span),
     commandEntries(app.db, span),
+    searchEntries(app.db, span),
   ]);
   const entries = sources.flat().sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
 

@@ -1,0 +1,55 @@
+import type { VanLoad } from '@fleet/domain/custody';
+import type { App } from '../../app';
+import type { Actor } from '../../core/actor';
+import { staffInScope, vehicleInScope } from '../../core/scope';
+import { codeOf } from '../tasks/queries';
+
+const maxListed = 2000;
+
+/**
+ * A van may be crossing another unit's zones, so the loads of the lead's own people count wherever
+ * they are. Those of people who have gone off duty come first.
+ */
+export async function listStillOut(actor: Actor, { db, clock }: App): Promise<VanLoad[]> {
+  const rows = await db
+    .selectFrom('vehicleStates')
+    .innerJoin('staff', 'staff.id', 'holderId')
+    .select(['vehicleStates.vehicleId', 'staff.id as holderId', 'displayName as holderName'])
+    .select((eb) => [
+      codeOf(eb.ref('vehicleStates.vehicleId')).as('qrCode'),
+      eb
+        .exists(
+          eb
+            .selectFrom('duties')
+            .innerJoin('sessions', 'sessions.id', 'duties.sessionId')
+            .select('duties.staffId')
+            .whereRef('duties.staffId', '=', 'staff.id')
+            .where('sessions.expiresAt', '>', clock.now().toISOString()),
+        )
+        .$castTo<boolean>()
+        .as('onDuty'),
+      eb
+        .selectFrom('statusChanges')
+        .select('at')
+        .whereRef('statusChanges.vehicleId', '=', 'vehicleStates.vehicleId')
+        .where('to', '=', 'collected')
+        .orderBy('at', 'desc')
+        .limit(1)
+        .as('since'),
+    ])
+    .where('holderId', 'is not', null)
+    .where((eb) => eb.or([vehicleInScope(actor), staffInScope(actor, 'staff.id')]))
+    .orderBy('onDuty')
+    .orderBy('displayName')
+    .orderBy('since')
+    .limit(maxListed)
+    .execute();
+
+  const loads = new Map<string, VanLoad>();
+  for (const { vehicleId: id, qrCode, ...holding } of rows) {
+    const load = loads.get(holding.holderId) ?? { ...holding, vehicles: [] };
+    load.vehicles.push({ id, qrCode });
+    loads.set(load.holderId, load);
+  }
+  return [...loads.values()];
+}

@@ -1,0 +1,75 @@
+import type { ActionEnvelope } from '@fleet/domain/action';
+import { refuse } from '@fleet/domain/refusal';
+import type { Search, SoughtVehicle } from '@fleet/domain/search';
+import type { App } from '../../app';
+import type { Actor } from '../../core/actor';
+import { announce } from '../../core/changes';
+import { vehicleInScope, vehicleLatelyInScope } from '../../core/scope';
+import { streetAddressAt } from '../geocoder/service';
+import { performNotifying } from '../notifications/notifying';
+import { lockVehicles, selectVehicles } from '../vehicles/queries';
+import { closeOutdated, followSignal, markFound } from './close-searches';
+
+const maxListedSearches = 2000;
+
+export async function logSearch(actor: Actor, app: App, search: Search & ActionEnvelope) {
+  const { vehicleId, found, position, shownAt } = search;
+  const place = position ?? shownAt;
+  const address = place && !found ? await streetAddressAt(app, place) : null;
+  const now = app.clock.now();
+
+  return performNotifying(actor, app, search, async (tx, at, notify) => {
+    const vehicle = await lockVehicles(tx, [vehicleId])
+      .where(vehicleLatelyInScope(actor, now))
+      .executeTakeFirst();
+    if (!vehicle) return refuse('notFound');
+    if (found) {
+      await markFound(tx, [vehicleId], at);
+      return null;
+    }
+
+    // A search of a place that it has just left must not add up with this one.
+    await followSignal(app, tx, vehicle, notify);
+    const { unitId } = vehicle;
+    const { lat, lon } = place ?? vehicle;
+    const { lat: shownLat, lon: shownLon } = shownAt ?? vehicle;
+    // No wonder that it was gone, if a colleague has it.
+    const closedAt = vehicle.status === 'collected' ? now : null;
+    const where = { unitId, lat, lon, address, shownLat, shownLon };
+    await tx
+      .insertInto('failedSearches')
+      .values({ vehicleId, staffId: actor.id, at, closedAt, ...where })
+      .execute();
+    await closeOutdated(tx, vehicleId, now);
+    await announce(tx, { topic: 'searches', unitIds: [unitId], staffIds: [actor.id] });
+    return null;
+  });
+}
+
+/** The vehicles in scope that somebody has failed to find, the latest search first. */
+export async function listSought(actor: Actor, { db }: App): Promise<SoughtVehicle[]> {
+  const rows = await selectVehicles(db)
+    .innerJoin('failedSearches as search', 'search.vehicleId', 'vehicles.id')
+    .innerJoin('staff', 'staff.id', 'search.staffId')
+    .clearSelect()
+    .select(['search.id', 'search.vehicleId', 'qrCode', 'displayName as staffName'])
+    .select(['search.at', 'search.lat', 'search.lon', 'search.address'])
+    .select((eb) =>
+      eb('vehicles.id', 'in', eb.selectFrom('missingVehicles').select('missingVehicles.vehicleId'))
+        .$castTo<boolean>()
+        .as('missing'),
+    )
+    .where('search.closedAt', 'is', null)
+    .where(vehicleInScope(actor))
+    .orderBy('search.at', 'desc')
+    .limit(maxListedSearches)
+    .execute();
+
+  const sought = new Map<string, SoughtVehicle>();
+  for (const { vehicleId, qrCode, missing, ...search } of rows) {
+    const vehicle = sought.get(vehicleId) ?? { vehicleId, qrCode, missing, searches: [] };
+    vehicle.searches.push(search);
+    sought.set(vehicleId, vehicle);
+  }
+  return [...sought.values()];
+}
