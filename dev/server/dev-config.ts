@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { readSettings, settings, SettingsError, type Config } from '@fleet/server/config';
 import { freePort } from './free-port';
 import { commandPath } from './simulator/command-routes';
+import { riderPlatformPath } from './stand-ins/rider-platform';
 
 const loopback = '127.0.0.1';
 const everywhere = '0.0.0.0';
@@ -54,6 +55,8 @@ export function devConfig(
     SESSION_SECRET: devSecret,
     TELEMETRY_SECRET: `whsec_${btoa(devSecret)}`,
     IOT_COMMAND_URL: ownUrl(chosen) + commandPath,
+    RIDER_WEBHOOK_URL: ownUrl(chosen) + riderPlatformPath,
+    RIDER_WEBHOOK_SECRET: `whsec_${btoa(`riders-${devSecret}`)}`,
     DATA_DIR: join('.data', databaseName),
     QR_PATTERNS: 'https://go.fleet.example/v/{code}',
     LOG_LEVEL: 'warn',

@@ -9,11 +9,12 @@ import { panelRoutes } from './panel-routes';
 import { commandRoutes } from './simulator/command-routes';
 import { Simulator } from './simulator/simulator';
 import { withFaults } from './stand-ins/faults';
+import { riderPlatformRoutes } from './stand-ins/rider-platform';
 import { sessionRoutes } from './stand-ins/session-routes';
 
 /** The real server, with the stand-ins handed in and their routes added. Not yet listening. */
 export async function createDevServer(config: Config, city: City | undefined, mails: Mail[]) {
-  const faults = { routing: false, push: false };
+  const faults = { routing: false, push: false, riders: false };
   const { app, http } = await createServer(config, (db) =>
     withFaults(realPorts(config, db), faults),
   );
@@ -21,6 +22,9 @@ export async function createDevServer(config: Config, city: City | undefined, ma
 
   sessionRoutes(http, app);
   await commandRoutes(http, config.TELEMETRY_SECRET[0], (command) => simulator?.obey(command));
+  if (config.RIDER_WEBHOOK_SECRET) {
+    await riderPlatformRoutes(http, config.RIDER_WEBHOOK_SECRET, () => faults.riders);
+  }
   await panelRoutes(http, app, { faults, mails, simulator });
   if (city?.town) baseMapRoutes(http, city.town);
   return { app, http, simulator };

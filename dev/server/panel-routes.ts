@@ -70,7 +70,7 @@ function panelRouter({ db }: App, { faults, mails, simulator }: Controls) {
       deafIds: devicesThatAre('deaf'),
     })),
     setFault: publicProcedure
-      .input(z.object({ fault: z.enum(['routing', 'push']), on: z.boolean() }))
+      .input(z.object({ fault: z.enum(['routing', 'push', 'riders']), on: z.boolean() }))
       .mutation(({ input }) => {
         faults[input.fault] = input.on;
       }),

@@ -63,6 +63,19 @@ test('an operator finds work under way, and reports with photos and addresses', 
   expect((await firstPhoto()).headers.get('content-type')).toBe('image/jpeg');
 });
 
+test('a lead finds swaps of both kinds, loaded vans and a missing vehicle', async () => {
+  const { api } = await dev.signIn('lena@fleet.example');
+  const swapStates = async () => (await api.tasks.swaps.query()).map(({ state }) => state);
+  await expect.poll(swapStates, { timeout: 20_000 }).toContain('verified');
+  expect(await swapStates()).toContain('unverified');
+  expect((await api.searches.list.query())[0]).toMatchObject({ missing: true });
+
+  const [{ vehicles }] = await api.vehicles.stillOut.query();
+  await expect
+    .poll(() => api.vehicles.riderPlatform.query({ id: vehicles[0].id }), { timeout: 20_000 })
+    .toMatchObject({ confirmed: { status: 'collected' } });
+});
+
 test('both base maps are valid, and come wholly from the dev server', async () => {
   const { mapStyleUrls } = await admin.api.settings.get.query();
   for (const path of Object.values(mapStyleUrls)) {

@@ -6,6 +6,7 @@ import { usePhoneState } from '../phone-state';
 const serverFaults = [
   { fault: 'routing', label: 'Fail routing', hint: 'New routes are estimated on the phone.' },
   { fault: 'push', label: 'Fail push', hint: 'New work still shows in Tasks.' },
+  { fault: 'riders', label: 'Fail the rider platform', hint: 'Blocks wait unconfirmed.' },
 ] as const;
 
 export function FaultControls() {

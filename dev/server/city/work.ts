@@ -30,10 +30,15 @@ async function charge({ unitId, lead, operator, take }: Crew): Promise<void> {
     assigneeId: operator.id,
     dueAt: dueIn(240),
   });
-  for (const [index, { id }] of batch?.items.slice(0, 5).entries() ?? []) {
+  const visited = batch?.items.slice(0, 5) ?? [];
+  for (const [index, { id, vehicleId }] of visited.entries()) {
     const skipped = { state: 'skipped', skipReason: 'Behind a locked gate.' } as const;
     const outcome = index === 2 ? skipped : ({ state: 'done' } as const);
-    await operator.api.batchItems.update({ ...minutesAgo(30 - 6 * index), id, ...outcome });
+    // The first is ticked off with its battery still in, and so stays unverified.
+    if (index > 0 && outcome.state === 'done') {
+      await operator.api.commands.send({ kind: 'open_battery', vehicleIds: [vehicleId] });
+    }
+    await operator.api.batchItems.update({ ...minutesAgo(20 - 4 * index), id, ...outcome });
   }
 }
 
@@ -88,6 +93,14 @@ async function handOutTasks({ lead, operator, take }: Crew): Promise<void> {
   }
 }
 
+/** Nobody rides a silent vehicle away, so it stays missing until the dev panel wakes and moves it. */
+async function searchInVain({ lead, operator, take }: Crew): Promise<void> {
+  for (const { id: vehicleId } of take(1, (vehicle) => isOffline(vehicle, Date.now()))) {
+    await operator.api.searches.log({ ...minutesAgo(150), vehicleId, found: false });
+    await lead.api.searches.log({ ...minutesAgo(40), vehicleId, found: false });
+  }
+}
+
 async function goOnDuty({ operator, take }: Crew): Promise<void> {
   await operator.api.duty.set({ onDuty: true });
   for (const { lat, lon } of take(1)) await operator.api.duty.sharePosition({ lat, lon });
@@ -97,6 +110,7 @@ export async function startWork(app: App): Promise<void> {
   const random = new Random(rosters.length);
   for (const roster of rosters) {
     const crew = await assembleCrew(app, roster, random);
+    await searchInVain(crew);
     await handOutTasks(crew);
     await reportDamage(app, crew, random);
     await charge(crew);

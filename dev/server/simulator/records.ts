@@ -8,13 +8,14 @@ export function readRecords(db: Database) {
     .selectFrom('tasks')
     .select([
       'vehicleId',
-      sql<boolean>`bool_or(closed_at is null)`.as('hasOpenTask'),
-      sql<string>`count(*) filter (where type = 'charge' and status = 'done')`.as('timesCharged'),
+      sql<boolean>`true`.as('hasOpenTask'),
+      sql<boolean>`bool_or(assignee_id is not null)`.as('isAssigned'),
     ])
+    .where('closedAt', 'is', null)
     .groupBy('vehicleId');
   return selectVehicles(db)
     .leftJoin(work.as('work'), 'work.vehicleId', 'vehicles.id')
-    .select(['vehicleStates.inRide', 'work.hasOpenTask', 'work.timesCharged'])
+    .select(['vehicleStates.inRide', 'work.hasOpenTask', 'work.isAssigned'])
     .orderBy('vehicles.id')
     .execute();
 }

@@ -63,12 +63,13 @@ export class Simulator {
   obey({ commandId, deviceId, kind }: DeviceCommand): void {
     const device = this.devices.get(deviceId);
     if (!device || device.muted || device.deaf) return;
-    if (kind === 'lock' && device.isRidden) {
+    if ((kind === 'lock' || kind === 'open_battery') && device.isRidden) {
       this.uplink.add({ commandId, deviceId, ok: false, error: 'The wheels are turning' });
       return;
     }
     this.uplink.add({ commandId, deviceId, ok: true });
     if (kind === 'lock' || kind === 'unlock') device.locked = kind === 'lock';
+    if (kind === 'open_battery') this.life.openBattery(device, Date.now());
     device.report(Date.now());
   }
 

@@ -19,6 +19,7 @@ export interface Pace {
 /** Above this, an unseen crew swaps batteries, so that a town left running never goes flat. */
 const mostLowShare = 0.13;
 const leastPctToRent = 10;
+const swapTakesMs = 6000;
 
 const isBelow = ({ batteryPct }: Device, pct: number) => batteryPct !== null && batteryPct < pct;
 
@@ -27,6 +28,7 @@ export class StreetLife {
   readonly devices = new Map<string, Device>();
   private records = new Map<string, VehicleRecord>();
   private readonly breakdowns = new Map<Device, number>();
+  private readonly swaps = new Map<Device, number>();
   private readonly random = new Random(1);
 
   constructor(
@@ -40,18 +42,20 @@ export class StreetLife {
   follow(records: VehicleRecord[], now: number): void {
     for (const record of records) {
       const device = this.devices.get(record.iotDeviceId) ?? this.deliver(record.iotDeviceId);
-      const before = this.records.get(device.id);
-      if (!before && device.frail) this.planBreakdown(device, record, now);
+      if (!this.records.has(device.id) && device.frail) this.planBreakdown(device, record, now);
       this.resume(device, record, now);
       if (isHeld(record.status)) device.endRide(now);
-      if (before && Number(record.timesCharged) > Number(before.timesCharged)) {
-        this.swapBattery(device, now);
-      }
     }
     this.records = new Map(records.map((record) => [record.iotDeviceId, record]));
   }
 
+  /** Whoever opened the lid puts in a fresh battery a little later. */
+  openBattery(device: Device, now: number): void {
+    this.swaps.set(device, now + swapTakesMs);
+  }
+
   advanceTo(now: number, { heartbeatMs, riddenShare }: Pace): void {
+    for (const [device, at] of this.swaps) if (at <= now) this.swapBattery(device, now);
     for (const [device, at] of this.breakdowns) {
       if (at > now) continue;
       device.endRide(now);
@@ -100,17 +104,19 @@ export class StreetLife {
   /** Riders and the unseen crew leave alone whatever staff hold or are on their way to. */
   private isFree({ id, muted, locked, isRidden }: Device): boolean {
     const record = this.records.get(id);
-    if (!record || isHeld(record.status) || record.hasOpenTask) return false;
+    if (!record || isHeld(record.status) || record.isAssigned) return false;
     return locked && !muted && !isRidden;
   }
 
   private offerRide(device: Device, now: number): void {
-    if (!this.isFree(device) || isBelow(device, leastPctToRent)) return;
+    const awaitsWork = this.records.get(device.id)?.hasOpenTask;
+    if (!this.isFree(device) || awaitsWork || isBelow(device, leastPctToRent)) return;
     const path = this.city.ridePath(device.position, this.random);
     if (path.length > 0) device.startRide(path, this.random.integer(13, 22), now);
   }
 
   private swapBattery(device: Device, now: number): void {
+    this.swaps.delete(device);
     device.batteryPct = 100;
     device.report(now);
   }

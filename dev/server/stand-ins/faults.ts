@@ -4,6 +4,7 @@ import type { Ports } from '@fleet/server/ports';
 export interface Faults {
   routing: boolean;
   push: boolean;
+  riders: boolean;
 }
 
 const fail = (what: string) => Promise.reject(new Error(`The dev panel makes ${what} fail.`));

@@ -8,8 +8,14 @@ import { useConfirm } from '../ui/confirm';
 import { PadKey } from '../ui/pad-key';
 import { Inline } from '../ui/stack';
 
-/** Lock, Unlock and Alarm. The last two ask first. */
-export function DeviceKeys({ vehicles, run }: { vehicles: readonly Vehicle[]; run: CommandRun }) {
+interface Props {
+  vehicles: readonly Vehicle[];
+  run: CommandRun;
+  kinds?: readonly DeviceCommandKind[];
+}
+
+/** A key for each device command. All but Lock ask first. */
+export function DeviceKeys({ vehicles, run, kinds = deviceCommandKinds }: Props) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isOffline = useIsOffline();
@@ -30,7 +36,7 @@ export function DeviceKeys({ vehicles, run }: { vehicles: readonly Vehicle[]; ru
 
   return (
     <Inline>
-      {deviceCommandKinds.map((kind) => (
+      {kinds.map((kind) => (
         <PadKey
           key={kind}
           label={t(`scan.command.${kind}`)}

@@ -8,12 +8,14 @@ import { Button } from '../ui/button';
 import { FieldError } from '../ui/field-error';
 import { Stack } from '../ui/stack';
 import { Toggle } from '../ui/toggle';
+import { useLoadGuard } from './load-guard';
 
 export function DutyToggle() {
   const { t } = useTranslation();
   const { dutyTracker } = usePorts();
   const isOffline = useIsOffline();
   const { state, change, leave } = useDuty();
+  const { tryToLeave, question } = useLoadGuard(leave);
   const onDuty = state === 'here' || state === 'elsewhere';
   const begin = () => change.mutate({ onDuty: true });
 
@@ -31,8 +33,9 @@ export function DutyToggle() {
         hint={t(`duty.hint.${hint()}`)}
         value={onDuty || change.isPending}
         disabled={change.isPending || (!onDuty && isOffline)}
-        onChange={onDuty ? leave : begin}
+        onChange={onDuty ? tryToLeave : begin}
       />
+      {question}
       <FieldError message={change.isError && state !== 'here' ? t('duty.notStarted') : undefined} />
       {state === 'here' && <NoPositionNotice />}
       {state === 'elsewhere' && (

@@ -1,6 +1,7 @@
 import { itemOutcomeSchema, type BatchItem } from '@fleet/domain/batch';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useLogNotFound } from '../data/use-searches';
 import { useWorkActions } from '../data/use-work-actions';
 import { refusalText } from '../i18n/refusal-text';
 import { Button } from '../ui/button';
@@ -9,6 +10,7 @@ import { FormField } from '../ui/form-field';
 import { schemaResolver } from '../ui/schema-resolver';
 import { Sheet } from '../ui/sheet';
 import { Inline } from '../ui/stack';
+import { Text } from '../ui/text';
 
 type Item = Pick<BatchItem, 'id' | 'vehicleId' | 'taskId' | 'qrCode'>;
 
@@ -22,15 +24,17 @@ export function SkipSheet({ item, onClose }: { item: Item | undefined; onClose: 
 function SkipForm({ item, onClose }: { item: Item; onClose: () => void }) {
   const { t } = useTranslation();
   const { skip } = useWorkActions();
+  const logNotFound = useLogNotFound(item.vehicleId);
   const { control, handleSubmit, setValue, setError } = useForm({
     resolver: schemaResolver(itemOutcomeSchema),
     defaultValues: { state: 'skipped' as const, skipReason: '' },
   });
   const reason = useWatch({ control, name: 'skipReason' }) ?? '';
   const offered: string[] = commonReasons.map((key) => t(`batches.skip.common.${key}`));
+  const isNotFound = reason.startsWith(t('batches.skip.common.notFound'));
 
   const save = handleSubmit(({ skipReason }) => {
-    const refusal = skip(item, skipReason ?? '');
+    const refusal = skip(item, skipReason ?? '') ?? (isNotFound ? logNotFound() : undefined);
     if (refusal) setError('skipReason', { message: refusalText(refusal) });
     else onClose();
   });
@@ -54,6 +58,11 @@ function SkipForm({ item, onClose }: { item: Item; onClose: () => void }) {
         ))}
       </Inline>
       <FormField control={control} name="skipReason" label={t('batches.skip.reason')} />
+      {isNotFound && (
+        <Text variant="small" tone="inkMuted">
+          {t('followUp.search.warning')}
+        </Text>
+      )}
     </Sheet>
   );
 }

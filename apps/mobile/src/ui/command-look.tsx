@@ -1,5 +1,6 @@
 import type { CommandKind, CommandState } from '@fleet/domain/command';
 import type { LucideIcon } from 'lucide-react-native';
+import BatteryPlus from 'lucide-react-native/icons/battery-plus';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
@@ -15,6 +16,7 @@ export const commandIcons: Record<CommandKind, LucideIcon> = {
   lock: Lock,
   unlock: LockOpen,
   alarm: Siren,
+  open_battery: BatteryPlus,
   set_status: Tag,
 };
 

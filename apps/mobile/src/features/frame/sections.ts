@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Boxes from 'lucide-react-native/icons/boxes';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Flag from 'lucide-react-native/icons/flag';
@@ -16,6 +17,7 @@ import Route from 'lucide-react-native/icons/route';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Scooter from 'lucide-react-native/icons/scooter';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ComponentType } from 'react';
@@ -47,7 +49,9 @@ const groupNames = ['work', 'manage', 'personal'] as const;
 /** On a phone, these are under More. */
 const groups: Record<(typeof groupNames)[number], readonly Section[]> = {
   work: [
+    { href: '/van', label: 'common.section.van', icon: Truck },
     { href: '/batches', label: 'common.section.batches', icon: Boxes },
+    { href: '/follow-up', label: 'common.section.followUp', icon: ClipboardCheck, roles: leaders },
     { href: '/reports', label: 'common.section.reports', icon: Flag },
     { href: '/vehicles', label: 'common.section.vehicles', icon: Scooter },
     { href: '/stats', label: 'common.section.stats', icon: ChartColumn },

@@ -11,6 +11,7 @@ import { useZones } from '../../data/organisation';
 import { useClaims } from '../../data/use-tasks';
 import { useFormat } from '../../i18n/format';
 import { useNow } from '../../i18n/use-now';
+import { SearchBadge } from '../../parts/searches';
 import { Badge } from '../../ui/badge';
 import { BatteryBadge } from '../../ui/battery-badge';
 import { Button } from '../../ui/button';
@@ -68,6 +69,7 @@ export function VehicleSummary({ vehicle, me, isNearest, onClose }: Props) {
       <Inline wrap>
         <StatusBadge status={vehicle.status} />
         <BatteryBadge percent={vehicle.batteryPct} />
+        <SearchBadge vehicleId={id} />
         {isNearest && <Badge tone="accent" icon={Radar} label={t('map.nearest')} />}
         {lastTelemetryAt !== null && isOffline(vehicle, nowMs) && (
           <Badge

@@ -4,6 +4,7 @@ import { useIsOffline } from '../../data/connection';
 import { useActionsNeedingAttention, useUnsentActions } from '../../data/queue';
 import { useAccount } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
+import { useMyLoad } from '../../data/use-van';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { toast } from '../../ui/toast';
@@ -15,6 +16,11 @@ export function SignOutButton() {
   const confirm = useConfirm();
   const { run, busy } = useAttempt();
   const count = useUnsentActions().length + useActionsNeedingAttention().length;
+  const held = useMyLoad().length;
+  const warnings = [
+    count > 0 && t('profile.signOut.unsent', { count }),
+    held > 0 && t('van.signingOut', { count: held }),
+  ].filter(Boolean);
 
   async function signOut() {
     await account.signOut();
@@ -24,9 +30,9 @@ export function SignOutButton() {
   async function ask() {
     const confirmed = await confirm({
       title: t('profile.signOut.question'),
-      message: count ? t('profile.signOut.unsent', { count }) : t('profile.signOut.message'),
+      message: warnings.join(' ') || t('profile.signOut.message'),
       confirmLabel: t('profile.signOut.action'),
-      danger: count > 0,
+      danger: warnings.length > 0,
     });
     if (confirmed) run(signOut);
   }

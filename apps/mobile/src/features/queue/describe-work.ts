@@ -17,6 +17,10 @@ export function describeWork(
         what: t('queue.work.report', { category: t(`reports.category.${body.category}`) }),
         words: body.description,
       };
+    case 'vehicles.move':
+      return { what: t(body.receiverId ? 'van.handover.queued' : `van.moved.${body.to}`) };
+    case 'searches.log':
+      return { what: t(body.found ? 'followUp.search.found' : 'followUp.search.notFound') };
     case 'tasks.update':
       return { what: t(`queue.work.task.${body.status}`) };
     case 'batchItems.update':

@@ -3,6 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLegText } from '../../i18n/use-leg-text';
+import { SearchNotice } from '../../parts/searches';
+import { VehicleCommands } from '../../parts/vehicle-commands';
 import { taskIcons } from '../../parts/work/looks';
 import type { LiveStop } from '../../sync/route/active-route';
 import { Badge } from '../../ui/badge';
@@ -51,6 +53,10 @@ export function NextStopCard({ stop }: { stop: LiveStop }) {
           {vehicle && <StatusBadge status={vehicle.status} />}
           {vehicle && <BatteryBadge percent={vehicle.batteryPct} />}
         </Inline>
+        <SearchNotice vehicleId={vehicleId} />
+        {vehicle && job.task?.type === 'charge' && (
+          <VehicleCommands key={vehicleId} vehicle={vehicle} kinds={['open_battery']} />
+        )}
       </Panel>
     </View>
   );

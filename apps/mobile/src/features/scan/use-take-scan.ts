@@ -5,10 +5,10 @@ import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePorts } from '../../data/root';
+import { useFindVehicle } from '../../data/use-find-vehicle';
 import { refusalText } from '../../i18n/refusal-text';
 import type { TakeText } from '../../parts/code-scanner/typed-code-sheet';
 import { toast } from '../../ui/toast';
-import { useFindVehicle } from './use-find-vehicle';
 import type { ScanList } from './use-scan-list';
 
 /** What a scan does: open the vehicle, or add it to the list. */

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVehicle } from '../../data/fleet';
 import { useMe } from '../../data/me';
+import { SearchNotice } from '../../parts/searches';
 import { VehicleRow } from '../../parts/vehicle-row';
 import {
   AssignmentChoices,
@@ -66,6 +67,7 @@ export function TaskSheet({ task, onClose }: Props) {
         {isOpen(task) && task.dueAt !== null && <DueBadge dueAt={task.dueAt} />}
       </Inline>
       {task.note ? <Text>{task.note}</Text> : null}
+      <SearchNotice vehicleId={task.vehicleId} />
       <Links task={task} onClose={onClose} />
       {canLead(me) && isOpen(task) && <LeadKeys work={task} actions={actions} onEdit={setField} />}
     </Sheet>

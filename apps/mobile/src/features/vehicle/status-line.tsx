@@ -23,6 +23,7 @@ export function StatusLine({ vehicle: { id, status, locked, holderId } }: { vehi
           <Text tone="inkMuted">
             {t(`vehicle.${lock}`)}
             {holderId !== null && <Holder staffId={holderId} />}
+            {holderId === null && status === 'collected' && ` · ${t('van.atDepot')}`}
           </Text>
           {isUnsent && <NotSentBadge />}
         </Inline>

@@ -1,5 +1,6 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useRouter } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
 import { refusalText } from '../../i18n/refusal-text';
@@ -38,10 +39,16 @@ function useTelling(entry: TimelineEntry): Telling {
 
   switch (entry.type) {
     case 'status': {
-      const { from, to, at, receivedAt, superseded } = entry;
+      const { from, to, at, receivedAt, superseded, movedTo, receiverName } = entry;
+      const move = receiverName
+        ? t('van.movedToVanOf', { name: receiverName })
+        : t('van.moved.depot');
       return {
-        title: t(`common.status.${to}`),
-        subtitle: from && t('vehicle.timeline.was', { status: t(`common.status.${from}`) }),
+        title: movedTo ? move : t(`common.status.${to}`),
+        subtitle:
+          from && !movedTo
+            ? t('vehicle.timeline.was', { status: t(`common.status.${from}`) })
+            : undefined,
         words: entry.cause === 'report' ? t('vehicle.timeline.byReport') : entry.note,
         leading: <StatusMark status={to} offline={superseded} />,
         children: (
@@ -74,6 +81,8 @@ function useTelling(entry: TimelineEntry): Telling {
         icon: reportStatusLook[entry.status].icon,
         onPress: () => router.push(`/reports/${entry.reportId}`),
       };
+    case 'search':
+      return { title: t('followUp.search.notFound'), words: entry.address, icon: SearchX };
     case 'command':
       return {
         title: t(`scan.command.${entry.kind}`),

@@ -13,7 +13,7 @@ type Basics = 'type' | 'id' | 'at' | 'staffName';
 export type TimelineEntry = { isUnsent?: boolean } & (
   | (Pick<Of<'status'>, Basics | 'to'> & Partial<Of<'status'>>)
   | Pick<Of<'report'>, Basics | 'category' | 'severity' | 'description'>
-  | Of<'reportStep' | 'command'>
+  | Of<'reportStep' | 'command' | 'search'>
 );
 
 export function useTimeline({ id, status }: Vehicle, staffOnly: boolean) {
@@ -23,7 +23,7 @@ export function useTimeline({ id, status }: Vehicle, staffOnly: boolean) {
       { id, staffOnly },
       {
         getNextPageParam: ({ nextCursor }) => nextCursor,
-        meta: { topics: ['reports', 'commands'] },
+        meta: { topics: ['reports', 'commands', 'searches'] },
       },
     ),
   );

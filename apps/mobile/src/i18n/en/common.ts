@@ -77,6 +77,8 @@ export const common = {
     scan: 'Scan',
     route: 'Route',
     more: 'More',
+    van: 'My van',
+    followUp: 'Follow-up',
     batches: 'Batches',
     reports: 'Reports',
     vehicles: 'Vehicles',

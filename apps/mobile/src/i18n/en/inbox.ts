@@ -14,4 +14,8 @@ export const inbox = {
   batchExtended_other: '{{batch}}: {{count}} more vehicles',
   statusSuperseded: 'Your change to {{code}} was replaced',
   supersededBy: 'You set “{{status}}”. {{name}} set “{{laterStatus}}” after that.',
+  loadHandedOver: 'A load is now in your van',
+  handedOverBy: 'Handed over by {{name}}',
+  missingSignalled: 'Missing vehicle {{code}} has turned up',
+  seeWhere: 'It reported from a new place.',
 } as const;

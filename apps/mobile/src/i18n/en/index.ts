@@ -4,6 +4,7 @@ import { batches } from './batches';
 import { common } from './common';
 import { duty } from './duty';
 import { files } from './files';
+import { followUp } from './follow-up';
 import { history } from './history';
 import { inbox } from './inbox';
 import { map } from './map';
@@ -18,6 +19,7 @@ import { staff } from './staff';
 import { stats } from './stats';
 import { tasks } from './tasks';
 import { units } from './units';
+import { van } from './van';
 import { vehicle } from './vehicle';
 import { zones } from './zones';
 
@@ -28,6 +30,7 @@ export const en = {
   common,
   duty,
   files,
+  followUp,
   history,
   inbox,
   map,
@@ -42,6 +45,7 @@ export const en = {
   stats,
   tasks,
   units,
+  van,
   vehicle,
   zones,
 } as const;

@@ -42,6 +42,7 @@ export const scan = {
     lock: 'Lock',
     unlock: 'Unlock',
     alarm: 'Alarm',
+    open_battery: 'Open battery',
     set_status: 'Set status',
   } satisfies Record<CommandKind, string>,
   state: {
@@ -60,10 +61,13 @@ export const scan = {
       unlock_other: 'Unlock {{count}} vehicles?',
       alarm_one: 'Sound the alarm on {{code}}?',
       alarm_other: 'Sound the alarm on {{count}} vehicles?',
+      open_battery_one: 'Open the battery of {{code}}?',
+      open_battery_other: 'Open the batteries of {{count}} vehicles?',
     },
     warning: {
       unlock: 'Anyone can ride an unlocked vehicle away.',
       alarm: 'It is loud, and people nearby may be asleep.',
+      open_battery: 'Anyone can take the battery until you close its lid.',
     },
     sending: 'Sending',
     ofOne: '{{command}}: {{state}}',

@@ -12,6 +12,8 @@ import { QueryView } from '../query-view';
 interface Props {
   /** The unit whose work it is. Its members come first, and of them those on duty. */
   unitId: string | null | undefined;
+  /** Somebody must be chosen, and not this person. */
+  takesOverFrom?: string;
   value: string | null | undefined;
   onChange: (assigneeId: string | null) => void;
 }
@@ -19,7 +21,7 @@ interface Props {
 const searchFrom = 8;
 const shownAtMost = 40;
 
-export function AssigneeChoices({ unitId, value = null, onChange }: Props) {
+export function AssigneeChoices({ unitId, takesOverFrom, value = null, onChange }: Props) {
   const { t } = useTranslation();
   const staff = useStaff();
   const [search, setSearch] = useState('');
@@ -46,7 +48,7 @@ export function AssigneeChoices({ unitId, value = null, onChange }: Props) {
   });
   const choicesOf = (people: Staff[]) =>
     people
-      .filter((person) => person.active && isSought(person))
+      .filter((person) => person.active && person.id !== takesOverFrom && isSought(person))
       .sort((a, b) => rank(b) - rank(a))
       .slice(0, shownAtMost)
       .map(toChoice);
@@ -64,7 +66,7 @@ export function AssigneeChoices({ unitId, value = null, onChange }: Props) {
           )}
           <ChoiceList
             label={t('tasks.field.assignee')}
-            options={[nobody, ...choicesOf(people)]}
+            options={takesOverFrom ? choicesOf(people) : [nobody, ...choicesOf(people)]}
             value={value}
             onChange={onChange}
           />

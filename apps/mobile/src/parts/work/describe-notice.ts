@@ -2,6 +2,8 @@ import type { Notice } from '@fleet/domain/notification';
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Radar from 'lucide-react-native/icons/radar';
+import Truck from 'lucide-react-native/icons/truck';
 import { batchIcon, taskIcons, taskName } from './looks';
 
 interface Description {
@@ -12,12 +14,25 @@ interface Description {
 }
 
 export function describeNotice(t: TFunction, notice: Notice): Description {
-  const name = notice.byName;
   switch (notice.kind) {
+    case 'loadHandedOver':
+      return {
+        title: t('inbox.loadHandedOver'),
+        detail: t('inbox.handedOverBy', { name: notice.byName }),
+        icon: Truck,
+        href: '/van',
+      };
+    case 'missingSignalled':
+      return {
+        title: t('inbox.missingSignalled', { code: notice.qrCode }),
+        detail: t('inbox.seeWhere'),
+        icon: Radar,
+        href: `/?vehicle=${notice.vehicleId}`,
+      };
     case 'taskAssigned':
       return {
         title: t('inbox.taskAssigned', { task: taskName(t, { ...notice, type: notice.taskType }) }),
-        detail: t('inbox.assignedBy', { name }),
+        detail: t('inbox.assignedBy', { name: notice.byName }),
         icon: taskIcons[notice.taskType],
         href: '/tasks?view=mine',
       };
@@ -28,7 +43,7 @@ export function describeNotice(t: TFunction, notice: Notice): Description {
           batch: t(`batches.name.${notice.batchType}`),
           count: notice.count,
         }),
-        detail: t('inbox.assignedBy', { name }),
+        detail: t('inbox.assignedBy', { name: notice.byName }),
         icon: batchIcon(notice.batchType),
         href: `/batches/${notice.batchId}`,
       };
@@ -36,7 +51,7 @@ export function describeNotice(t: TFunction, notice: Notice): Description {
       return {
         title: t('inbox.statusSuperseded', { code: notice.qrCode }),
         detail: t('inbox.supersededBy', {
-          name,
+          name: notice.byName,
           status: t(`common.status.${notice.status}`),
           laterStatus: t(`common.status.${notice.laterStatus}`),
         }),

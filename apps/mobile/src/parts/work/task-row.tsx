@@ -22,6 +22,7 @@ import { Inline } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { space, useTheme, type Tone } from '../../ui/theme';
 import { toast } from '../../ui/toast';
+import { SwapBadge } from '../swap-row';
 import { DueBadge } from './due-badge';
 import { taskIcons, taskName } from './looks';
 
@@ -78,14 +79,21 @@ const statusTones: Record<TaskStatus, Tone> = {
   cancelled: 'neutral',
 };
 
-export function TaskStatusBadge({ task: { status, closedAt } }: { task: Task }) {
+export function TaskStatusBadge({ task: { status, closedAt, swapVerified } }: { task: Task }) {
   const { t } = useTranslation();
   const format = useFormat();
   const label =
     status === 'done' && closedAt
       ? t('tasks.due.doneAt', { time: format.time(closedAt) })
       : t(`tasks.status.${status}`);
-  return <Badge tone={statusTones[status]} label={label} />;
+  const badge = <Badge tone={statusTones[status]} label={label} />;
+  if (typeof swapVerified !== 'boolean') return badge;
+  return (
+    <Inline wrap gap="xs" style={{ flexShrink: 1 }}>
+      {badge}
+      <SwapBadge state={swapVerified ? 'verified' : 'unverified'} />
+    </Inline>
+  );
 }
 
 interface StepProps {

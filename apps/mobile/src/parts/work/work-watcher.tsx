@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeepWorkCarried } from '../../data/use-carried-work';
 import { useInbox } from '../../data/use-inbox';
+import { useSoughtVehicles } from '../../data/use-searches';
 import { toast } from '../../ui/toast';
 import { describeNotice } from './describe-notice';
 
@@ -11,6 +12,7 @@ export function WorkWatcher() {
   const notifications = useInbox().data?.items;
   const lastSeenId = useRef<number>(undefined);
   useKeepWorkCarried();
+  useSoughtVehicles();
 
   useEffect(() => {
     if (!notifications) return;

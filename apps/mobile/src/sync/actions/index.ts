@@ -1,5 +1,7 @@
 import type { ActionKind } from './action-kind';
 import { createReport } from './create-report';
+import { logSearch } from './log-search';
+import { moveVehicle } from './move-vehicle';
 import { setStatus } from './set-status';
 import { updateBatchItem, updateTask } from './update-work';
 
@@ -7,7 +9,9 @@ import { updateBatchItem, updateTask } from './update-work';
 export const actionKinds = {
   'batchItems.update': updateBatchItem,
   'reports.create': createReport,
+  'searches.log': logSearch,
   'tasks.update': updateTask,
+  'vehicles.move': moveVehicle,
   'vehicles.setStatus': setStatus,
 };
 

@@ -1,10 +1,10 @@
 import { refuse, type Refusal } from '@fleet/domain/refusal';
 import { readSticker, refuseUnknown } from '@fleet/domain/sticker';
 import type { Vehicle } from '@fleet/domain/vehicle';
-import { useIsOffline } from '../../data/connection';
-import { useSettings } from '../../data/organisation';
-import { useClient } from '../../data/root';
-import { refusalOf } from '../../sync/failure';
+import { refusalOf } from '../sync/failure';
+import { useIsOffline } from './connection';
+import { useSettings } from './organisation';
+import { useClient } from './root';
 
 /** The fleet on the device answers at once. Only a code that it lacks goes to the server. */
 export function useFindVehicle(): (text: string) => Promise<Vehicle | Refusal> {
