@@ -4,7 +4,10 @@ import manifest from './package.json';
 const installed = Object.keys({ ...manifest.dependencies, ...manifest.optionalDependencies });
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: [
+    { in: 'src/main.ts', out: 'main' },
+    { in: 'src/adapters/split-worker.ts', out: 'split-thread' },
+  ],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -7,6 +7,7 @@ import { removeOrphanPhotos } from './features/photos/orphans-job';
 import { deliverStatusEvents } from './features/rider-platform/delivery-sweep';
 import { reviewRecording } from './features/rider-platform/recording';
 import { forgetRoutes } from './features/routes/forget-routes-job';
+import { applyWorkRules } from './features/rules/rules-job';
 import { watchSoughtVehicles } from './features/searches/close-searches';
 import { verifySwaps } from './features/swaps/verify';
 import { cleanUpTelemetry } from './features/telemetry/cleanup-job';
@@ -19,6 +20,7 @@ export const jobs: Job[] = [
   forgetRoutes,
   forgetScopeExits,
   reviewRecording,
+  applyWorkRules,
 ];
 
 export const sweeps: Sweep[] = [deliverStatusEvents, verifySwaps, watchSoughtVehicles];

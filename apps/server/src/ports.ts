@@ -4,6 +4,8 @@ import type { Position } from '@fleet/domain/geo';
 import type { Refusal } from '@fleet/domain/refusal';
 import type { Notification } from '@fleet/domain/notification';
 import type { Plan, PlanOptions } from '@fleet/domain/route';
+import type { ShiftWork } from '@fleet/domain/shift-split';
+import type { Tour } from '@fleet/domain/tours/problem';
 import type { VehicleStatus } from '@fleet/domain/vehicle';
 
 export interface Clock {
@@ -24,6 +26,11 @@ export interface Mailer {
 export interface RoutePlanner {
   /** Visits every stop once, from the origin, and ends at the last. */
   plan(origin: Position, stops: Position[], options?: PlanOptions): Promise<Plan>;
+}
+
+export interface ShiftSplitter {
+  /** A tour for each crew. Together the crews must have room for every stop. */
+  split(work: ShiftWork): Promise<Tour[] | Refusal>;
 }
 
 export interface Geocoder {
@@ -90,4 +97,5 @@ export interface Ports {
   /** Undefined when none is set up. */
   riderPlatform: RiderPlatform | undefined;
   routePlanner: RoutePlanner;
+  shiftSplitter: ShiftSplitter;
 }

@@ -16,9 +16,11 @@ import { registryRouter } from './features/registry/router';
 import { reportsRouter } from './features/reports/router';
 import { riderPlatformRouter } from './features/rider-platform/router';
 import { routesRouter } from './features/routes/router';
+import { rulesRouter } from './features/rules/router';
 import { scanRouter } from './features/scan/router';
 import { searchesRouter } from './features/searches/router';
 import { settingsRouter } from './features/settings/router';
+import { shiftRouter } from './features/shift/router';
 import { staffRouter } from './features/staff/router';
 import { statsRouter } from './features/stats/router';
 import { statusRouter } from './features/status/router';
@@ -42,8 +44,10 @@ export const appRouter = router({
   notifications: notificationsRouter,
   reports: reportsRouter,
   routes: routesRouter,
+  rules: rulesRouter,
   searches: searchesRouter,
   settings: settingsRouter,
+  shift: shiftRouter,
   staff: staffRouter,
   stats: statsRouter,
   tasks: mergeRouters(tasksRouter, swapsRouter),

@@ -12,7 +12,7 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { Person } from './people';
 
 /** The demo people do their work through the API, so every rule applies to it. */
-async function signIn(app: App, { email }: Person) {
+export async function signIn(app: App, { email }: Person) {
   const account = unlessRefused(await activeAccount(app.db, { email }));
   const { token } = await startSession(app, account);
   const actor = unlessRefused(await authenticate(app, token));

@@ -7,6 +7,7 @@ import { importArea } from '@fleet/server/features/routes/import-area';
 import type { Town } from '../town/generate';
 import { osmXml } from '../town/osm-xml';
 import { scooterPhoto } from './scooter-photo';
+import { putCrewsOnDuty, switchOnRules } from './shift';
 import { startWork } from './work';
 
 const osmFile = ({ config }: App) => join(config.DATA_DIR, 'sampletown.osm');
@@ -39,9 +40,11 @@ export async function furnishTown(app: App, town: Town, isFirstRun: boolean): Pr
     // Reports take their addresses from the import.
     await importRoads(app, town);
     await startWork(app);
+    await switchOnRules(app);
   } else if (!existsSync(osmFile(app))) {
     // The database has outlived the data folder, as it does a fresh clone.
     await redrawPhotos(app);
     await importRoads(app, town);
   }
+  await putCrewsOnDuty(app);
 }

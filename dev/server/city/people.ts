@@ -12,6 +12,9 @@ export const people = {
   priya: person('priya', 'Priya Nair', 'operator', ['North Bank', 'Centre']),
   tom: person('tom', 'Tom Okafor', 'operator', ['South Bank', 'Harbour']),
   marco: person('marco', 'Marco Rossi', 'lead', ['South Bank']),
+  jonas: person('jonas', 'Jonas Berg', 'operator', ['North Bank']),
+  mei: person('mei', 'Mei Tanaka', 'operator', ['Centre']),
+  sara: person('sara', 'Sara Costa', 'operator', ['Harbour']),
   dan: person('dan', 'Dan Brooks', 'operator', ['Centre'], false),
 };
 export type Person = ReturnType<typeof person>;

@@ -101,11 +101,6 @@ async function searchInVain({ lead, operator, take }: Crew): Promise<void> {
   }
 }
 
-async function goOnDuty({ operator, take }: Crew): Promise<void> {
-  await operator.api.duty.set({ onDuty: true });
-  for (const { lat, lon } of take(1)) await operator.api.duty.sharePosition({ lat, lon });
-}
-
 export async function startWork(app: App): Promise<void> {
   const random = new Random(rosters.length);
   for (const roster of rosters) {
@@ -116,7 +111,5 @@ export async function startWork(app: App): Promise<void> {
     await charge(crew);
     await collect(crew);
     await maintain(crew);
-    // Omar is left for whoever tries the app to put on duty.
-    if (roster.operator !== people.omar) await goOnDuty(crew);
   }
 }

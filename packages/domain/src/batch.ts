@@ -20,6 +20,14 @@ export const taskTypeOfBatch = {
   inspection: 'inspect',
 } as const satisfies Record<BatchType, TaskType>;
 
+export const batchTypeOfTask = {
+  charge: 'charging',
+  repair: 'maintenance',
+  collect: 'collection',
+  redeploy: 'redeployment',
+  inspect: 'inspection',
+} as const satisfies Record<TaskType, BatchType>;
+
 export interface Batch {
   id: string;
   type: BatchType;

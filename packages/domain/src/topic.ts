@@ -7,6 +7,7 @@ export const topics = [
   'reports',
   'routes',
   'searches',
+  'rules',
   'staff',
   'tasks',
   'units',

@@ -10,6 +10,7 @@ import { liveNotifier } from './live-notifier';
 import { roadRoutePlanner } from './road-route-planner';
 import { s3PhotoStore } from './s3-photo-store';
 import { smtpMailer } from './smtp-mailer';
+import { threadShiftSplitter } from './thread-shift-splitter';
 
 export function realPorts(config: Config, db: Database): Ports {
   return {
@@ -19,6 +20,7 @@ export function realPorts(config: Config, db: Database): Ports {
     deviceGateway: httpDeviceGateway(config),
     riderPlatform: httpRiderPlatform(config),
     routePlanner: roadRoutePlanner(config.DATA_DIR),
+    shiftSplitter: threadShiftSplitter(),
     geocoder: addressTableGeocoder(db),
     photoStore: config.S3_URL
       ? s3PhotoStore(config.S3_URL, config)

@@ -8,6 +8,7 @@ import { geometry } from './geometry';
 import { organisation } from './organisation';
 import { reports } from './reports';
 import { routes } from './routes';
+import { shift } from './shift';
 import { vehicles } from './vehicles';
 import { work } from './work';
 import { zones } from './zones';
@@ -27,4 +28,5 @@ export const refusalMessages = {
   ...files,
   ...duty,
   ...custody,
+  ...shift,
 } as const;

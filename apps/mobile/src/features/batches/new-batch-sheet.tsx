@@ -1,4 +1,4 @@
-import { newBatchSchema, type BatchType } from '@fleet/domain/batch';
+import { newBatchSchema, type NewBatch } from '@fleet/domain/batch';
 import { inTreeOrder } from '@fleet/domain/unit-tree';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { Href } from 'expo-router';
@@ -26,7 +26,7 @@ import { Sheet } from '../../ui/sheet';
 import { batchHref, ConflictNotice, skippedParam } from '../../parts/work/conflict-notice';
 
 interface Props {
-  type: BatchType;
+  type: NewBatch['type'];
   vehicles: Vehicle[];
   onCreated: (batch: Href) => void;
   onClose: () => void;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../parts/connection-banner';
 import { DutySharing } from '../../parts/duty-sharing';
+import { OutageBanner } from '../../parts/outage-banner';
 import { WorkWatcher } from '../../parts/work/work-watcher';
 import { makeStyles, useIsDesk } from '../../ui/theme';
 import { Sidebar } from './sidebar';
@@ -23,6 +24,7 @@ export function AppFrame() {
       <View role="main" style={[styles.main, hasBanner && { paddingTop: top }]}>
         <View onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}>
           <ConnectionBanner />
+          <OutageBanner />
         </View>
         {/* Under a banner, the screens are already clear of the status bar. */}
         <SafeAreaProvider>

@@ -17,9 +17,11 @@ import Route from 'lucide-react-native/icons/route';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Scooter from 'lucide-react-native/icons/scooter';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Split from 'lucide-react-native/icons/split';
 import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import Workflow from 'lucide-react-native/icons/workflow';
 import type { ComponentType } from 'react';
 import { QueueCount } from '../../parts/queue-count';
 import { MyTaskCount, UnreadCount } from '../../parts/work/counts';
@@ -49,6 +51,7 @@ const groupNames = ['work', 'manage', 'personal'] as const;
 /** On a phone, these are under More. */
 const groups: Record<(typeof groupNames)[number], readonly Section[]> = {
   work: [
+    { href: '/shift', label: 'common.section.shift', icon: Split, roles: leaders },
     { href: '/van', label: 'common.section.van', icon: Truck },
     { href: '/batches', label: 'common.section.batches', icon: Boxes },
     { href: '/follow-up', label: 'common.section.followUp', icon: ClipboardCheck, roles: leaders },
@@ -58,6 +61,7 @@ const groups: Record<(typeof groupNames)[number], readonly Section[]> = {
     { href: '/files', label: 'common.section.exports', icon: FileSpreadsheet, roles: ['operator'] },
   ],
   manage: [
+    { href: '/rules', label: 'common.section.rules', icon: Workflow, roles: leaders },
     { href: '/zones', label: 'common.section.zones', icon: LandPlot, roles: leaders },
     { href: '/units', label: 'common.section.units', icon: Network, roles: leaders },
     { href: '/admin/staff', label: 'common.section.staff', icon: UsersRound, roles: leaders },

@@ -1,16 +1,21 @@
 import type { Position } from '@fleet/domain/geo';
+import { canLead } from '@fleet/domain/staff';
+import { useRouter } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Radar from 'lucide-react-native/icons/radar';
+import Split from 'lucide-react-native/icons/split';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useMe } from '../../data/me';
 import { useMyPosition } from '../../data/use-my-position';
 import { LocationNotice } from '../../parts/location-notice';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
+import { Inline } from '../../ui/stack';
 import { makeStyles, radius, space, useIsDesk } from '../../ui/theme';
 import { useFloating } from './use-floating';
 
@@ -25,6 +30,8 @@ interface Props {
 /** The keys under the thumb, and the reason when two of them cannot be used. */
 export function MapKeys({ isFindingNearest, onNearest, onShowMe, onZoom, onList }: Props) {
   const { t } = useTranslation();
+  const router = useRouter();
+  const isLead = canLead(useMe());
   const styles = useStyles();
   const isDesk = useIsDesk();
   const { status, position } = useMyPosition();
@@ -48,16 +55,27 @@ export function MapKeys({ isFindingNearest, onNearest, onShowMe, onZoom, onList 
         disabled={!position}
         onPress={withPosition(onShowMe)}
       />
-      <Seat>
-        <Button
-          kind="trigger"
-          label={t('map.nearest')}
-          icon={Radar}
-          busy={isFindingNearest || status === 'locating'}
-          disabled={!position}
-          onPress={withPosition(onNearest)}
-        />
-      </Seat>
+      <Inline wrap align="flex-end" justify="flex-end">
+        {isLead && (
+          <Seat>
+            <Button
+              label={t('common.section.shift')}
+              icon={Split}
+              onPress={() => router.push('/shift')}
+            />
+          </Seat>
+        )}
+        <Seat>
+          <Button
+            kind="trigger"
+            label={t('map.nearest')}
+            icon={Radar}
+            busy={isFindingNearest || status === 'locating'}
+            disabled={!position}
+            onPress={withPosition(onNearest)}
+          />
+        </Seat>
+      </Inline>
       <View style={styles.notice}>
         <LocationNotice />
       </View>

@@ -14,7 +14,9 @@ import { refusals } from './refusals';
 import { registry } from './registry';
 import { reports } from './reports';
 import { route } from './route';
+import { rules } from './rules';
 import { scan } from './scan';
+import { shift } from './shift';
 import { staff } from './staff';
 import { stats } from './stats';
 import { tasks } from './tasks';
@@ -40,7 +42,9 @@ export const en = {
   registry,
   reports,
   route,
+  rules,
   scan,
+  shift,
   staff,
   stats,
   tasks,

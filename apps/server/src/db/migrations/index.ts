@@ -9,6 +9,7 @@ import { commands } from './08-commands';
 import { routes } from './09-routes';
 import { duty } from './10-duty';
 import { fieldWork } from './11-field-work';
+import { shift } from './12-shift';
 import { commandTries } from './13-command-tries';
 
 /** Run in order of name. A released migration is never edited: add a new one. */
@@ -24,5 +25,6 @@ export const migrations = {
   '09-routes': routes,
   '10-duty': duty,
   '11-field-work': fieldWork,
+  '12-shift': shift,
   '13-command-tries': commandTries,
 };

@@ -6,6 +6,7 @@ import type { FieldWorkTables } from './field-work';
 import type { OrganisationTables } from './organisation';
 import type { ReportsTables } from './reports';
 import type { RoutesTables } from './routes';
+import type { ShiftTables } from './shift';
 import type { TelemetryTables } from './telemetry';
 import type { VehiclesTables } from './vehicles';
 import type { WorkTables } from './work';
@@ -20,6 +21,7 @@ export interface Tables
     OrganisationTables,
     ReportsTables,
     RoutesTables,
+    ShiftTables,
     TelemetryTables,
     VehiclesTables,
     WorkTables {}

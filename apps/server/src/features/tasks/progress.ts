@@ -18,6 +18,7 @@ import type { Database } from '../../db/connect';
 import { selectBatches, selectItems } from '../batches/queries';
 import { performNotifying, type Notify } from '../notifications/notifying';
 import { markFound } from '../searches/close-searches';
+import { reopenIfSelfClosed } from '../rules/reopen';
 import { changeStatusOf } from '../status/change-status';
 import { recordSwap } from '../swaps/verify';
 import { closeTasks } from './close-tasks';
@@ -32,10 +33,10 @@ interface Doing {
 
 export function updateTask(actor: Actor, app: App, input: TaskUpdate & ActionEnvelope) {
   return performNotifying(actor, app, input, async (tx, doneAt, notify) => {
-    const task = await lockTask(tx, input.id, latelyInScope(actor, app));
-    return task
-      ? advance(actor, app, tx, task, input.status, { doneAt, notify })
-      : refuse('notFound');
+    const locked = await lockTask(tx, input.id, latelyInScope(actor, app));
+    if (!locked) return refuse('notFound');
+    const task = await reopenIfSelfClosed(tx, locked);
+    return advance(actor, app, tx, task, input.status, { doneAt, notify });
   });
 }
 

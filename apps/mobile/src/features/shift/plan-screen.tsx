@@ -1,0 +1,111 @@
+import type { ShiftPlan, ShiftStop } from '@fleet/domain/shift';
+import { useRouter } from 'expo-router';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useClient } from '../../data/root';
+import { useSave } from '../../data/use-save';
+import { MapWithPane } from '../../map/map-with-pane';
+import type { Outputs } from '../../sync/api';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Inline } from '../../ui/stack';
+import { space } from '../../ui/theme';
+import { toast } from '../../ui/toast';
+import { useConfirmDiscard, useDiscardGuard } from '../../ui/use-discard-guard';
+import { CrewCard } from './crew-card';
+import { publicationOf } from './draft';
+import { LeftOut } from './left-out';
+import { MoveSheet } from './move-sheet';
+import { PlanMap } from './plan-map';
+import { useDraft } from './use-draft';
+
+export function PlanScreen({ plan, onChange }: { plan: ShiftPlan; onChange: () => void }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { api } = useClient();
+  const { draft, move } = useDraft(plan);
+  const [openedId, setOpenedId] = useState<string>();
+  const [chosen, choose] = useState<ShiftStop>();
+  const confirmDiscard = useConfirmDiscard();
+  const leave = useDiscardGuard(draft.isEdited);
+  const { save, attempt } = useSave('batches', () => leave(() => router.replace('/batches')));
+
+  const toggle = (staffId: string) => setOpenedId(staffId === openedId ? undefined : staffId);
+  const stopCount = draft.routes.flatMap(({ stops }) => stops).length;
+
+  function tell({ taskCount, passedOverCount }: Outputs['shift']['publish']) {
+    toast.done(t('shift.published', { count: taskCount }));
+    if (passedOverCount) toast.info(t('shift.passedOver', { count: passedOverCount }));
+  }
+
+  const keys = (
+    <>
+      {attempt.problem && <Banner tone="danger" message={attempt.problem} />}
+      <Inline align="stretch">
+        <Button
+          label={t('shift.change')}
+          onPress={() => (draft.isEdited ? confirmDiscard(onChange) : onChange())}
+        />
+        <Button
+          grow
+          kind="trigger"
+          icon={Send}
+          label={t('shift.publish')}
+          busy={attempt.busy}
+          disabled={stopCount === 0}
+          onPress={() => save(tell, () => api.shift.publish.mutate(publicationOf(draft)))}
+        />
+      </Inline>
+    </>
+  );
+  const frame = {
+    title: t('shift.review'),
+    subtitle: t('shift.stops', { count: stopCount }),
+    footer: keys,
+  };
+
+  if (draft.routes.length === 0) {
+    return (
+      <Screen {...frame}>
+        <Banner tone="caution" message={t('shift.nothingReachable')} />
+        <LeftOut plan={draft} onChoose={choose} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...frame} scroll={false} width="full">
+      <MapWithPane
+        map={<PlanMap draft={draft} openedId={openedId} onOpen={toggle} onChoose={choose} />}
+      >
+        <ScrollView contentContainerStyle={styles.list}>
+          {draft.waiting.length > 0 && (
+            <Banner
+              tone="caution"
+              title={t('shift.waiting', { count: draft.waiting.length })}
+              message={draft.isEdited ? undefined : t('shift.waitingHint')}
+            />
+          )}
+          {draft.routes.map((route, crew) => (
+            <CrewCard
+              key={route.staffId}
+              route={route}
+              crew={crew}
+              isOpen={route.staffId === openedId}
+              onPress={() => toggle(route.staffId)}
+              onChoose={choose}
+            />
+          ))}
+          <LeftOut plan={draft} onChoose={choose} />
+        </ScrollView>
+      </MapWithPane>
+      {chosen && (
+        <MoveSheet plan={draft} stop={chosen} onMove={move} onClose={() => choose(undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.sm, padding: space.lg } });

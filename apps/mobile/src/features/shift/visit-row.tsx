@@ -1,0 +1,24 @@
+import type { Visit } from '@fleet/domain/shift';
+import { useTranslation } from 'react-i18next';
+import { useVehicle } from '../../data/fleet';
+import { BatteryBadge } from '../../ui/battery-badge';
+import { Row, type RowProps } from '../../ui/row';
+
+interface Props extends Pick<RowProps, 'leading' | 'onPress'> {
+  visit: Visit;
+  detail?: string;
+}
+
+export function VisitRow({ visit: { vehicleId, qrCode, tasks }, detail, ...row }: Props) {
+  const { t } = useTranslation();
+  const vehicle = useVehicle(vehicleId);
+  const work = tasks.map(({ type }) => t(`tasks.type.${type}`));
+  return (
+    <Row
+      title={qrCode}
+      subtitle={[...work, detail].filter(Boolean).join(' · ')}
+      trailing={vehicle && <BatteryBadge percent={vehicle.batteryPct} />}
+      {...row}
+    />
+  );
+}

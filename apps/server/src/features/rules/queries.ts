@@ -1,0 +1,54 @@
+import type { TaskType } from '@fleet/domain/task';
+import { usualThreshold } from '@fleet/domain/work-rule';
+import { subHours } from 'date-fns/subHours';
+import { sql } from 'kysely';
+import type { Database } from '../../db/connect';
+import { causeOf } from './causes';
+
+/** One type of rule at one moment, in every unit or in one. */
+export interface Turn {
+  type: TaskType;
+  now: Date;
+  unitId?: string;
+}
+
+export function vehiclesInService(db: Database) {
+  return db
+    .selectFrom('vehicleStates')
+    .innerJoin('vehicles', 'vehicles.id', 'vehicleStates.vehicleId')
+    .where('vehicles.retiredAt', 'is', null);
+}
+
+/** The vehicles, each with the rule of the unit that it is now in, and that rule's cause. */
+export function underRule(db: Database, { type, now, unitId }: Turn) {
+  const vehicles = vehiclesInService(db)
+    .leftJoin('workRules', (join) =>
+      join.onRef('workRules.unitId', '=', 'vehicleStates.unitId').on('workRules.type', '=', type),
+    )
+    .where((eb) => eb.and({ 'vehicleStates.unitId': unitId }));
+  const threshold = sql<number>`coalesce(work_rules.threshold, ${usualThreshold(type)})`;
+  return { vehicles, ...causeOf(type, threshold, now) };
+}
+
+/** Longer than a shift, and short enough that the work is back for the next day's plan. */
+const restHours = 20;
+
+/**
+ * A condition on `tasks`. Once a person has finished, skipped or cancelled a task, its rule leaves
+ * the vehicle alone: until the rest is over, or until the cause has gone and come back.
+ */
+export function restsItsRule({ type, now }: Turn) {
+  return sql<boolean>`(
+    tasks.type = ${type} and tasks.closed_by is not null and not tasks.cause_ended
+    and tasks.closed_at > ${subHours(now, restHours)}
+  )`;
+}
+
+/** A condition on `vehicleStates`. */
+export function lacksTask(turn: Turn) {
+  const tasks = sql`select from tasks where tasks.vehicle_id = vehicle_states.vehicle_id`;
+  return sql<boolean>`(
+    not exists (${tasks} and tasks.type = ${turn.type} and tasks.closed_at is null)
+    and not exists (${tasks} and ${restsItsRule(turn)})
+  )`;
+}
