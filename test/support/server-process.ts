@@ -12,11 +12,14 @@ const nodeArguments = (entryPoint: string) => ['--import', 'tsx', `apps/server/s
  * Runs the production entry point in a process of its own, and waits until it answers. Pass one
  * process's `env` to the next to restart it, or that with `PORT: ''` for a second server beside it.
  */
-export async function startServerProcess(settings: Record<string, string> = {}) {
+export async function startServerProcess(
+  settings: Record<string, string> = {},
+  program = nodeArguments('main.ts'),
+) {
   const PORT = settings.PORT || String(await freePort(0, '127.0.0.1'));
   const env = await testEnv({ PUBLIC_URL: `http://localhost:${PORT}`, ...settings, PORT });
   const url = `http://127.0.0.1:${PORT}`;
-  const child = spawn(process.execPath, nodeArguments('main.ts'), {
+  const child = spawn(process.execPath, program, {
     env: { ...process.env, ...env },
   });
   const closed = once(child, 'close');
