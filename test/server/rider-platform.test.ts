@@ -1,6 +1,7 @@
+import { deliverStatusEvents } from '@fleet/server/features/rider-platform/delivery-sweep';
 import { claimEvents } from '@fleet/server/features/rider-platform/outbox';
 import { reviewRecording } from '@fleet/server/features/rider-platform/recording';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { crewOf } from '../support/crew';
 import { iotPlatform } from '../support/iot-platform';
 import { fileReport } from '../support/photos';
@@ -130,6 +131,18 @@ test('a new platform is told what is blocked, and a dead server’s event is tak
   await expect
     .poll(() => riders.received)
     .toMatchObject([{ webhookId: `msg_${claimed.id}`, status: 'in_maintenance', sequence: 1 }]);
+});
+
+test('a dead platform gets five requests a second, however many events wait', async ({ server }) => {
+  const { zone } = await server.seed.district();
+  for (let n = 0; n < 40; n++) await server.seed.vehicle(zone, { status: 'to_collect' });
+  const tell = vi.fn().mockRejectedValue(new Error('Down'));
+  const app = { ...server.app, riderPlatform: { tell } };
+  await reviewRecording.run(app);
+  server.clock.advance({ seconds: 1 });
+
+  const restMs = await deliverStatusEvents.run(app);
+  expect([tell.mock.calls.length, restMs]).toEqual([32, 6400]);
 });
 
 test('recording ends once no server has had the address for two days', async ({ server }) => {

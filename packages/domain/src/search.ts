@@ -16,11 +16,14 @@ export const searchSchema = z.object({
 });
 export type Search = z.infer<typeof searchSchema>;
 
+/** Its position is where the person stood, if their phone knew. */
 export interface FailedSearch extends MaybePosition {
   id: string;
   staffName: string;
   at: string;
   address: string | null;
+  /** How far they stood from where the vehicle was said to be. */
+  fromPinM: number | null;
 }
 
 /** A vehicle with the searches that have failed since it last turned up, newest first. */

@@ -49,11 +49,8 @@ export function judgeSwap({ doneAt, startPct, reports }: Evidence) {
   return { fromPct, toPct, verifiedAt: null, isFinal };
 }
 
-export function swapState(
-  { doneAt, verifiedAt }: { doneAt: string; verifiedAt: string | null },
-  nowMs: number,
-): SwapState {
-  if (verifiedAt !== null) return 'verified';
+export function swapState(doneAt: string, isVerified: boolean, nowMs: number): SwapState {
+  if (isVerified) return 'verified';
   const isFresh = nowMs - Date.parse(doneAt) < minutesToMilliseconds(swapWaitMinutes);
   return isFresh ? 'waiting' : 'unverified';
 }

@@ -14,10 +14,12 @@ export function useSearchText() {
   const { t } = useTranslation();
   const format = useFormat();
   const nowMs = useNow();
-  return ({ staffName: name, at, address }: FailedSearch) =>
-    [t('followUp.search.byWhom', { name, ago: format.ago(at, nowMs) }), address]
-      .filter(Boolean)
-      .join(' · ');
+  return ({ staffName: name, at, address, fromPinM }: FailedSearch) => {
+    const fromPin =
+      fromPinM !== null && t('followUp.search.fromPin', { distance: format.distance(fromPinM) });
+    const who = t('followUp.search.byWhom', { name, ago: format.ago(at, nowMs) });
+    return [who, address, fromPin].filter(Boolean).join(' · ');
+  };
 }
 
 function useLook(vehicleId: string) {

@@ -45,6 +45,7 @@ export const followUp = {
     notFound: 'Not found',
     found: 'Found it',
     byWhom: '{{name}} looked {{ago}}',
+    fromPin: '{{distance}} from its pin',
     cannotFind: 'I cannot find it',
     ask: 'Cannot find {{code}}?',
     log: 'Log the search',

@@ -1,4 +1,5 @@
 import type { ActionEnvelope } from '@fleet/domain/action';
+import { distanceM, hasPosition } from '@fleet/domain/geo';
 import { refuse } from '@fleet/domain/refusal';
 import type { Search, SoughtVehicle } from '@fleet/domain/search';
 import type { App } from '../../app';
@@ -31,11 +32,10 @@ export async function logSearch(actor: Actor, app: App, search: Search & ActionE
     // A search of a place that it has just left must not add up with this one.
     await followSignal(app, tx, vehicle, notify);
     const { unitId } = vehicle;
-    const { lat, lon } = place ?? vehicle;
     const { lat: shownLat, lon: shownLon } = shownAt ?? vehicle;
     // No wonder that it was gone, if a colleague has it.
     const closedAt = vehicle.status === 'collected' ? now : null;
-    const where = { unitId, lat, lon, address, shownLat, shownLon };
+    const where = { unitId, ...position, address, shownLat, shownLon };
     await tx
       .insertInto('failedSearches')
       .values({ vehicleId, staffId: actor.id, at, closedAt, ...where })
@@ -53,7 +53,7 @@ export async function listSought(actor: Actor, { db }: App): Promise<SoughtVehic
     .innerJoin('staff', 'staff.id', 'search.staffId')
     .clearSelect()
     .select(['search.id', 'search.vehicleId', 'qrCode', 'displayName as staffName'])
-    .select(['search.at', 'search.lat', 'search.lon', 'search.address'])
+    .select(['search.at', 'search.lat', 'search.lon', 'search.address', 'shownLat', 'shownLon'])
     .select((eb) =>
       eb('vehicles.id', 'in', eb.selectFrom('missingVehicles').select('missingVehicles.vehicleId'))
         .$castTo<boolean>()
@@ -66,9 +66,11 @@ export async function listSought(actor: Actor, { db }: App): Promise<SoughtVehic
     .execute();
 
   const sought = new Map<string, SoughtVehicle>();
-  for (const { vehicleId, qrCode, missing, ...search } of rows) {
+  for (const { vehicleId, qrCode, missing, shownLat, shownLon, ...search } of rows) {
+    const pin = { lat: shownLat, lon: shownLon };
+    const fromPinM = hasPosition(search) && hasPosition(pin) ? distanceM(search, pin) : null;
     const vehicle = sought.get(vehicleId) ?? { vehicleId, qrCode, missing, searches: [] };
-    vehicle.searches.push(search);
+    vehicle.searches.push({ ...search, fromPinM });
     sought.set(vehicleId, vehicle);
   }
   return [...sought.values()];

@@ -33,5 +33,5 @@ export async function listSwaps(
     ofLast(unverifiedForDays).where('verifiedAt', 'is', null).execute(),
     ofLast(1).where('verifiedAt', 'is not', null).execute(),
   ]);
-  return kinds.flat().map((swap) => ({ ...swap, state: swapState(swap, now.getTime()) }));
+  return kinds.flat().map(({ verifiedAt, ...swap }) => ({ ...swap, state: swapState(swap.doneAt, verifiedAt !== null, now.getTime()) }));
 }
