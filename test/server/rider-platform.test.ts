@@ -133,7 +133,9 @@ test('a new platform is told what is blocked, and a dead server’s event is tak
     .toMatchObject([{ webhookId: `msg_${claimed.id}`, status: 'in_maintenance', sequence: 1 }]);
 });
 
-test('a dead platform gets five requests a second, however many events wait', async ({ server }) => {
+test('a dead platform gets five requests a second, however many events wait', async ({
+  server,
+}) => {
   const { zone } = await server.seed.district();
   for (let n = 0; n < 40; n++) await server.seed.vehicle(zone, { status: 'to_collect' });
   const tell = vi.fn().mockRejectedValue(new Error('Down'));

@@ -22,7 +22,11 @@ test('two failed searches mark a vehicle missing, until it reports from a new pl
   await search(omar, v1, first);
   await search(omar, v1, first);
   expect(await sought(pia)).toMatchObject([
-    { qrCode: 'V1', missing: false, searches: [{ staffName: 'Omar', ...first.position, fromPinM: expect.closeTo(20, 0) }] },
+    {
+      qrCode: 'V1',
+      missing: false,
+      searches: [{ staffName: 'Omar', ...first.position, fromPinM: expect.closeTo(20, 0) }],
+    },
   ]);
 
   await search(pia, v1);

@@ -1,3 +1,4 @@
+import { swapState } from '@fleet/domain/swap';
 import {
   isOpen,
   isOverdue,
@@ -82,16 +83,17 @@ const statusTones: Record<TaskStatus, Tone> = {
 export function TaskStatusBadge({ task: { status, closedAt, swapVerified } }: { task: Task }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const nowMs = useNow();
   const label =
     status === 'done' && closedAt
       ? t('tasks.due.doneAt', { time: format.time(closedAt) })
       : t(`tasks.status.${status}`);
   const badge = <Badge tone={statusTones[status]} label={label} />;
-  if (typeof swapVerified !== 'boolean') return badge;
+  if (typeof swapVerified !== 'boolean' || !closedAt) return badge;
   return (
     <Inline wrap gap="xs" style={{ flexShrink: 1 }}>
       {badge}
-      <SwapBadge state={swapVerified ? 'verified' : 'unverified'} />
+      <SwapBadge state={swapState(closedAt, swapVerified, nowMs)} />
     </Inline>
   );
 }

@@ -33,5 +33,10 @@ export async function listSwaps(
     ofLast(unverifiedForDays).where('verifiedAt', 'is', null).execute(),
     ofLast(1).where('verifiedAt', 'is not', null).execute(),
   ]);
-  return kinds.flat().map(({ verifiedAt, ...swap }) => ({ ...swap, state: swapState(swap.doneAt, verifiedAt !== null, now.getTime()) }));
+  return kinds
+    .flat()
+    .map(({ verifiedAt, ...swap }) => ({
+      ...swap,
+      state: swapState(swap.doneAt, verifiedAt !== null, now.getTime()),
+    }));
 }
