@@ -2,7 +2,7 @@ import type { Position as Vertex } from 'geojson';
 import { at } from './at';
 import type { Position } from './geo';
 import type { ZoneGeometry } from './zone';
-import { polygonsOf } from './zone-geometry';
+import { ownStretches } from './zone-change';
 import { boundsOfEdge, edgesOf, indexOf, type Edge } from './zone-edges';
 
 /**
@@ -10,20 +10,22 @@ import { boundsOfEdge, edgesOf, indexOf, type Edge } from './zone-edges';
  * be, so that an imported boundary with a flaw can still be edited elsewhere.
  */
 export function findCrossing(geometry: ZoneGeometry, before?: ZoneGeometry): Position | undefined {
-  const oldEdges = new Set(before && polygonsOf(before).flat().flatMap(edgesOf).map(String));
-  for (const ring of polygonsOf(geometry).flat()) {
-    const crossing = crossingOf(ring, (edge) => !oldEdges.has(String(edge)));
+  const replaced = before ? ownStretches(before, geometry) : [];
+  const oldEdges = new Set(replaced.flatMap(({ stretch }) => edgesOf(stretch)).map(String));
+  for (const { ring, stretch } of ownStretches(geometry, before)) {
+    const newEdges = edgesOf(stretch).filter((edge) => !oldEdges.has(String(edge)));
+    const crossing = crossingOf(ring, newEdges);
     if (crossing) return crossing;
   }
   return undefined;
 }
 
 /** Turf's `kinks` tries every pair of edges, which takes seconds for a city's boundary. */
-function crossingOf(ring: Vertex[], isNew: (edge: Edge) => boolean): Position | undefined {
+function crossingOf(ring: Vertex[], newEdges: Edge[]): Position | undefined {
   const edges = edgesOf(ring);
   if (edges.length < 4) return undefined;
   const index = indexOf(edges.map(boundsOfEdge));
-  for (const edge of edges.filter(isNew)) {
+  for (const edge of newEdges) {
     for (const near of index.search(...boundsOfEdge(edge))) {
       const crossing = whereCrosses(edge, at(edges, near));
       if (crossing) return crossing;

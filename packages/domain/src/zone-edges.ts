@@ -1,3 +1,4 @@
+import { bbox } from '@turf/bbox';
 import Flatbush from 'flatbush';
 import type { Position as Vertex } from 'geojson';
 import type { Bounds } from './geo';
@@ -10,6 +11,11 @@ export function edgesOf(ring: Vertex[]): Edge[] {
 
 export function boundsOfEdge([lon1, lat1, lon2, lat2]: Edge): Bounds {
   return [Math.min(lon1, lon2), Math.min(lat1, lat2), Math.max(lon1, lon2), Math.max(lat1, lat2)];
+}
+
+/** With no lines, a box that overlaps nothing. */
+export function boundsOfLines(coordinates: Vertex[][]): Bounds {
+  return bbox({ type: 'MultiLineString', coordinates }) as Bounds;
 }
 
 /** Where an edge passes a latitude. A corner right on it counts for one of its two edges. */
@@ -34,4 +40,25 @@ export function sideBySidePairs(edges: Edge[]): number {
     while ((norths[ended] ?? Infinity) < south) ended++;
     return pairs + begun - ended;
   }, 0);
+}
+
+/** Sorts edges into bands of latitude. A band holds all that pass a latitude in it, and few others. */
+export function byLatitude<Item>(items: Item[], edgeOf: (item: Item) => Edge) {
+  let [south, north, totalRise] = [Infinity, -Infinity, 0];
+  for (const [, lat1, , lat2] of items.map(edgeOf)) {
+    south = Math.min(south, lat1, lat2);
+    north = Math.max(north, lat1, lat2);
+    totalRise += Math.abs(lat2 - lat1);
+  }
+  // No lower than the mean edge, so that the bands hold each about twice, whatever the shape.
+  const bandHeight = Math.max(totalRise, north - south) / items.length || 1;
+  const bandOf = (lat: number) => Math.floor((lat - south) / bandHeight);
+
+  const bands = Array.from({ length: bandOf(north) + 1 }, (): Item[] => []);
+  for (const item of items) {
+    const [, lat1, , lat2] = edgeOf(item);
+    const last = bandOf(Math.max(lat1, lat2));
+    for (let band = bandOf(Math.min(lat1, lat2)); band <= last; band++) bands[band]?.push(item);
+  }
+  return (lat: number) => bands[bandOf(lat)] ?? [];
 }

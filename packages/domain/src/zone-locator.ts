@@ -1,8 +1,8 @@
 import { area } from '@turf/area';
 import type { Position as Vertex } from 'geojson';
-import type { Bounds, Position } from './geo';
+import type { Position } from './geo';
 import type { Zone } from './zone';
-import { boundsOfEdge, edgesOf, indexOf, lonAt, type Edge } from './zone-edges';
+import { boundsOfLines, byLatitude, edgesOf, indexOf, lonAt, type Edge } from './zone-edges';
 import { polygonsOf } from './zone-geometry';
 
 export type ZoneLocator<Found> = (position: Position) => Found | undefined;
@@ -32,16 +32,15 @@ export function zoneLocator<Found extends Pick<Zone, 'id' | 'geometry'>>(
  * Turf tries every edge. With an index of edges, a city's boundary costs little more than a square.
  */
 function outline(rings: Vertex[][]) {
-  const edges = rings.flatMap(edgesOf);
-  const index = indexOf(edges.map(boundsOfEdge));
-  const bounds: Bounds = [index.minX, index.minY, index.maxX, index.maxY];
-  const contains = ({ lon, lat }: Position) =>
-    index.search(lon, lat, Infinity, lat, (n) => crossesRay(edges[n] as Edge, lon, lat)).length %
-      2 ===
-    1;
-  return { bounds, contains };
-}
-
-function crossesRay(edge: Edge, lon: number, lat: number): boolean {
-  return lon < (lonAt(edge, lat) ?? -Infinity);
+  let edgesNear: ((lat: number) => Edge[]) | undefined;
+  function contains({ lon, lat }: Position): boolean {
+    // Indexed on first use, because the edit of one zone asks about few of the others.
+    edgesNear ??= byLatitude(rings.flatMap(edgesOf), (edge) => edge);
+    let isInside = false;
+    for (const edge of edgesNear(lat)) {
+      if (lon < (lonAt(edge, lat) ?? -Infinity)) isInside = !isInside;
+    }
+    return isInside;
+  }
+  return { bounds: boundsOfLines(rings), contains };
 }

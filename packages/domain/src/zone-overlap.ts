@@ -1,8 +1,9 @@
 import { area } from '@turf/area';
-import { bbox } from '@turf/bbox';
 import { at } from './at';
+import { isWithin, type Bounds } from './geo';
 import type { ZoneGeometry } from './zone';
-import { boundsOfEdge, edgesOf, indexOf, lonAt } from './zone-edges';
+import { ownStretches } from './zone-change';
+import { boundsOfLines, byLatitude, edgesOf, lonAt } from './zone-edges';
 import { polygonsOf } from './zone-geometry';
 
 /** Neighbours that share a border overlap by rounding errors. */
@@ -20,20 +21,15 @@ type Shapes = Record<'other' | 'after', ZoneGeometry> & { before: ZoneGeometry |
  * `intersect` takes seconds on city boundaries, and ignores a hole that reaches outside its ring.
  */
 export function encroaches(other: ZoneGeometry, after: ZoneGeometry, before?: ZoneGeometry) {
-  const [a, b] = [bbox(other), bbox(after)];
-  const [south, north] = [Math.max(a[1], b[1]), Math.min(a[3], b[3])];
-  if (south >= north || a[0] >= b[2] || b[0] >= a[2]) return false;
-
-  const shapes = {
-    other,
-    after,
-    before: before && startsWinning(other, after, before) ? undefined : before,
-  };
+  const startsWinning = before && area(after) <= area(other) && area(other) < area(before);
+  const shapes = { other, after, before: startsWinning ? undefined : before };
+  const box = whereCoverMayGrow(shapes);
+  if (!box) return false;
   const widthAt = newCoverAlongParallels(shapes);
 
   let coveredM2 = 0;
-  let from = south;
-  for (const to of stripEnds(shapes, south, north)) {
+  let [, from] = box;
+  for (const to of stripEnds(shapes, box)) {
     const lat = (from + to) / 2;
     coveredM2 +=
       widthAt(lat) * Math.cos((lat * Math.PI) / 180) * (to - from) * metresPerDegree ** 2;
@@ -49,12 +45,24 @@ function startsWinning(other: ZoneGeometry, after: ZoneGeometry, before: ZoneGeo
   return afterM2 < beforeM2 && beforeM2 > otherM2 - sliverM2 && afterM2 < otherM2 + sliverM2;
 }
 
+function whereCoverMayGrow({ other, after, before }: Shapes): Bounds | undefined {
+  const moved = [...ownStretches(after, before), ...(before ? ownStretches(before, after) : [])];
+  const a = boundsOfLines(moved.map(({ stretch }) => stretch));
+  const b = boundsOfLines(polygonsOf(other).flat());
+  const [west, south] = [Math.max(a[0], b[0]), Math.max(a[1], b[1])];
+  const [east, north] = [Math.min(a[2], b[2]), Math.min(a[3], b[3])];
+  return west < east && south < north ? [west, south, east, north] : undefined;
+}
+
 /** A strip ends at every corner, so that no part of a shape can lie between two of them. */
-function stripEnds({ other, after }: Shapes, south: number, north: number): number[] {
-  const corners = [other, after].flatMap((shape) => polygonsOf(shape).flat(2));
+function stripEnds({ other, after }: Shapes, box: Bounds): number[] {
+  const [, south, , north] = box;
+  const corners = [other, after]
+    .flatMap((shape) => polygonsOf(shape).flat(2))
+    .map((corner) => ({ lon: at(corner, 0), lat: at(corner, 1) }));
   const step = (north - south) / leastStrips;
   const lats = new Set([
-    ...corners.map((corner) => at(corner, 1)),
+    ...corners.filter((corner) => isWithin(box, corner)).map(({ lat }) => lat),
     ...Array.from({ length: leastStrips }, (_, n) => north - n * step),
   ]);
   return [...lats].filter((lat) => lat > south && lat <= north).sort((a, b) => a - b);
@@ -67,11 +75,10 @@ function newCoverAlongParallels(shapes: Shapes) {
       rings.flatMap(edgesOf).map((edge) => ({ shape, part, edge })),
     ),
   );
-  const index = indexOf(edges.map(({ edge }) => boundsOfEdge(edge)));
+  const edgesNear = byLatitude(edges, ({ edge }) => edge);
 
   return (lat: number) => {
-    const borders = index.search(-180, lat, 180, lat).flatMap((found) => {
-      const { shape, part, edge } = at(edges, found);
+    const borders = edgesNear(lat).flatMap(({ shape, part, edge }) => {
       const lon = lonAt(edge, lat);
       return lon === undefined ? [] : { shape, part, lon };
     });
