@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './tables/index';
@@ -7,6 +7,12 @@ import type { Tables } from './tables/index';
 export type Database = Kysely<Tables>;
 
 type Log = Pick<Logger, 'warn'>;
+
+/**
+ * PostgreSQL's defaults suit long reports from spinning disks. With them it reads the whole fleet
+ * rather than look 500 vehicles up, and compiles queries for longer than they would run.
+ */
+const plannerSettings = CompiledQuery.raw('set random_page_cost = 1.1; set jit = off');
 
 export function openPool(settings: pg.PoolConfig, log: Log): pg.Pool {
   // Without these listeners, a connection that PostgreSQL drops would crash the process.
@@ -23,7 +29,12 @@ export function connect(database: string | pg.PoolConfig, log: Log): Database {
   const pool = openPool({ ...settings, types }, log);
 
   return new Kysely({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool,
+      async onCreateConnection(connection) {
+        await connection.executeQuery(plannerSettings);
+      },
+    }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
