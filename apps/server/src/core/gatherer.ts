@@ -1,3 +1,6 @@
+/** Few enough that a turn never holds up the event loop. */
+const idsPerTurn = 2000;
+
 /** Runs one job at a time over a set of ids. Ids added while it runs form the next turn. */
 export class Gatherer {
   private waiting = new Set<string>();
@@ -19,8 +22,11 @@ export class Gatherer {
 
   private async drain(): Promise<void> {
     while (this.waiting.size) {
-      const ids = this.waiting;
-      this.waiting = new Set();
+      const ids = new Set<string>();
+      for (const id of this.waiting) {
+        this.waiting.delete(id);
+        if (ids.add(id).size === idsPerTurn) break;
+      }
       await this.job(ids).catch(this.onFault);
     }
     this.running = undefined;

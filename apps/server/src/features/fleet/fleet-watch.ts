@@ -108,7 +108,10 @@ export class FleetWatch {
   }
 
   private update(vehicle: Vehicle): void {
-    if (seesVehicle(this.actor, vehicle)) this.updates.set(vehicle.id, vehicle);
+    if (!seesVehicle(this.actor, vehicle)) return;
+    // A digest takes a moment to reach every watch, so a newer copy may be waiting.
+    const waiting = this.updates.get(vehicle.id);
+    if (!waiting || waiting.version < vehicle.version) this.updates.set(vehicle.id, vehicle);
   }
 
   private replace(id: string, vehicle: Vehicle | undefined): void {

@@ -1,32 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { updateSuffices } from '@fleet/domain/fleet-feed';
-import { rangeKm, type Vehicle } from '@fleet/domain/vehicle';
+import type { Vehicle } from '@fleet/domain/vehicle';
 import type { App } from '../../app';
 import { telemetryChannel } from '../../core/change-listener';
 import { inNoticeSizes, notify } from '../../core/changes';
 import { Gatherer } from '../../core/gatherer';
 import { anyOf } from '../../db/any-of';
-import { selectVehicles, toVehicle } from '../vehicles/queries';
+import {
+  selectVehicles,
+  toVehicle,
+  withReportedState,
+  type ReportedState,
+} from '../vehicles/queries';
 import { Digest } from './digest';
 import type { FleetWatch, VehicleChange } from './fleet-watch';
+import { storedVersions } from './stored-versions';
 
 const digestEveryMs = 60_000;
 /** Mends what a lost notice left behind, such as that of a server killed after its commit. */
 const reconcileEveryMs = 30_000;
-
-export type ReportedState = Pick<
-  Vehicle,
-  | 'id'
-  | 'version'
-  | 'status'
-  | 'batteryPct'
-  | 'lat'
-  | 'lon'
-  | 'locked'
-  | 'zoneId'
-  | 'unitId'
-  | 'lastTelemetryAt'
->;
 
 /** This server's copy of every vehicle in service. The database stays the truth. */
 export class LiveFleet {
@@ -57,7 +50,7 @@ export class LiveFleet {
     await this.reconcile();
     this.timers = [
       setInterval(reconcile, reconcileEveryMs),
-      setInterval(() => this.sendDigest(), digestEveryMs),
+      setInterval(() => void this.sendDigest(), digestEveryMs),
     ];
   }
 
@@ -88,22 +81,21 @@ export class LiveFleet {
 
   /** Reads again every vehicle whose version differs from the database's. */
   async reconcile(): Promise<void> {
-    const stale = new Set(this.byId.keys());
-    const stored = await selectVehicles(this.app.db)
-      .clearSelect()
-      .select(['vehicles.id', 'vehicleStates.version'])
-      .execute();
-    for (const { id, version } of stored) {
-      if ((this.byId.get(id)?.version ?? 0) >= version) stale.delete(id);
-      else stale.add(id);
+    for await (const page of storedVersions(this.app.db)) {
+      const stale = page.filter(({ id, version, retiredAt }) =>
+        retiredAt ? this.byId.has(id) : version > (this.byId.get(id)?.version ?? 0),
+      );
+      this.rereads.add(stale.map(({ id }) => id));
     }
-    this.rereads.add(stale);
     await this.rereads.idle();
   }
 
-  sendDigest(): void {
+  async sendDigest(): Promise<void> {
     const vehicles = this.digest.take(this.byId, this.app.clock.now());
-    for (const watch of this.watches.values()) watch.hearDigest(vehicles);
+    for (const watch of [...this.watches.values()]) {
+      watch.hearDigest(vehicles);
+      await nextTurn();
+    }
   }
 
   private async reread(ids: Set<string>): Promise<void> {
@@ -138,21 +130,4 @@ export class LiveFleet {
     const notices = inNoticeSizes(ids).map((part) => `${this.serverId},${part.join()}`);
     return notify(this.app.db, telemetryChannel, notices);
   }
-}
-
-function withReportedState(vehicle: Vehicle, state: ReportedState): Vehicle {
-  const { version, status, batteryPct, lat, lon, locked, zoneId, unitId, lastTelemetryAt } = state;
-  return {
-    ...vehicle,
-    version,
-    status,
-    batteryPct,
-    rangeKm: rangeKm(vehicle.fullRangeKm, batteryPct),
-    lat,
-    lon,
-    locked,
-    zoneId,
-    unitId,
-    lastTelemetryAt,
-  };
 }

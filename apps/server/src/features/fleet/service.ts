@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FleetMessage, Focus } from '@fleet/domain/fleet-feed';
 import { refuse } from '@fleet/domain/refusal';
 import type { App } from '../../app';
@@ -27,7 +28,11 @@ export async function* watchFleet(
       } else {
         watch = new FleetWatch(actor, app.fleet, focus);
         app.fleet.watches.set(key, watch);
-        yield* watch.snapshot();
+        for (const part of watch.snapshot()) {
+          yield part;
+          // Telemetry and other clients go on between the parts.
+          await nextTurn();
+        }
       }
     }
   } finally {

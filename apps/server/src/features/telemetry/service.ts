@@ -16,8 +16,9 @@ import {
 } from './tracked-vehicles';
 import { ZoneIndex } from './zone-index';
 
-/** From this size a group is written as two halves, so that Node and PostgreSQL work at once. */
-const halvedFromMessages = 1000;
+/** A large group is written in parts, side by side, so that Node and PostgreSQL work at once. */
+const maxParts = 4;
+const messagesPerPart = 500;
 
 /** Makes the function that commits one group of messages. It says which of them were rejected. */
 export function telemetryWriter({ db, clock, fleet, log }: App) {
@@ -34,13 +35,13 @@ export function telemetryWriter({ db, clock, fleet, log }: App) {
   }
 
   return async (group: TelemetryMessage[]): Promise<(Rejection | undefined)[]> => {
-    const commits = (group.length < halvedFromMessages ? [group] : halves(group)).map(commit);
+    const commits = partsOf(group).map(commit);
     try {
       const rejected = new Set((await Promise.all(commits)).flat());
       return group.map((message) => (rejected.has(message) ? rejectionOf(message) : undefined));
     } catch (err) {
       log.error({ err }, 'Could not store telemetry');
-      // The next group must not overtake a half that is still running.
+      // The next group must not overtake a part that is still running.
       await Promise.allSettled(commits);
       partitions.forget();
       throw err;
@@ -49,15 +50,19 @@ export function telemetryWriter({ db, clock, fleet, log }: App) {
 }
 
 /** A device's messages stay together, and in order. */
-function halves(group: TelemetryMessage[]): TelemetryMessage[][] {
-  const [left, right]: [TelemetryMessage[], TelemetryMessage[]] = [[], []];
-  const halfOf = new Map<string, TelemetryMessage[]>();
+function partsOf(group: TelemetryMessage[]): TelemetryMessage[][] {
+  if (group.length <= messagesPerPart) return [group];
+  const size = Math.max(messagesPerPart, group.length / maxParts);
+  const partOf = new Map<string, TelemetryMessage[]>();
+  let filling: TelemetryMessage[] = [];
+  const parts = [filling];
   for (const message of group) {
-    const half = halfOf.get(message.deviceId) ?? (left.length > right.length ? right : left);
-    halfOf.set(message.deviceId, half);
-    half.push(message);
+    const part = partOf.get(message.deviceId) ?? filling;
+    partOf.set(message.deviceId, part);
+    part.push(message);
+    if (filling.length >= size) parts.push((filling = []));
   }
-  return [left, right].filter((half) => half.length > 0);
+  return parts.filter((part) => part.length > 0);
 }
 
 function rejectionOf(message: TelemetryMessage): Rejection {

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import { columnOf, instantsOf } from '../../db/column-of';
 import type { Database } from '../../db/connect';
-import type { ReportedState } from '../fleet/live-fleet';
+import type { ReportedState } from '../vehicles/queries';
 
 export interface Tracked {
   id: string;

@@ -30,8 +30,39 @@ export function selectVehicles(db: Database) {
     ]);
 }
 
-export function toVehicle<Row extends Omit<Vehicle, 'rangeKm'>>(row: Row): Row & Vehicle {
-  return { ...row, rangeKm: rangeKm(row.fullRangeKm, row.batteryPct) };
+type Particulars = Pick<
+  Vehicle,
+  'qrCode' | 'type' | 'model' | 'iotDeviceId' | 'fullRangeKm' | 'holderId'
+>;
+
+/** All that telemetry can change. */
+export type ReportedState = Omit<Vehicle, keyof Particulars | 'rangeKm'>;
+
+export function toVehicle(row: Particulars & ReportedState): Vehicle {
+  return withReportedState(row, row);
+}
+
+/** Field by field, because copies made by spreading are several times slower to make and to read. */
+export function withReportedState(vehicle: Particulars, state: ReportedState): Vehicle {
+  return {
+    id: state.id,
+    qrCode: vehicle.qrCode,
+    type: vehicle.type,
+    model: vehicle.model,
+    iotDeviceId: vehicle.iotDeviceId,
+    status: state.status,
+    batteryPct: state.batteryPct,
+    fullRangeKm: vehicle.fullRangeKm,
+    rangeKm: rangeKm(vehicle.fullRangeKm, state.batteryPct),
+    lat: state.lat,
+    lon: state.lon,
+    locked: state.locked,
+    zoneId: state.zoneId,
+    unitId: state.unitId,
+    holderId: vehicle.holderId,
+    lastTelemetryAt: state.lastTelemetryAt,
+    version: state.version,
+  };
 }
 
 /** Every write to vehicles starts here, because locks taken in id order cannot deadlock. */
