@@ -56,23 +56,24 @@ export async function fillBatch(
 
 /** Each item makes a task, or adopts the open one that its vehicle has. */
 async function giveTasks(tx: Database, batch: BatchRow, vehicles: LockedVehicle[], now: Date) {
-  const { id: batchId, unitId, assigneeId } = batch;
+  const { id: batchId, unitId, assigneeId, dueAt } = batch;
   const type = taskTypeOfBatch[batch.type];
   const vehicleIds = vehicles.map(({ id }) => id);
   const inUnit = vehicles.map((vehicle) => ({ ...vehicle, unitId }));
 
-  await openTasks(tx, inUnit, { type, origin: 'batch', createdAt: now });
-  const taskIds = await changeTasks(tx, onVehicles(vehicleIds, type), {
+  const adoptedIds = await changeTasks(tx, onVehicles(vehicleIds, type), {
     batchId,
     unitId,
-    dueAt: sql`least(due_at, ${batch.dueAt})`,
+    dueAt: sql`least(due_at, ${dueAt})`,
     ...(assigneeId !== null && handedTo(assigneeId)),
   });
+  const fields = { type, batchId, assigneeId, dueAt, createdAt: now };
+  const madeIds = await openTasks(tx, inUnit, { ...fields, origin: 'batch' });
   await tx
     .updateTable('batchItems')
     .from('tasks')
     .set((eb) => ({ taskId: eb.ref('tasks.id') }))
-    .where('tasks.id', '=', anyOf(taskIds))
+    .where('tasks.id', '=', anyOf([...adoptedIds, ...madeIds]))
     .where('batchItems.batchId', '=', batchId)
     .whereRef('batchItems.vehicleId', '=', 'tasks.vehicleId')
     .execute();

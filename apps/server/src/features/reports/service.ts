@@ -1,11 +1,11 @@
 import { refuse } from '@fleet/domain/refusal';
 import type { ReportFilter } from '@fleet/domain/report';
-import { branchIds } from '@fleet/domain/unit-tree';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { toPage } from '../../core/page';
 import { anyOf } from '../../db/any-of';
+import { readBranchIds } from '../units/queries';
 import { selectReports, selectSteps } from './queries';
 
 const pageSize = 50;
@@ -41,9 +41,7 @@ export async function listReports(
   if (vehicleId) query = query.where('reports.vehicleId', '=', vehicleId);
   if (zoneId) query = query.where('vehicleStates.zoneId', '=', zoneId);
   if (unitId) {
-    // Given the ids themselves, the planner knows how few vehicles a unit may have.
-    const units = await db.selectFrom('units').select(['id', 'parentUnitId']).execute();
-    query = query.where('vehicleStates.unitId', '=', anyOf(branchIds(units, unitId)));
+    query = query.where('vehicleStates.unitId', '=', anyOf(await readBranchIds(db, unitId)));
   }
   if (cursor) {
     query = query.where(sql<boolean>`(reports.created_at, reports.id) <

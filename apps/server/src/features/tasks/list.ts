@@ -1,8 +1,9 @@
 import { maxListedTasks, type Task, type TaskFilter } from '@fleet/domain/task';
-import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
-import { reachedUnitIds, workInScope } from '../../core/scope';
+import { workInScope } from '../../core/scope';
+import { anyOf } from '../../db/any-of';
+import { readBranchIds } from '../units/queries';
 import type { Database } from '../../db/connect';
 import { isDoneToday, selectTasks } from './queries';
 
@@ -26,16 +27,13 @@ export async function listTasks(
   { db, clock }: App,
   { vehicleId, zoneId, unitId, doneToday }: TaskFilter,
 ): Promise<{ items: Task[]; truncated: boolean }> {
-  const tasks = doneToday
+  let tasks = doneToday
     ? selectTasks(db).where(isDoneToday(clock.now())).orderBy('tasks.closedAt', 'desc')
     : selectOpenTasks(db);
-  const unitIds = reachedUnitIds(sql`select ${unitId}::bigint`, sql.val(actor.role));
+  if (unitId) tasks = tasks.where('tasks.unitId', '=', anyOf(await readBranchIds(db, unitId)));
   const rows = await tasks
     .where(workInScope(actor, 'tasks'))
     .where((eb) => eb.and({ vehicleId, zoneId }))
-    .$if(unitId !== undefined, (query) =>
-      query.where('tasks.unitId', '=', sql<string>`any(${unitIds})`),
-    )
     .limit(maxListedTasks + 1)
     .execute();
   return { items: rows.slice(0, maxListedTasks), truncated: rows.length > maxListedTasks };

@@ -35,7 +35,7 @@ export function announceWork(
 }
 
 interface NewTasks
-  extends Pick<Task, 'type'>, Partial<Pick<Task, 'assigneeId' | 'dueAt' | 'note'>> {
+  extends Pick<Task, 'type'>, Partial<Pick<Task, 'assigneeId' | 'dueAt' | 'batchId' | 'note'>> {
   origin: TaskOrigin;
   createdAt: Date;
 }
@@ -44,11 +44,11 @@ interface NewTasks
 export async function openTasks(
   tx: Database,
   vehicles: (Pick<Vehicle, 'id' | 'zoneId'> & { unitId: string })[],
-  { type, origin, createdAt, assigneeId = null, dueAt = null, note }: NewTasks,
+  { type, origin, createdAt, assigneeId = null, dueAt = null, batchId = null, note }: NewTasks,
 ): Promise<string[]> {
   const { rows } = await sql<Pick<Task, 'id' | 'unitId' | 'assigneeId'>>`
-    insert into tasks (vehicle_id, unit_id, zone_id, type, origin, created_at, assignee_id, due_at, note, start_battery_pct)
-    select *, ${type}, ${origin}, ${createdAt}, ${assigneeId}, ${dueAt}, ${note || null},
+    insert into tasks (vehicle_id, unit_id, zone_id, type, origin, created_at, assignee_id, due_at, batch_id, note, start_battery_pct)
+    select *, ${type}, ${origin}, ${createdAt}, ${assigneeId}, ${dueAt}, ${batchId}, ${note || null},
       (select battery_pct from vehicle_states where vehicle_id = vehicle.id)
     from unnest(
       ${vehicles.map(({ id }) => id)}::bigint[],

@@ -1,3 +1,4 @@
+import { branchIds } from '@fleet/domain/unit-tree';
 import type { Actor } from '../../core/actor';
 import { seesUnit } from '../../core/scope';
 import { anyOf } from '../../db/any-of';
@@ -24,4 +25,9 @@ export async function leadsUnit(actor: Actor, tx: Database, unitId: string): Pro
     .where('id', '=', unitId)
     .executeTakeFirst();
   return unit !== undefined && seesUnit(actor, unitId);
+}
+
+/** A unit and its descendants. Given ids rather than a subquery, the planner knows how few rows match. */
+export async function readBranchIds(db: Database, unitId: string): Promise<Set<string>> {
+  return branchIds(await db.selectFrom('units').select(['id', 'parentUnitId']).execute(), unitId);
 }
