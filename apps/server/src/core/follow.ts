@@ -14,7 +14,11 @@ export interface Pace {
   everyMs: number;
   /** The rest after each turn, in which further changes gather. */
   restMs?: number;
+  /** While changes come in every rest, the rests grow to this. */
+  longestRestMs?: number;
 }
+
+const restGrowth = 1.3;
 
 function concerns(actor: Actor, { unitIds, staffIds, vehicleIds }: Change): boolean {
   if (unitIds) return unitIds.some((unitId) => seesUnit(actor, unitId));
@@ -26,6 +30,8 @@ function concerns(actor: Actor, { unitIds, staffIds, vehicleIds }: Change): bool
  * Each turn brings the actor's access as it now stands. It throws when the session ends.
  */
 export async function* follow(first: Actor, app: App, signal: AbortSignal | undefined, pace: Pace) {
+  const { restMs: shortestRestMs = 0, longestRestMs = shortestRestMs } = pace;
+  let restMs = shortestRestMs;
   let actor = first;
   const changed = new Set<Topic>();
   // Access may have changed between the caller's check and our first listening.
@@ -53,7 +59,8 @@ export async function* follow(first: Actor, app: App, signal: AbortSignal | unde
       changed.clear();
       yield { actor, topics };
 
-      if (pace.restMs) await sleep(pace.restMs);
+      if (restMs) await sleep(restMs);
+      restMs = changed.size ? Math.min(restMs * restGrowth, longestRestMs) : shortestRestMs;
       await new Promise<void>((resolve) => {
         const timer = setTimeout(resolve, pace.everyMs);
         wake = () => {

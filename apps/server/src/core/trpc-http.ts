@@ -8,6 +8,7 @@ import { answerError, bearerToken } from './http';
 import { checkJsonSize } from './json-size';
 import type { Context } from './procedures';
 import { Refused } from './refused';
+import { asWholeReply } from './whole-reply';
 
 /** The first two leave room for a zone with as many corners as it may have. */
 export const requestLimits = { megabytes: 5, values: 500_000, callsPerBatch: 20 };
@@ -29,6 +30,7 @@ export function trpcOverHttp(http: FastifyInstance, app: App, served: Served): v
     method: ['GET', 'POST'],
     url: '/trpc/:path',
     bodyLimit: requestLimits.megabytes * 1024 ** 2,
+    onSend: asWholeReply,
     handler: (req, res) =>
       fastifyRequestHandler({
         ...served,
