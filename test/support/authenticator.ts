@@ -1,8 +1,8 @@
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
-const sha256 = (data) => createHash('sha256').update(data).digest();
-const encoded = (bytes) => Buffer.from(bytes).toString('base64url');
+const sha256 = (data: string) => createHash('sha256').update(data).digest();
+const encoded = (bytes: Uint8Array | string) => Buffer.from(bytes).toString('base64url');
 const flags = { present: 0x01, verified: 0x04, hasCredential: 0x40 };
 
 /** One passkey in software, which answers as WebAuthn says a device does. */
@@ -12,9 +12,12 @@ export class Authenticator {
 
   constructor(public origin = 'http://localhost') {}
 
-  create({ challenge, rp }, name = 'Test phone') {
-    const { x, y } = this.keys.publicKey.export({ format: 'jwk' });
-    const coseKey = new Map([
+  create(
+    { challenge, rp: { id: rpId = '' } }: { challenge: string; rp: { id?: string } },
+    name = 'Test phone',
+  ) {
+    const { x = '', y = '' } = this.keys.publicKey.export({ format: 'jwk' });
+    const coseKey = new Map<number, number | Buffer>([
       [1, 2],
       [3, -7],
       [-1, 1],
@@ -22,13 +25,15 @@ export class Authenticator {
       [-3, Buffer.from(y, 'base64url')],
     ]);
     const authData = Buffer.concat([
-      header(rp.id, flags.present | flags.verified | flags.hasCredential, 0),
+      header(rpId, flags.present | flags.verified | flags.hasCredential, 0),
       Buffer.alloc(16),
       Buffer.of(0, this.id.length),
       this.id,
       isoCBOR.encode(coseKey),
     ]);
-    const attestation = new Map(Object.entries({ fmt: 'none', attStmt: new Map(), authData }));
+    const attestation = new Map(
+      Object.entries({ fmt: 'none', attStmt: new Map<string, never>(), authData }),
+    );
     const credential = this.credential({
       clientDataJSON: encoded(this.clientData('webauthn.create', challenge)),
       attestationObject: encoded(isoCBOR.encode(attestation)),
@@ -37,7 +42,10 @@ export class Authenticator {
   }
 
   /** Passkeys that are synced between devices always give a counter of 0. */
-  get({ challenge, rpId }, { counter = 0, verified = true } = {}) {
+  get(
+    { challenge, rpId = '' }: { challenge: string; rpId?: string },
+    { counter = 0, verified = true } = {},
+  ) {
     const authData = header(rpId, flags.present | (verified ? flags.verified : 0), counter);
     const clientData = this.clientData('webauthn.get', challenge);
     const signed = Buffer.concat([authData, sha256(clientData)]);
@@ -49,16 +57,16 @@ export class Authenticator {
     return { challenge, credential };
   }
 
-  private clientData(type, challenge) {
+  private clientData(type: string, challenge: string) {
     return JSON.stringify({ type, challenge, origin: this.origin });
   }
 
-  private credential(response) {
-    return { id: encoded(this.id), rawId: encoded(this.id), type: 'public-key', response };
+  private credential<Response>(response: Response) {
+    return { id: encoded(this.id), rawId: encoded(this.id), type: 'public-key' as const, response };
   }
 }
 
-function header(rpId, flagBits, counter) {
+function header(rpId: string, flagBits: number, counter: number) {
   const bytes = Buffer.concat([sha256(rpId), Buffer.of(flagBits, 0, 0, 0, 0)]);
   bytes.writeUInt32BE(counter, 33);
   return bytes;

@@ -9,6 +9,7 @@ export async function catchMail(receive: (mail: Mail) => void) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
       simpleParser(stream)
