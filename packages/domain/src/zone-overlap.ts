@@ -21,8 +21,11 @@ type Shapes = Record<'other' | 'after', ZoneGeometry> & { before: ZoneGeometry |
  * `intersect` takes seconds on city boundaries, and ignores a hole that reaches outside its ring.
  */
 export function encroaches(other: ZoneGeometry, after: ZoneGeometry, before?: ZoneGeometry) {
-  const startsWinning = before && area(after) <= area(other) && area(other) < area(before);
-  const shapes = { other, after, before: startsWinning ? undefined : before };
+  const shapes = {
+    other,
+    after,
+    before: before && startsWinning(other, after, before) ? undefined : before,
+  };
   const box = whereCoverMayGrow(shapes);
   if (!box) return false;
   const widthAt = newCoverAlongParallels(shapes);
