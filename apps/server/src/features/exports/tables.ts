@@ -13,11 +13,12 @@ export interface Keyed {
 }
 
 export interface Table<Row extends Keyed> {
-  columns: (keyof NoInfer<Row> | 'unit')[];
+  columns: (keyof Row | 'unit')[];
   page: (actor: Actor, db: Database, afterId: string | undefined) => Promise<Row[]>;
 }
 
-const table = <Row extends Keyed>(definition: Table<Row>) => definition;
+const rowsOf = <Row extends Keyed>(page: Table<Row>['page']) => ({
+ withColumns: (columns: Table<Row>['columns']): Table<Row> => ({ page, columns }) });
 
 const pageSize = 2000;
 
@@ -26,8 +27,7 @@ const zoneName = (actor: Actor, zoneId: string) =>
     select name from zones where zones.id = ${sql.ref(zoneId)} and ${unitInScope(actor, 'zones.unitId')}
   )`.as('zone');
 
-export const vehiclesTable = table({
-  page: async (actor, db, afterId = '0') => {
+export const vehiclesTable = rowsOf(async (actor, db, afterId = '0') => {
     const rows = await selectVehicles(db)
       .select(zoneName(actor, 'vehicleStates.zoneId'))
       .where(vehicleInScope(actor))
@@ -36,8 +36,7 @@ export const vehiclesTable = table({
       .limit(pageSize)
       .execute();
     return rows.map(toVehicle);
-  },
-  columns: [
+  }).withColumns([
     'qrCode',
     'iotDeviceId',
     'type',
@@ -51,11 +50,9 @@ export const vehiclesTable = table({
     'lon',
     'locked',
     'lastTelemetryAt',
-  ],
-});
+]);
 
-export const reportsTable = table({
-  page: (actor, db, afterId) =>
+export const reportsTable = rowsOf((actor, db, afterId) =>
     selectReports(actor, db)
       .select('vehicleStates.unitId')
       .$if(afterId !== undefined, (query) =>
@@ -67,8 +64,7 @@ export const reportsTable = table({
       .orderBy('reports.createdAt')
       .orderBy('reports.id')
       .limit(pageSize)
-      .execute(),
-  columns: [
+      .execute()).withColumns([
     'id',
     'qrCode',
     'unit',
@@ -82,19 +78,16 @@ export const reportsTable = table({
     'staffName',
     'createdAt',
     'resolvedAt',
-  ],
-});
+]);
 
-export const tasksTable = table({
-  page: (actor, db, afterId = '0') =>
+export const tasksTable = rowsOf((actor, db, afterId = '0') =>
     selectTasks(db)
       .select(['tasks.createdAt', zoneName(actor, 'tasks.zoneId')])
       .where(workInScope(actor, 'tasks'))
       .where('tasks.id', '>', afterId)
       .orderBy('tasks.id')
       .limit(pageSize)
-      .execute(),
-  columns: [
+      .execute()).withColumns([
     'id',
     'qrCode',
     'type',
@@ -107,5 +100,4 @@ export const tasksTable = table({
     'createdAt',
     'dueAt',
     'closedAt',
-  ],
-});
+]);
