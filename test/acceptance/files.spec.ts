@@ -6,14 +6,22 @@ import { geoJson, workbook } from '../support/files';
 import { chooseFile, press } from '../support/keys';
 import { offset, square } from '../support/seeder';
 
-test('an admin matches the columns of a workbook, sees what is left out, and imports the rest', async ({ server, page, open }) => {
+test('an admin matches the columns of a workbook, sees what is left out, and imports the rest', async ({
+  server,
+  page,
+  open,
+}) => {
   await server.seed.unit({ name: 'North' });
   const south = await server.seed.unit({ name: 'South' });
   const admin = await server.signedIn('admin');
   await open(admin, '/admin/staff');
   await press(page, 'Import staff');
 
-  await chooseFile(page, 'team.csv', Buffer.from('email,name,role\na@b.example,Jörg,lead', 'latin1'));
+  await chooseFile(
+    page,
+    'team.csv',
+    Buffer.from('email,name,role\na@b.example,Jörg,lead', 'latin1'),
+  );
   await expect(page.getByText('Save it again as UTF-8')).toBeVisible();
 
   const Team = [
@@ -39,16 +47,25 @@ test('an admin matches the columns of a workbook, sees what is left out, and imp
   expect(server.app.mailer.sent).toMatchObject([{ to: 'omar@fleet.example' }]);
 });
 
-test('a lead is warned of swapped axes, imports the right file, and exports it', async ({ server, page, open }) => {
+test('a lead is warned of swapped axes, imports the right file, and exports it', async ({
+  server,
+  page,
+  open,
+}) => {
   const { lead } = await crewOf(server);
   const harbour = square(offset({ east: 5000 }));
-  const swapped = { ...harbour, coordinates: [harbour.coordinates[0].map((corner) => corner.toReversed())] };
+  const swapped = {
+    ...harbour,
+    coordinates: [harbour.coordinates[0].map((corner) => corner.toReversed())],
+  };
   await open(lead, '/more');
   await page.getByText('Import & export').click();
   await page.getByRole('button', { name: /^Zones GeoJSON/ }).click();
 
   await chooseFile(page, 'zones.geojson', geoJson(['Harbour', swapped]));
-  await expect(page.getByText(/km from your fleet. Latitude and longitude look swapped/)).toBeVisible();
+  await expect(
+    page.getByText(/km from your fleet. Latitude and longitude look swapped/),
+  ).toBeVisible();
   await expect(page.getByText('Your fleet', { exact: true })).toBeInViewport();
 
   await chooseFile(page, 'zones.geojson', geoJson(['Harbour', harbour]));

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { iotPlatform } from '../support/iot-platform';
-import { fill, press } from '../support/keys';
+import { chooseFile, fill, press } from '../support/keys';
 import { pinOf, restingPin } from '../support/map-pixels';
 import { addAuthenticator, enrol, firstAdmin, fleetMap, test } from '../support/production-test';
 import { offset } from '../support/seeder';
@@ -41,14 +41,19 @@ test('the first day: from an empty database to an operator who sees a pin move',
     await press(page, 'Save zone');
   });
 
-  await test.step('a vehicle', async () => {
-    await press(page, 'Register vehicles');
-    await fill(page, 'Code', 'k7q2');
-    await fill(page, 'Device id', scooter.iotDeviceId);
-    await fill(page, 'Model', 'Glide 3');
-    await press(page, 'Register vehicle');
-    await expect(page.getByText('K7Q2 registered')).toBeVisible();
-    await press(page, 'Back');
+  await test.step('vehicles, from a spreadsheet', async () => {
+    const sheet = [
+      '\uFEFFOur fleet;;;',
+      'QR code;IoT device id;Type;Model',
+      `k7q2;${scooter.iotDeviceId};Scooter;Glide 3`,
+      'B204;027000000123;Bicycle;City 1',
+      'B205;3,59001E+14;Bicycle;City 1',
+    ];
+    await press(page, 'Import vehicles');
+    await chooseFile(page, 'fleet.csv', sheet.join('\r\n'));
+    await expect(page.getByText('Row 5 · B205')).toBeVisible();
+    await press(page, 'Import 2 vehicles');
+    await press(page, 'Done');
   });
 
   await test.step('an operator', async () => {

@@ -11,11 +11,18 @@ async function rowsOf(server, person, kind) {
   return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
 }
 
-test('an export holds only what the person sees, and no cell runs as a formula', async ({ server }) => {
-  const { zone, omar, newTask } = await crewOf(server, { vehicleCount: 0, unit: { name: '@North' } });
+test('an export holds only what the person sees, and no cell runs as a formula', async ({
+  server,
+}) => {
+  const { zone, omar, newTask } = await crewOf(server, {
+    vehicleCount: 0,
+    unit: { name: '@North' },
+  });
   const admin = await server.signedIn('admin');
   const mine = await server.seed.vehicle(zone, { qrCode: 'A1', model: '=1+1', lon: -73.9 });
-  const theirs = await server.seed.vehicle((await server.seed.district(offset({ east: 9000 }))).zone);
+  const theirs = await server.seed.vehicle(
+    (await server.seed.district(offset({ east: 9000 }))).zone,
+  );
   await newTask(mine, { note: '+90 555' });
   await admin.api.tasks.create.mutate({ vehicleId: theirs.id, type: 'charge' });
   await fileReport(server, omar, mine, { description: '-"Fren", gevşek;=A1\nagain' });
@@ -27,7 +34,9 @@ test('an export holds only what the person sees, and no cell runs as a formula',
     reports: { description: `'-"Fren", gevşek;'=A1\nagain`, staffName: 'Omar' },
   };
   for (const [kind, row] of Object.entries(expected)) {
-    expect(await rowsOf(server, omar, kind)).toMatchObject([{ qrCode: 'A1', unit: "'@North", ...row }]);
+    expect(await rowsOf(server, omar, kind)).toMatchObject([
+      { qrCode: 'A1', unit: "'@North", ...row },
+    ]);
     expect(await rowsOf(server, admin, kind)).toHaveLength(2);
   }
   expect(JSON.parse(await download(server, omar, 'zones')).features).toMatchObject([
@@ -38,7 +47,10 @@ test('an export holds only what the person sees, and no cell runs as a formula',
 test('an export imports again unchanged, and fills another install alike', async ({ start }) => {
   const [server, copy] = [await start(), await start()];
   const [admin, copyAdmin] = [await server.signedIn('admin'), await copy.signedIn('admin')];
-  for (const [east, name] of [[0, '=North'], [9000, 'South, "old"']]) {
+  for (const [east, name] of [
+    [0, '=North'],
+    [9000, 'South, "old"'],
+  ]) {
     const { zone } = await server.seed.district(offset({ east }), { name });
     await server.seed.vehicle(zone, { iotDeviceId: `0270${east}`, model: `'${name};-1` });
     await copy.seed.unit({ name });
@@ -65,7 +77,10 @@ test('a long export has each row once', async ({ server }) => {
   const { db } = server.app;
   const vehicles = await db.selectFrom('vehicles').select('id as vehicleId').execute();
   const onEach = (table, fields) =>
-    db.insertInto(table).values(vehicles.map((vehicle) => ({ ...vehicle, ...fields }))).execute();
+    db
+      .insertInto(table)
+      .values(vehicles.map((vehicle) => ({ ...vehicle, ...fields })))
+      .execute();
   await onEach('tasks', { type: 'charge', unitId });
   await onEach('reports', { category: 'brake', severity: 'low', staffId: admin.id });
 

@@ -7,7 +7,9 @@ import { test } from '../support/server-test';
 
 async function fleetImport(server, kind, content, ...flags) {
   const { DATABASE_URL } = server.env;
-  return runFleet(['import', kind, await fileOn(server, kind, content), ...flags], { DATABASE_URL });
+  return runFleet(['import', kind, await fileOn(server, kind, content), ...flags], {
+    DATABASE_URL,
+  });
 }
 
 test('fleet import zones makes the unit, but not in a dry run', async ({ server }) => {
@@ -23,15 +25,22 @@ test('fleet import zones makes the unit, but not in a dry run', async ({ server 
   expect(await api.zones.list.query()).toMatchObject([{ name: 'Old Town', unitId: unit.id }]);
 });
 
-test('it fails for a refused row or file, and a running server shows the rest', async ({ server }) => {
+test('it fails for a refused row or file, and a running server shows the rest', async ({
+  server,
+}) => {
   const { id: unitId } = await server.seed.unit({ name: 'Istanbul' });
   const sheet = 'Plate;IMEI;Type;Model;Colour\nA1;3,59001E+14;bike;City\nA2;027000000123;bike;City';
   const flags = ['--unit', 'istanbul', '--column', 'qrCode=Plate'];
 
   const { exitCode, stdout, stderr } = await fleetImport(server, 'vehicles', sheet, ...flags);
-  expect([exitCode, stdout]).toEqual([1, 'Vehicles: 1 added, 0 changed, 0 unchanged, 1 refused.\n']);
+  expect([exitCode, stdout]).toEqual([
+    1,
+    'Vehicles: 1 added, 0 changed, 0 unchanged, 1 refused.\n',
+  ]);
   expect(stderr).toMatch(/^Row 2 \(A1\), IMEI: .*Format the column as text.*\n.*not read: Colour/);
-  await expect.poll(() => [...server.app.fleet.vehicles()]).toMatchObject([{ qrCode: 'A2', unitId }]);
+  await expect
+    .poll(() => [...server.app.fleet.vehicles()])
+    .toMatchObject([{ qrCode: 'A2', unitId }]);
 
   expect(await fleetImport(server, 'staff', sheet, '--dry-run')).toMatchObject({
     exitCode: 1,

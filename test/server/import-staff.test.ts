@@ -38,10 +38,15 @@ test('staff are added to their units and invited, once', async ({ server }) => {
   });
 
   expect(await load()).toMatchObject(counted({ unchanged: 3, refused: 5 }));
-  expect(server.app.mailer.sent).toMatchObject([{ to: 'omar@fleet.example' }, { to: 'leyla@fleet.example' }]);
+  expect(server.app.mailer.sent).toMatchObject([
+    { to: 'omar@fleet.example' },
+    { to: 'leyla@fleet.example' },
+  ]);
 });
 
-test('a sheet renames people and adds units, but changes no role and reactivates nobody', async ({ server }) => {
+test('a sheet renames people and adds units, but changes no role and reactivates nobody', async ({
+  server,
+}) => {
   const admin = await server.signedIn('admin');
   const [north, south] = [await server.seed.unit(), await server.seed.unit()];
   const omar = await server.signedIn('operator', [north]);
@@ -51,17 +56,25 @@ test('a sheet renames people and adds units, but changes no role and reactivates
     `${admin.email},Ada,operator`,
     `${gone.email},Gül,operator`,
   );
-  expect(await upload(server, admin, 'staff', file)).toMatchObject(counted({ changed: 1, refused: 2 }));
+  expect(await upload(server, admin, 'staff', file)).toMatchObject(
+    counted({ changed: 1, refused: 2 }),
+  );
   expect(await omar.api.staff.me.query()).toMatchObject({
     displayName: 'Omar Kaya',
     unitIds: [north.id, south.id],
   });
 });
 
-test('with the mail server down, the accounts are made and the uninvited are named', async ({ start }) => {
-  const server = await start({ ports: { mailer: { send: () => Promise.reject(new Error('Down')) } } });
+test('with the mail server down, the accounts are made and the uninvited are named', async ({
+  start,
+}) => {
+  const server = await start({
+    ports: { mailer: { send: () => Promise.reject(new Error('Down')) } },
+  });
   const emails = [...'abcdefg'].map((letter) => `${letter}@fleet.example`);
   const file = sheetOf(...emails.map((email) => `${email},Someone,operator`));
-  const report = await upload(server, await server.signedIn('admin'), 'staff', file, { invite: true });
+  const report = await upload(server, await server.signedIn('admin'), 'staff', file, {
+    invite: true,
+  });
   expect(report).toMatchObject({ ...counted({ added: 7 }), uninvited: emails });
 });

@@ -19,7 +19,11 @@ const csv = sheetOf('K7Q2,027000000123,scooter,Glide 3', '1042,359001234567891,b
 const table = csv.split('\n').map((line) => line.split(','));
 const stored = async (admin) => (await admin.api.vehicles.list.query({})).items;
 
-test('a preview changes nothing, and every way of saving a sheet gives the same vehicles', async ({ server, admin, load }) => {
+test('a preview changes nothing, and every way of saving a sheet gives the same vehicles', async ({
+  server,
+  admin,
+  load,
+}) => {
   const { id: unitId } = await server.seed.unit();
   expect(await load(csv, { unitId, dryRun: true })).toMatchObject(counted({ added: 2 }));
   expect(await stored(admin)).toEqual([]);
@@ -60,7 +64,10 @@ test('a preview changes nothing, and every way of saving a sheet gives the same 
   expect((await admin.api.audit.list.query({ subject: 'vehicle' })).items).toHaveLength(2);
 });
 
-test('each refused row is named with its cause, and the good ones go in', async ({ admin, load }) => {
+test('each refused row is named with its cause, and the good ones go in', async ({
+  admin,
+  load,
+}) => {
   const file = `Fleet\n\n${sheetOf(
     'A1,3.59001E+14,scooter,Glide 3',
     'A2,027000000123,scooter,Glide 3',
@@ -98,12 +105,16 @@ test('each refused row is named with its cause, and the good ones go in', async 
 
 test('unknown and doubtful columns are asked about, and can be matched', async ({ load }) => {
   const open = async (file) =>
-    (await load(file, { dryRun: true })).match.fields.flatMap((each) => (each.isOpen ? each.field : []));
+    (await load(file, { dryRun: true })).match.fields.flatMap((each) =>
+      each.isOpen ? each.field : [],
+    );
   const turkish = `Filo\n${csv.replace(header, 'Kod,Cihaz,Tür,Model').replaceAll(',', ';')}`;
   expect(await open(turkish)).toEqual(['qrCode', 'iotDeviceId', 'type']);
   expect(await open('code,IMEI,device,type,model\nA1,1,2,bike,M')).toEqual(['iotDeviceId']);
   expect((await load(turkish)).message).toMatch(/qrCode, iotDeviceId, type.*Kod, Cihaz, Tür/);
-  expect((await load(turkish, { columns: { qrCode: 'Plaka' } })).refusal.code).toBe('columnUnknown');
+  expect((await load(turkish, { columns: { qrCode: 'Plaka' } })).refusal.code).toBe(
+    'columnUnknown',
+  );
 
   const columns = { qrCode: 'kod', iotDeviceId: 2, type: 'TÜR' };
   expect(await load(turkish, { columns })).toMatchObject(counted({ added: 2 }));
@@ -111,7 +122,10 @@ test('unknown and doubtful columns are asked about, and can be matched', async (
   expect(await load(csv.replace(header, ''), byPlace)).toMatchObject(counted({ unchanged: 2 }));
 });
 
-test('a file that cannot be read, or is past a limit, is refused whole', async ({ admin, load }) => {
+test('a file that cannot be read, or is past a limit, is refused whole', async ({
+  admin,
+  load,
+}) => {
   const cellAt = (column, row) => `<row r="${row}"><c r="${column}${row}"><v>1</v></c></row>`;
   const bomb = zip({ 'xl/workbook.xml': ' '.repeat(101 * 2 ** 20) });
   const understated = Buffer.from(bomb);
@@ -141,7 +155,10 @@ test('a file that cannot be read, or is past a limit, is refused whole', async (
   expect(await stored(admin)).toEqual([]);
 });
 
-test('a file that is damaged anywhere gets a report or a refusal, never a fault', async ({ server, admin }) => {
+test('a file that is damaged anywhere gets a report or a refusal, never a fault', async ({
+  server,
+  admin,
+}) => {
   const { id: unitId } = await server.seed.unit();
   const corners = square().coordinates[0].join(' ');
   const samples = fc.constantFrom(
@@ -149,7 +166,10 @@ test('a file that is damaged anywhere gets a report or a refusal, never a fault'
     ['vehicles', workbook({ Fleet: table })],
     ['staff', 'email,name,role,unit\nomar@fleet.example,Omar,lead,1'],
     ['zones', geoJson(['Old Town', square()])],
-    ['zones', `<kml><Placemark><Polygon><LinearRing><coordinates>${corners}</coordinates></LinearRing></Polygon></Placemark></kml>`],
+    [
+      'zones',
+      `<kml><Placemark><Polygon><LinearRing><coordinates>${corners}</coordinates></LinearRing></Polygon></Placemark></kml>`,
+    ],
   );
   await fc.assert(
     fc.asyncProperty(samples, fc.nat(), fc.nat(255), async ([kind, file], place, byte) => {

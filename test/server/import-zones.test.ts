@@ -12,12 +12,21 @@ const test = base.extend({
 
 const polygon = (...coordinates) => ({ type: 'Polygon', coordinates });
 const ringOf = (middle, radiusM) => square(middle, radiusM).coordinates[0];
-const [outer, hole, island] = [ringOf(centre, 2000), ringOf(centre, 500), ringOf(offset({ east: 5000 }), 500)];
+const [outer, hole, island] = [
+  ringOf(centre, 2000),
+  ringOf(centre, 500),
+  ringOf(offset({ east: 5000 }), 500),
+];
 
-test('every format gives the same zone, so each after the first changes nothing', async ({ lead, load }) => {
+test('every format gives the same zone, so each after the first changes nothing', async ({
+  lead,
+  load,
+}) => {
   const geometry = { type: 'MultiPolygon', coordinates: [[outer, hole], [island]] };
   const named = (name) => geoJson([name, geometry]);
-  expect(await load(named('Çarşı'), { dryRun: true })).toMatchObject({ zones: [{ name: 'Çarşı', geometry }] });
+  expect(await load(named('Çarşı'), { dryRun: true })).toMatchObject({
+    zones: [{ name: 'Çarşı', geometry }],
+  });
   expect(await load(named('Çarşı'))).toMatchObject(counted({ added: 1 }));
 
   const boundary = (ring, n) => {
@@ -48,11 +57,16 @@ test('every format gives the same zone, so each after the first changes nothing'
 
   await lead.api.zones.delete.mutate({ id: zone.id });
   for (const [format, file] of Object.entries(files).slice(1)) {
-    expect((await load(file, { dryRun: true })).zones, format).toEqual([{ name: 'Çarşı', geometry }]);
+    expect((await load(file, { dryRun: true })).zones, format).toEqual([
+      { name: 'Çarşı', geometry },
+    ]);
   }
 });
 
-test('each bad zone is named with its reason, and the good ones are imported', async ({ lead, load }) => {
+test('each bad zone is named with its reason, and the good ones are imported', async ({
+  lead,
+  load,
+}) => {
   const bowTie = polygon([outer[0], outer[2], outer[1], outer[3]]);
   const { refused } = await load(
     geoJson(
@@ -70,13 +84,22 @@ test('each bad zone is named with its reason, and the good ones are imported', a
   expect(await lead.api.zones.list.query()).toMatchObject([{ name: 'Crosses itself' }]);
 });
 
-test('a vehicle in a hole is outside, in either winding, with or without heights', async ({ server, unit, lead, load }) => {
+test('a vehicle in a hole is outside, in either winding, with or without heights', async ({
+  server,
+  unit,
+  lead,
+  load,
+}) => {
   const place = (position) => server.seed.vehicle(undefined, { ...position, unitId: unit.id });
   const [inHole, inRing] = [await place(centre), await place(offset({ north: 1000 }))];
   const zoneOf = async ({ id }) => (await lead.api.vehicles.get.query({ id })).zoneId;
   const raised = (ring) => ring.map((corner) => [...corner, 35]);
 
-  for (const flat of [[outer, hole], [outer, hole.toReversed()], [outer.toReversed(), hole]]) {
+  for (const flat of [
+    [outer, hole],
+    [outer, hole.toReversed()],
+    [outer.toReversed(), hole],
+  ]) {
     for (const rings of [flat, flat.map(raised)]) {
       await load(geoJson(['Ring', polygon(...rings)]));
       const [{ id }] = await lead.api.zones.list.query();
@@ -86,7 +109,11 @@ test('a vehicle in a hole is outside, in either winding, with or without heights
   }
 });
 
-test('swapped axes are shown far from the fleet, said so, and never put right unasked', async ({ server, unit, load }) => {
+test('swapped axes are shown far from the fleet, said so, and never put right unasked', async ({
+  server,
+  unit,
+  load,
+}) => {
   await server.seed.vehicle(await server.seed.zone(unit, { name: 'Old Town' }));
   const swapped = polygon(outer.map((corner) => corner.toReversed()));
   const file = geoJson(
@@ -107,21 +134,30 @@ test('swapped axes are shown far from the fleet, said so, and never put right un
   expect(causesOf(refused)).toEqual([[1, 'Old Town', 'zoneWouldMove']]);
 });
 
-test('a new edition reshapes zones by name, and a shape with no name replaces nothing', async ({ lead, load }) => {
+test('a new edition reshapes zones by name, and a shape with no name replaces nothing', async ({
+  lead,
+  load,
+}) => {
   const [a, b, c, d, e] = [100, 200, 300, 400, 500].map((radiusM) => square(centre, radiusM));
   await load(geoJson(['Park', a], ['Park', b], [undefined, c]));
   const edition = geoJson([undefined, d], ['Park', b], ['Park', e]);
   expect(await load(edition)).toMatchObject(counted({ added: 1, changed: 1, unchanged: 1 }));
   expect(await load(edition)).toMatchObject(counted({ unchanged: 3 }));
-  expect((await lead.api.zones.list.query()).map(({ name, geometry }) => [name, geometry])).toEqual([
-    ['Park', e],
-    ['Park', b],
-    ['Zone 1', c],
-    ['Zone 2', d],
-  ]);
+  expect((await lead.api.zones.list.query()).map(({ name, geometry }) => [name, geometry])).toEqual(
+    [
+      ['Park', e],
+      ['Park', b],
+      ['Zone 1', c],
+      ['Zone 2', d],
+    ],
+  );
 });
 
-test('a lead imports only into their units, and not over the zones of others', async ({ server, lead, load }) => {
+test('a lead imports only into their units, and not over the zones of others', async ({
+  server,
+  lead,
+  load,
+}) => {
   const others = await server.seed.district();
   const file = geoJson(['Grab', polygon(hole)], ['Island', polygon(island)]);
   expect((await load(file, { unitId: others.unit.id })).refusal.code).toBe('notFound');
@@ -136,7 +172,9 @@ test('a lead imports only into their units, and not over the zones of others', a
 
 test('a file that is projected, damaged or past a limit is refused whole', async ({ load }) => {
   const inMetres = polygon(outer.map((corner) => corner.map((degrees) => degrees * 111_000)));
-  expect((await load(geoJson(['Survey', inMetres]))).message).toMatch(/is projected.*must be WGS 84/);
+  expect((await load(geoJson(['Survey', inMetres]))).message).toMatch(
+    /is projected.*must be WGS 84/,
+  );
 
   const withCorners = (count) => geoJson(['Coast', polygon(Array(count).fill([29, 41]))]);
   const files = [
@@ -150,5 +188,7 @@ test('a file that is projected, damaged or past a limit is refused whole', async
     [withCorners(500_001), 'fileTooManyCorners'],
   ];
   for (const [file, code] of files) expect(await load(file)).toMatchObject({ refusal: { code } });
-  expect(causesOf((await load(withCorners(100_001))).refused)).toEqual([[1, 'Coast', 'shapeTooDetailed']]);
+  expect(causesOf((await load(withCorners(100_001))).refused)).toEqual([
+    [1, 'Coast', 'shapeTooDetailed'],
+  ]);
 });

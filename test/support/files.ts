@@ -25,7 +25,11 @@ export const causesOf = (remarks) =>
 export const geoJson = (...zones: [name: string | undefined, geometry: unknown][]) =>
   JSON.stringify({
     type: 'FeatureCollection',
-    features: zones.map(([name, geometry]) => ({ type: 'Feature', properties: { name }, geometry })),
+    features: zones.map(([name, geometry]) => ({
+      type: 'Feature',
+      properties: { name },
+      geometry,
+    })),
   });
 
 export function zip(parts: Record<string, string>) {

@@ -9,3 +9,13 @@ export const press = (page: Page, name: string) => keysOf(page)(name).last().cli
 
 export const fill = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name, exact: true }).fill(text);
+
+export async function chooseFile(page: Page, name: string, content: string | Buffer) {
+  const key = keysOf(page)(/^Choose (a|another) file$/).last();
+  const [picker] = await Promise.all([page.waitForEvent('filechooser'), key.click()]);
+  await picker.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
+}

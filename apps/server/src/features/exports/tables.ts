@@ -18,7 +18,8 @@ export interface Table<Row extends Keyed> {
 }
 
 const rowsOf = <Row extends Keyed>(page: Table<Row>['page']) => ({
- withColumns: (columns: Table<Row>['columns']): Table<Row> => ({ page, columns }) });
+  withColumns: (columns: Table<Row>['columns']): Table<Row> => ({ page, columns }),
+});
 
 const pageSize = 2000;
 
@@ -28,76 +29,78 @@ const zoneName = (actor: Actor, zoneId: string) =>
   )`.as('zone');
 
 export const vehiclesTable = rowsOf(async (actor, db, afterId = '0') => {
-    const rows = await selectVehicles(db)
-      .select(zoneName(actor, 'vehicleStates.zoneId'))
-      .where(vehicleInScope(actor))
-      .where('vehicleStates.vehicleId', '>', afterId)
-      .orderBy('vehicleStates.vehicleId')
-      .limit(pageSize)
-      .execute();
-    return rows.map(toVehicle);
-  }).withColumns([
-    'qrCode',
-    'iotDeviceId',
-    'type',
-    'model',
-    'unit',
-    'zone',
-    'status',
-    'batteryPct',
-    'rangeKm',
-    'lat',
-    'lon',
-    'locked',
-    'lastTelemetryAt',
+  const rows = await selectVehicles(db)
+    .select(zoneName(actor, 'vehicleStates.zoneId'))
+    .where(vehicleInScope(actor))
+    .where('vehicleStates.vehicleId', '>', afterId)
+    .orderBy('vehicleStates.vehicleId')
+    .limit(pageSize)
+    .execute();
+  return rows.map(toVehicle);
+}).withColumns([
+  'qrCode',
+  'iotDeviceId',
+  'type',
+  'model',
+  'unit',
+  'zone',
+  'status',
+  'batteryPct',
+  'rangeKm',
+  'lat',
+  'lon',
+  'locked',
+  'lastTelemetryAt',
 ]);
 
 export const reportsTable = rowsOf((actor, db, afterId) =>
-    selectReports(actor, db)
-      .select('vehicleStates.unitId')
-      .$if(afterId !== undefined, (query) =>
-        query.where(
-          sql<boolean>`(reports.created_at, reports.id) >
+  selectReports(actor, db)
+    .select('vehicleStates.unitId')
+    .$if(afterId !== undefined, (query) =>
+      query.where(
+        sql<boolean>`(reports.created_at, reports.id) >
             ((select created_at from reports where id = ${afterId}), ${afterId})`,
-        ),
-      )
-      .orderBy('reports.createdAt')
-      .orderBy('reports.id')
-      .limit(pageSize)
-      .execute()).withColumns([
-    'id',
-    'qrCode',
-    'unit',
-    'category',
-    'severity',
-    'status',
-    'description',
-    'address',
-    'lat',
-    'lon',
-    'staffName',
-    'createdAt',
-    'resolvedAt',
+      ),
+    )
+    .orderBy('reports.createdAt')
+    .orderBy('reports.id')
+    .limit(pageSize)
+    .execute(),
+).withColumns([
+  'id',
+  'qrCode',
+  'unit',
+  'category',
+  'severity',
+  'status',
+  'description',
+  'address',
+  'lat',
+  'lon',
+  'staffName',
+  'createdAt',
+  'resolvedAt',
 ]);
 
 export const tasksTable = rowsOf((actor, db, afterId = '0') =>
-    selectTasks(db)
-      .select(['tasks.createdAt', zoneName(actor, 'tasks.zoneId')])
-      .where(workInScope(actor, 'tasks'))
-      .where('tasks.id', '>', afterId)
-      .orderBy('tasks.id')
-      .limit(pageSize)
-      .execute()).withColumns([
-    'id',
-    'qrCode',
-    'type',
-    'status',
-    'unit',
-    'zone',
-    'assigneeName',
-    'batchId',
-    'note',
-    'createdAt',
-    'dueAt',
-    'closedAt',
+  selectTasks(db)
+    .select(['tasks.createdAt', zoneName(actor, 'tasks.zoneId')])
+    .where(workInScope(actor, 'tasks'))
+    .where('tasks.id', '>', afterId)
+    .orderBy('tasks.id')
+    .limit(pageSize)
+    .execute(),
+).withColumns([
+  'id',
+  'qrCode',
+  'type',
+  'status',
+  'unit',
+  'zone',
+  'assigneeName',
+  'batchId',
+  'note',
+  'createdAt',
+  'dueAt',
+  'closedAt',
 ]);
