@@ -1,7 +1,7 @@
 /** What each rule looks for, as conditions on `vehicleStates`. */
 import type { TaskType } from '@fleet/domain/task';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { hindrance } from '../vehicles/hindrance';
+import { isUnhindered } from '../vehicles/hindrance';
 
 interface Cause {
   /** Makes a task. */
@@ -48,6 +48,6 @@ export function causeOf(type: TaskType, threshold: Expression<number | null>, no
   return {
     arises: sql<boolean>`(${arises}) is true`,
     lasts: sql<boolean>`(${lasts}) is true`,
-    matches: sql<boolean>`(${arises} and last_telemetry_at is not null and ${hindrance} is null)`,
+    matches: sql<boolean>`(${arises} and last_telemetry_at is not null and ${isUnhindered})`,
   };
 }

@@ -44,11 +44,11 @@ export function restsItsRule({ type, now }: Turn) {
   )`;
 }
 
-/** A condition on `vehicleStates`. */
+/** A condition on `vehicleStates`. `not in` is one hash table, however old the statistics are. */
 export function lacksTask(turn: Turn) {
-  const tasks = sql`select from tasks where tasks.vehicle_id = vehicle_states.vehicle_id`;
-  return sql<boolean>`(
-    not exists (${tasks} and tasks.type = ${turn.type} and tasks.closed_at is null)
-    and not exists (${tasks} and ${restsItsRule(turn)})
+  return sql<boolean>`vehicle_states.vehicle_id not in (
+    select vehicle_id from tasks where tasks.type = ${turn.type} and tasks.closed_at is null
+    union all
+    select vehicle_id from tasks where ${restsItsRule(turn)}
   )`;
 }
