@@ -2,7 +2,7 @@ import { area } from '@turf/area';
 import { at } from './at';
 import { isWithin, type Bounds } from './geo';
 import type { ZoneGeometry } from './zone';
-import { ownStretches } from './zone-change';
+import { changedBounds } from './zone-change';
 import { boundsOfLines, byLatitude, edgesOf, lonAt } from './zone-edges';
 import { polygonsOf } from './zone-geometry';
 
@@ -49,8 +49,7 @@ function startsWinning(other: ZoneGeometry, after: ZoneGeometry, before: ZoneGeo
 }
 
 function whereCoverMayGrow({ other, after, before }: Shapes): Bounds | undefined {
-  const moved = [...ownStretches(after, before), ...(before ? ownStretches(before, after) : [])];
-  const a = boundsOfLines(moved.map(({ stretch }) => stretch));
+  const a = changedBounds(after, before);
   const b = boundsOfLines(polygonsOf(other).flat());
   const [west, south] = [Math.max(a[0], b[0]), Math.max(a[1], b[1])];
   const [east, north] = [Math.min(a[2], b[2]), Math.min(a[3], b[3])];

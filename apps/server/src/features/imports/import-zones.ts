@@ -4,7 +4,7 @@ import type { Zone } from '@fleet/domain/zone';
 import type { NewZone } from '@fleet/domain/zone-input';
 import type { Database } from '../../db/connect';
 import type { Author } from '../audit/record';
-import { overlapCheck } from '../zones/overlap-check';
+import { boundsAround, overlapCheck } from '../zones/overlap-check';
 import { listZones } from '../zones/service';
 import { addZones, changeZones } from '../zones/write-zones';
 import { farKm, fleetPlaces, kmBetween, warnOfFarZones } from './far-zones';
@@ -28,7 +28,7 @@ export async function importZones(job: ImportJob): Promise<ImportReport | Refusa
     if (rows.length < reading.rows.length) return refuse('zonesNeedUnit');
 
     const stored = await listZones(job.reach, { db: tx });
-    const checkOverlap = await overlapCheck(job.reach, tx, rows);
+    const checkOverlap = await overlapCheck(job.reach, tx, boundsAround(rows));
     const plans = await mapInTurns(await pairZones(rows, stored), (zone): Plan => {
       const { before, isUnchanged } = zone;
       if (isUnchanged) return { ...zone, outcome: 'unchanged' };

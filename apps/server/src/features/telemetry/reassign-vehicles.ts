@@ -1,9 +1,11 @@
 import { hasPosition, type Bounds } from '@fleet/domain/geo';
+import { reachOfEdits, type ZoneEdit } from '@fleet/domain/zone-change';
+import { zoneLocator } from '@fleet/domain/zone-locator';
 import { sql } from 'kysely';
 import { columnOf } from '../../db/column-of';
 import type { Database } from '../../db/connect';
 import { announceVehicles, lockVehicles } from '../vehicles/queries';
-import { loadZoneLocator } from './zone-index';
+import { loadZones } from './zone-index';
 
 const everywhere: Bounds = [-180, -90, 180, 90];
 
@@ -15,13 +17,12 @@ export async function lockZones(tx: Database): Promise<void> {
   await sql`select lock_zones()`.execute(tx);
 }
 
-/**
- * Follows every write to `zones`, inside its transaction. Bounds around the old and the new shape
- * spare it from reading the whole fleet.
- */
-export async function reassignVehicles(tx: Database, [west, south, east, north] = everywhere) {
+/** Follows every write to `zones`, inside its transaction. Without the edits it reads the whole fleet. */
+export async function reassignVehicles(tx: Database, edits: ZoneEdit[] = []) {
   await lockZones(tx);
-  const locate = await loadZoneLocator(tx);
+  const zones = await loadZones(tx);
+  const locate = zoneLocator(zones);
+  const [west, south, east, north] = reachOfEdits(edits, zones) ?? everywhere;
   const vehicles = await tx
     .selectFrom('vehicleStates')
     .select(['vehicleId as id', 'lat', 'lon', 'zoneId', 'unitId'])

@@ -3,8 +3,8 @@ import { zoneLocator } from '@fleet/domain/zone-locator';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 
-export async function loadZoneLocator(db: Database): Promise<Locate> {
-  return zoneLocator(await db.selectFrom('zones').select(['id', 'unitId', 'geometry']).execute());
+export function loadZones(db: Database) {
+  return db.selectFrom('zones').select(['id', 'unitId', 'geometry']).execute();
 }
 
 /** This server's copy of the zones. It needs no notice, so a lost one cannot leave it old. */
@@ -17,7 +17,7 @@ export class ZoneIndex {
       .selectNoFrom(sql<number>`hold_zones()`.as('revision'))
       .executeTakeFirstOrThrow();
     if (this.copy?.revision !== revision) {
-      this.copy = { revision, locate: await loadZoneLocator(tx) };
+      this.copy = { revision, locate: zoneLocator(await loadZones(tx)) };
     }
     return this.copy.locate;
   }

@@ -10,22 +10,22 @@ import { selectVehicles } from '../vehicles/queries';
 
 type Shape = Pick<Zone, 'geometry'>;
 
-const boundsAround = (shapes: Shape[]): Bounds => zoneBounds(shapes) ?? [0, 0, 0, 0];
+export const boundsAround = (shapes: Shape[]): Bounds => zoneBounds(shapes) ?? [0, 0, 0, 0];
 
 const meet = (a: Bounds, b: Bounds) => a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b[1] < a[3];
 
 /**
  * A zone laid over one outside its author's scope would take that unit's vehicles. This reads the
- * surroundings of all the shapes once, and gives the check for each of them.
+ * surroundings of all that has changed once, and gives the check for each shape.
  */
-export async function overlapCheck(reach: Reach, tx: Database, shapes: Shape[]) {
+export async function overlapCheck(reach: Reach, tx: Database, changed: Bounds) {
   const zones = await tx
     .selectFrom('zones')
     .select('geometry')
     .where((eb) => eb.not(unitInScope(reach, 'unitId')))
     .execute();
   const others = zones.map((zone) => ({ ...zone, bounds: boundsAround([zone]) }));
-  const [west, south, east, north] = boundsAround(shapes);
+  const [west, south, east, north] = changed;
   const vehicles = await selectVehicles(tx)
     .clearSelect()
     .select(['lat', 'lon'])

@@ -1,6 +1,7 @@
 import { at } from '@fleet/domain/at';
 import { refuse } from '@fleet/domain/refusal';
 import type { Zone } from '@fleet/domain/zone';
+import { changedBounds } from '@fleet/domain/zone-change';
 import { findCrossing } from '@fleet/domain/zone-crossing';
 import type { NewZone, ZoneChange } from '@fleet/domain/zone-input';
 import { sql } from 'kysely';
@@ -66,5 +67,6 @@ async function checkZoneScope(actor: Actor, tx: Database, after: NewZone, before
   const units = await holdUnits(tx, [after.unitId]);
   if (!units.has(after.unitId) || !seesUnit(actor, after.unitId)) return refuse('notFound');
   if (after.geometry === before?.geometry) return undefined;
-  return (await overlapCheck(actor, tx, [after]))(after, before);
+  const check = await overlapCheck(actor, tx, changedBounds(after.geometry, before?.geometry));
+  return check(after, before);
 }

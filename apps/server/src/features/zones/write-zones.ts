@@ -1,6 +1,6 @@
 /** These check no scope and take any valid shape, so that an import can use them. */
 import type { Zone } from '@fleet/domain/zone';
-import { zoneBounds } from '@fleet/domain/zone-bounds';
+import { sidesOf, type ZoneEdit } from '@fleet/domain/zone-change';
 import type { NewZone } from '@fleet/domain/zone-input';
 import { sql } from 'kysely';
 import { announce } from '../../core/changes';
@@ -8,8 +8,6 @@ import type { Database } from '../../db/connect';
 import { audit, auditEvent, type Author } from '../audit/record';
 import { reassignVehicles } from '../telemetry/reassign-vehicles';
 import { holdUnits } from '../units/queries';
-
-type Edit = { before?: Zone; after: Zone } | { before: Zone; after?: undefined };
 
 export const zoneColumns = ['id', 'name', 'unitId', 'geometry', 'createdBy'] as const;
 
@@ -47,11 +45,10 @@ export async function removeZone(tx: Database, author: Author, before: Zone): Pr
   await followUp(tx, author, [{ before }]);
 }
 
-async function followUp(tx: Database, author: Author, edits: Edit[]): Promise<void> {
+async function followUp(tx: Database, author: Author, edits: ZoneEdit[]): Promise<void> {
   if (!edits.length) return;
-  const zones = edits.flatMap(({ before, after }) => [before ?? [], after ?? []].flat());
-  const unitIds = zones.map(({ unitId }) => unitId);
-  await reassignVehicles(tx, zoneBounds(zones));
+  const unitIds = edits.flatMap(sidesOf).map(({ unitId }) => unitId);
+  await reassignVehicles(tx, edits);
   await announce(tx, { topic: 'zones', unitIds });
 
   const unitNames = await holdUnits(tx, unitIds);
