@@ -19,6 +19,9 @@ const test = base.extend({
   serverOptions: ({ riders }, use) => use({ env: riders.env }),
 });
 
+const [west, east] = [offset({ east: -1500 }), offset({ east: 1500 })];
+const standingAt = ({ lat, lon }) => ({ geolocation: { latitude: lat, longitude: lon } });
+
 async function driveBatch(phone: Page, name: RegExp, codes: string[]) {
   await keysOf(phone)(name).click();
   await press(phone, 'Build route');
@@ -39,8 +42,8 @@ test('a night: rules make the work, two crews do it, and the rider platform hear
   test.slow();
   const { lead, omar, pia, v1, v2, v3, v4, v5 } = await crewOf(server, { vehicleCount: 5 });
   const platform = iotPlatform(server);
-  const report = (vehicle, east, battery) =>
-    platform.report(vehicle, { ...offset({ east }), battery });
+  const report = (vehicle, metresEast, battery) =>
+    platform.report(vehicle, { ...offset({ east: metresEast }), battery });
   const key = keysOf(page);
   riders.isDown = true;
 
@@ -67,8 +70,8 @@ test('a night: rules make the work, two crews do it, and the rider platform hear
   });
 
   await test.step('the lead plans it for two crews, in three taps from the map', async () => {
-    await goOnDuty(omar, offset({ east: -1500 }));
-    await goOnDuty(pia, offset({ east: 1500 }));
+    await goOnDuty(omar, west);
+    await goOnDuty(pia, east);
     await open(lead);
     await press(page, 'Plan shift');
     await press(page, 'Plan routes');
@@ -79,7 +82,7 @@ test('a night: rules make the work, two crews do it, and the rider platform hear
   });
 
   await test.step('one swap is verified, and one is not', async () => {
-    const phone = await browser.newPage();
+    const phone = await browser.newPage(standingAt(west));
     await openAs(phone, server, omar, '/inbox');
     await driveBatch(phone, /^Charging batch.*Assigned by Leyla/, ['V1', 'V2']);
     await expect.poll(() => lead.api.batches.active.query()).toHaveLength(1);
@@ -98,7 +101,7 @@ test('a night: rules make the work, two crews do it, and the rider platform hear
       Promise.all(
         [v3, v4].map(async ({ id }) => (await lead.api.vehicles.get.query({ id })).holderId),
       );
-    const phone = await browser.newPage();
+    const phone = await browser.newPage(standingAt(east));
     await openAs(phone, server, pia, '/inbox');
     await driveBatch(phone, /^Collection batch.*Assigned by Leyla/, ['V3', 'V4']);
     await expect.poll(holders).toEqual([pia.id, pia.id]);

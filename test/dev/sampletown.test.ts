@@ -76,6 +76,18 @@ test('a lead finds swaps of both kinds, loaded vans and a missing vehicle', asyn
     .toMatchObject({ confirmed: { status: 'collected' } });
 });
 
+test('a lead finds rules on, and can plan their work for three crews', async () => {
+  const { api } = await dev.signIn('lena@fleet.example');
+  const [{ id: unitId }] = await api.units.list.query();
+  expect(await api.rules.list.query({ unitId })).toMatchObject(Array(5).fill({ enabled: true }));
+
+  const crews = (await api.staff.list.query())
+    .filter(({ lastLat }) => lastLat !== null)
+    .map(({ id }) => ({ staffId: id, capacity: 10 }));
+  const { routes } = await api.shift.plan.mutate({ types: ['charge'], crews });
+  expect(routes.map(({ stops }) => stops.length)).toEqual([10, 10, 10]);
+});
+
 test('both base maps are valid, and come wholly from the dev server', async () => {
   const { mapStyleUrls } = await admin.api.settings.get.query();
   for (const path of Object.values(mapStyleUrls)) {

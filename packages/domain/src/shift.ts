@@ -45,7 +45,7 @@ const plannedTasks = z.array(z.object({ id, assigneeId: id.nullable(), batchId: 
 export const publicationSchema = z
   .object({
     routes: crewsOf(z.object({ staffId: id, tasks: plannedTasks.max(maxBatchSize, 'tooMany') })),
-    /** What the plan has no room for goes back to its unit. */
+    /** What a crew had, and no longer has room for, goes back to its unit. */
     released: plannedTasks.max(maxWeighedTasks).default([]),
   })
   .refine(

@@ -16,7 +16,7 @@ import { LocationNotice } from '../../parts/location-notice';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Inline } from '../../ui/stack';
-import { makeStyles, radius, space, useIsDesk } from '../../ui/theme';
+import { makeStyles, radius, size, space, useIsDesk } from '../../ui/theme';
 import { useFloating } from './use-floating';
 
 interface Props {
@@ -62,6 +62,7 @@ export function MapKeys({ isFindingNearest, onNearest, onShowMe, onZoom, onList 
               label={t('common.section.shift')}
               icon={Split}
               onPress={() => router.push('/shift')}
+              style={styles.tall}
             />
           </Seat>
         )}
@@ -107,6 +108,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
+  tall: { minHeight: size.mainKey },
   notice: { width: '100%', maxWidth: 400 },
   seat: { borderRadius: radius.key, backgroundColor: colors.surface },
 }));

@@ -61,6 +61,8 @@ export function publicationOf({ routes, waiting }: ShiftPlan): Publication {
   const tasksAt = (stops: ShiftStop[]) => stops.flatMap(({ tasks }) => tasks);
   return {
     routes: routes.map(({ staffId, stops }) => ({ staffId, tasks: tasksAt(stops) })),
-    released: tasksAt(waiting),
+    released: tasksAt(waiting).filter(({ assigneeId }) =>
+      routes.some(({ staffId }) => staffId === assigneeId),
+    ),
   };
 }

@@ -24,6 +24,7 @@ interface Props {
 }
 
 const numberedFromZoom = 13;
+const roomForFlags = { top: 16, left: 16, right: 16 };
 
 export function PlanMap({ draft, openedId, onOpen, onChoose }: Props) {
   const { t } = useTranslation();
@@ -46,7 +47,7 @@ export function PlanMap({ draft, openedId, onOpen, onChoose }: Props) {
   ]);
 
   return (
-    <MapView ref={map} label={t('shift.mapLabel')} initialView={initialView}>
+    <MapView ref={map} label={t('shift.mapLabel')} initialView={initialView} padding={roomForFlags}>
       {draft.routes.map(
         (route, crew) =>
           isShown(route) && (

@@ -1,6 +1,7 @@
 import type { Task } from '@fleet/domain/task';
 import type { Database } from '../../db/connect';
 import { readTask } from '../tasks/queries';
+import { vehiclesInService } from './queries';
 
 /**
  * Doing the work is what ends a cause, so a task can close itself just before the person's Done
@@ -18,7 +19,7 @@ export async function reopenIfSelfClosed(tx: Database, task: Task): Promise<Task
     .set({ status: 'open', closedAt: null, closeReason: null })
     .where((eb) => eb.and({ id: task.id, origin: 'rule' }))
     .where('closedBy', 'is', null)
-    .where('batchId', 'is', null)
+    .where('vehicleId', 'in', vehiclesInService(tx).select('vehicles.id'))
     .where((eb) => eb.not(eb.exists(successor)))
     .execute();
   return readTask(tx, task.id);

@@ -33,8 +33,7 @@ export function publishShift(actor: Actor, app: App, { routes, released }: Publi
       tasks.filter((task) => !isInBatchOf(staffId, task)),
     );
     await takeOutOfBatches(tx, withIds(idsOf([...moving, ...freeOf(released)])));
-    const unassigned = freeOf(released).filter(({ assigneeId }) => assigneeId !== null);
-    await changeTasks(tx, withIds(idsOf(unassigned)), handedTo(null));
+    await changeTasks(tx, withIds(idsOf(freeOf(released))), handedTo(null));
     for (const crew of crews) await notify(tx, await handOut(actor, tx, crew, app.clock.now()));
 
     return { taskCount, passedOverCount: planned.length - taskCount };
