@@ -117,7 +117,9 @@ export async function startLoad(cluster, server, { firstTs = undefined } = {}) {
       await Promise.all([telemetry.stop(), kerb.stop()]);
       await expect.poll(() => phone.queue).toMatchObject({ unsent: [], needsAttention: [] });
       await expectEachRowOnce();
-      const stored = (await selectVehicles(cluster.db).execute()).map(toVehicle);
+      const stored = (await selectVehicles(cluster.db).where('unitId', '=', unit.id).execute()).map(
+        toVehicle,
+      );
       await expect.poll(() => byId(phone.client.fleet.all())).toEqual(byId(stored));
     },
   };
