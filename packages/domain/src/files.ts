@@ -14,7 +14,7 @@ export function mayImport({ role }: { role: Role }, kind: ImportKind): boolean {
   return role === 'admin' || role === roleToImport[kind];
 }
 
-export const maxImportMb = 20;
+const maxImportMb = 20;
 export const maxImportBytes = maxImportMb * 2 ** 20;
 export const importTooLarge = refuse('fileTooLarge', { limit: maxImportMb });
 export const maxImportRows = { vehicles: 100_000, zones: 5000, staff: 2000 };

@@ -37,14 +37,13 @@ export async function importZones(job: ImportJob): Promise<ImportReport | Refusa
       return { ...zone, outcome: refusal ?? (before ? 'changed' : 'added') };
     });
 
-    const accepted = plans.filter(({ outcome }) => !isRefusal(outcome));
     const doubts = await warnOfFarZones(
       plans.filter(({ outcome }) => outcome !== 'unchanged'),
       await fleetPlaces(tx, job.reach, stored),
     );
     // Last of all, because telemetry waits from the first write to a zone until the commit.
     if (!job.dryRun) await carryOut(tx, job.author, plans);
-    const zones = accepted.map(({ name, geometry }) => ({ name, geometry }));
+    const zones = plans.map(({ name, geometry }) => ({ name, geometry }));
     return { ...reportOf(reading.refused, plans), ...doubts, ...(job.dryRun && { zones }) };
   });
 }
