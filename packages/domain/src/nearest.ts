@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isBatteryStatus } from './battery';
 import { distanceM, hasPosition, positionSchema, type Position } from './geo';
 import type { Vehicle } from './vehicle';
-import { filterVehicles, vehicleFilterSchema, type VehicleFilter } from './vehicle-filter';
+import { matchesFilter, vehicleFilterSchema, type VehicleFilter } from './vehicle-filter';
 
 export const nearestSchema = positionSchema.extend({ filter: vehicleFilterSchema.default({}) });
 export type NearestQuestion = z.infer<typeof nearestSchema>;
@@ -34,6 +34,7 @@ export function nearestVehicle(
   vehicles: Iterable<Vehicle>,
   { filter, ...from }: NearestQuestion,
   nowMs: number,
+  isInScope: (vehicle: Vehicle) => boolean = () => true,
 ): Nearest | null {
   const isCharging = isChargingFilter(filter);
   const compare = (a: Nearest, b: Nearest) =>
@@ -43,11 +44,12 @@ export function nearestVehicle(
     Number(a.vehicle.id) - Number(b.vehicle.id);
 
   let best: Nearest | null = null;
-  for (const vehicle of filterVehicles(vehicles, filter, nowMs)) {
+  for (const vehicle of vehicles) {
     if (!hasPosition(vehicle) || !isCandidate(vehicle, filter)) continue;
     // Latitude alone rules out most of a fleet, with no trigonometry.
     const atLeastM = Math.abs(vehicle.lat - from.lat) * metresPerDegreeOfLatitude;
     if (best && atLeastM > best.distanceM + 1) continue;
+    if (!isInScope(vehicle) || !matchesFilter(vehicle, filter, nowMs)) continue;
 
     const candidate = { vehicle, distanceM: Math.round(distanceM(from, vehicle)) };
     if (!best || compare(candidate, best) < 0) best = candidate;

@@ -37,21 +37,24 @@ function isOnSideOfZones(vehicle: Vehicle, { outsideZones }: VehicleFilter) {
   return outsideZones ? vehicle.zoneId === null && hasPosition(vehicle) : vehicle.zoneId !== null;
 }
 
+export function matchesFilter(vehicle: Vehicle, filter: VehicleFilter, nowMs: number): boolean {
+  return (
+    (filter.type === undefined || filter.type === vehicle.type) &&
+    allows(filter.statuses, vehicle.status) &&
+    allows<string | null>(filter.zoneIds, vehicle.zoneId) &&
+    allows<string | null>(filter.unitIds, vehicle.unitId) &&
+    isInBatteryRange(vehicle, filter) &&
+    isOnSideOfZones(vehicle, filter) &&
+    (filter.offline === undefined || filter.offline === isOffline(vehicle, nowMs))
+  );
+}
+
 export function filterVehicles<V extends Vehicle>(
   vehicles: Iterable<V>,
   filter: VehicleFilter,
   nowMs: number,
 ): V[] {
-  return [...vehicles].filter(
-    (vehicle) =>
-      (filter.type === undefined || filter.type === vehicle.type) &&
-      allows(filter.statuses, vehicle.status) &&
-      allows<string | null>(filter.zoneIds, vehicle.zoneId) &&
-      allows<string | null>(filter.unitIds, vehicle.unitId) &&
-      isInBatteryRange(vehicle, filter) &&
-      isOnSideOfZones(vehicle, filter) &&
-      (filter.offline === undefined || filter.offline === isOffline(vehicle, nowMs)),
-  );
+  return [...vehicles].filter((vehicle) => matchesFilter(vehicle, filter, nowMs));
 }
 
 export type FilterParams = Partial<Record<keyof VehicleFilter, string>>;

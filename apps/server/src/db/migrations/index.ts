@@ -11,6 +11,7 @@ import { duty } from './10-duty';
 import { fieldWork } from './11-field-work';
 import { shift } from './12-shift';
 import { commandTries } from './13-command-tries';
+import { taskPlaces } from './14-task-places';
 
 /** Run in order of name. A released migration is never edited: add a new one. */
 export const migrations = {
@@ -27,4 +28,5 @@ export const migrations = {
   '11-field-work': fieldWork,
   '12-shift': shift,
   '13-command-tries': commandTries,
+  '14-task-places': taskPlaces,
 };

@@ -34,6 +34,8 @@ export async function sendCommand(actor: Actor, app: App, request: CommandReques
   if (isRefusal(recorded)) return recorded;
 
   const { commandId, starts } = recorded;
+  // Read first, or the answer would queue for a connection behind the deliveries.
+  const command = await getCommand(actor, app, { id: commandId });
   const { kind } = request;
   const expiresAt = deadlineFrom(now).toISOString();
   for (const { id, iotDeviceId: deviceId, outcome } of starts) {
@@ -41,7 +43,7 @@ export async function sendCommand(actor: Actor, app: App, request: CommandReques
       app.courier.deliver(id, { commandId, deviceId, kind, expiresAt });
     }
   }
-  return getCommand(actor, app, { id: commandId });
+  return command;
 }
 
 function lockTargets(actor: Actor, tx: Database, vehicleIds: string[]) {

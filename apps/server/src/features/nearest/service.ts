@@ -4,6 +4,7 @@ import type { Actor } from '../../core/actor';
 import { seesVehicle } from '../../core/scope';
 
 export function findNearest(actor: Actor, { fleet, clock }: App, question: NearestQuestion) {
-  const inScope = [...fleet.vehicles()].filter((vehicle) => seesVehicle(actor, vehicle));
-  return nearestVehicle(inScope, question, clock.now().getTime());
+  return nearestVehicle(fleet.vehicles(), question, clock.now().getTime(), (vehicle) =>
+    seesVehicle(actor, vehicle),
+  );
 }
