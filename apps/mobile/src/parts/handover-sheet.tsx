@@ -37,23 +37,23 @@ export function useHandover({ holderId, vehicleIds }: Load, onDone: () => void) 
   return {
     title: t('van.handover.title', { count: vehicleIds.length }),
     children: (
-      <AssigneeChoices
-        unitId={null}
-        takesOverFrom={holderId}
-        value={receiverId}
-        onChange={setReceiverId}
-      />
+      <>
+        <AssigneeChoices
+          unitId={null}
+          takesOverFrom={holderId}
+          value={receiverId}
+          onChange={setReceiverId}
+        />
+        <FieldError message={problem} />
+      </>
     ),
     footer: (
-      <>
-        <FieldError message={problem} />
-        <Button
-          kind="trigger"
-          label={t('van.handover.action')}
-          disabled={receiverId === null}
-          onPress={handOver}
-        />
-      </>
+      <Button
+        kind="trigger"
+        label={t('van.handover.action')}
+        disabled={receiverId === null}
+        onPress={handOver}
+      />
     ),
   };
 }

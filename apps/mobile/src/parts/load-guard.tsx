@@ -54,23 +54,21 @@ function LoadQuestion({ vehicleIds, onClose, onLeave }: Props) {
       title={t('van.leaving.title', { count: vehicleIds.length })}
       onClose={onClose}
       footer={
-        <>
-          <Button kind="quiet" label={t('van.leaving.keep')} onPress={onLeave} />
-          <Button
-            icon={Handshake}
-            label={t('van.handover.action')}
-            onPress={() => setIsHandingOver(true)}
-          />
-          <Button
-            kind="trigger"
-            icon={ScanQrCode}
-            label={t('van.leaving.dropOff')}
-            onPress={dropOff}
-          />
-        </>
+        <Button
+          kind="trigger"
+          icon={ScanQrCode}
+          label={t('van.leaving.dropOff')}
+          onPress={dropOff}
+        />
       }
     >
       <Text>{t('van.leaving.message')}</Text>
+      <Button
+        icon={Handshake}
+        label={t('van.handover.action')}
+        onPress={() => setIsHandingOver(true)}
+      />
+      <Button kind="quiet" label={t('van.leaving.keep')} onPress={onLeave} />
     </Sheet>
   );
 }

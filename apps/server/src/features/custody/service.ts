@@ -1,4 +1,5 @@
 import type { VanLoad } from '@fleet/domain/custody';
+import { grouped } from '@fleet/domain/grouped';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { staffInScope, vehicleInScope } from '../../core/scope';
@@ -45,11 +46,12 @@ export async function listStillOut(actor: Actor, { db, clock }: App): Promise<Va
     .limit(maxListed)
     .execute();
 
-  const loads = new Map<string, VanLoad>();
-  for (const { vehicleId: id, qrCode, ...holding } of rows) {
-    const load = loads.get(holding.holderId) ?? { ...holding, vehicles: [] };
-    load.vehicles.push({ id, qrCode });
-    loads.set(load.holderId, load);
-  }
-  return [...loads.values()];
+  return Array.from(
+    grouped(rows, ({ holderId }) => holderId),
+    ([holderId, load]) => {
+      const [{ holderName, onDuty, since }] = load;
+      const vehicles = load.map(({ vehicleId: id, qrCode }) => ({ id, qrCode }));
+      return { holderId, holderName, onDuty, since, vehicles };
+    },
+  );
 }

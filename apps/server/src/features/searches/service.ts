@@ -1,5 +1,6 @@
 import type { ActionEnvelope } from '@fleet/domain/action';
 import { distanceM, hasPosition } from '@fleet/domain/geo';
+import { grouped } from '@fleet/domain/grouped';
 import { refuse } from '@fleet/domain/refusal';
 import type { Search, SoughtVehicle } from '@fleet/domain/search';
 import type { App } from '../../app';
@@ -65,13 +66,19 @@ export async function listSought(actor: Actor, { db }: App): Promise<SoughtVehic
     .limit(maxListedSearches)
     .execute();
 
-  const sought = new Map<string, SoughtVehicle>();
-  for (const { vehicleId, qrCode, missing, shownLat, shownLon, ...search } of rows) {
-    const pin = { lat: shownLat, lon: shownLon };
-    const fromPinM = hasPosition(search) && hasPosition(pin) ? distanceM(search, pin) : null;
-    const vehicle = sought.get(vehicleId) ?? { vehicleId, qrCode, missing, searches: [] };
-    vehicle.searches.push({ ...search, fromPinM });
-    sought.set(vehicleId, vehicle);
-  }
-  return [...sought.values()];
+  return Array.from(
+    grouped(rows, ({ vehicleId }) => vehicleId),
+    ([vehicleId, failures]) => {
+      const [{ qrCode, missing }] = failures;
+      const searches = failures.map(
+        ({ id, staffName, at, address, lat, lon, shownLat, shownLon }) => {
+          const stood = { lat, lon };
+          const pin = { lat: shownLat, lon: shownLon };
+          const fromPinM = hasPosition(stood) && hasPosition(pin) ? distanceM(stood, pin) : null;
+          return { id, staffName, at, address, ...stood, fromPinM };
+        },
+      );
+      return { vehicleId, qrCode, missing, searches };
+    },
+  );
 }
