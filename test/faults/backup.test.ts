@@ -80,10 +80,16 @@ test('the documented backup gives back every row and photo', async () => {
   expect(await everyRowOf(restored)).toEqual(rows);
 
   await follow(restored.env, 'Step past the lost hours');
-  riders.received.length = 0;
+  const lastHeard = Math.max(0, ...riders.received.splice(0).map(({ sequence }) => sequence));
+  const toldAfresh = () =>
+    new Set(
+      riders.received
+        .filter(({ sequence }) => sequence > lastHeard + 1000)
+        .map(({ qrCode }) => qrCode),
+    ).size;
   const revived = await restored.start();
   expect(await photosOn(restored, revived)).toEqual(photos);
-  await expect.poll(() => riders.received).toHaveLength(load.moving.length + 1);
+  await expect.poll(toldAfresh).toBe(load.moving.length + 1);
   await expect(revived.apiFor(load.operator).zones.list.query()).rejects.toMatchObject(
     refusal('signedOut'),
   );

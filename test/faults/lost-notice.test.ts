@@ -4,7 +4,7 @@ import { Phone } from '../support/phone';
 import { newCluster } from './cluster';
 
 test('SIGKILL between a commit and its notice: phones on another server catch up', async () => {
-  const cluster = await newCluster();
+  const cluster = await newCluster({ DATABASE_TIMEOUT_SECONDS: '20' });
   const { unit, zone } = await cluster.seed.district();
   const vehicle = await cluster.seed.vehicle(zone);
   const [killed, other] = await Promise.all([cluster.startBehindProxy(), cluster.start()]);
@@ -18,4 +18,6 @@ test('SIGKILL between a commit and its notice: phones on another server catch up
   await expect
     .poll(() => phone.client.fleet.get(vehicle.id))
     .toMatchObject({ batteryPct: 3, status: 'needs_charging' });
+  // The wait was quiet, which no connection may take for a dead line.
+  expect(other.output()).not.toContain('PostgreSQL is silent');
 });

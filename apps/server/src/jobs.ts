@@ -2,6 +2,7 @@ import type { Job } from './core/jobs';
 import { forgetScopeExits } from './core/scope-exits-job';
 import type { Sweep } from './core/sweeps';
 import { forgetExpiredSignIns } from './features/auth/expiry-job';
+import { sweepCommands } from './features/commands/courier';
 import { forgetOldNotifications } from './features/notifications/cleanup-job';
 import { removeOrphanPhotos } from './features/photos/orphans-job';
 import { deliverStatusEvents } from './features/rider-platform/delivery-sweep';
@@ -23,4 +24,9 @@ export const jobs: Job[] = [
   applyWorkRules,
 ];
 
-export const sweeps: Sweep[] = [deliverStatusEvents, verifySwaps, watchSoughtVehicles];
+export const sweeps: Sweep[] = [
+  sweepCommands,
+  deliverStatusEvents,
+  verifySwaps,
+  watchSoughtVehicles,
+];

@@ -68,7 +68,6 @@ export async function createServer(
     await migrate(patient).finally(() => patient.destroy());
     await changes.open();
     await fleet.open();
-    await courier.open();
     const worker = await startJobs(app, jobs);
     http.addHook('onClose', () => worker.stop());
     await startRecording(app);

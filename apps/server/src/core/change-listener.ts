@@ -1,16 +1,14 @@
 import { EventEmitter } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { topics } from '@fleet/domain/topic';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
-import { withTimeLimits } from '../db/time-limits';
+import { keepAsking, withTimeLimits } from '../db/time-limits';
 import { changesChannel, type Change } from './changes';
 
 export const telemetryChannel = 'telemetry';
 
 const reconnectAfterMs = 1000;
-const heartbeatMs = 2000;
 
 interface Events {
   change: [change: Change];
@@ -74,13 +72,5 @@ export class ChangeListener extends EventEmitter<Events> {
         () => this.reopenSoon(),
       );
     }, reconnectAfterMs);
-  }
-}
-
-/** Only a question tells a quiet night from a dead line. It throws when the connection ends. */
-async function keepAsking(client: pg.Client): Promise<never> {
-  for (;;) {
-    await sleep(heartbeatMs, undefined, { ref: false });
-    await client.query('select');
   }
 }

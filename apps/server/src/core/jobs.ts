@@ -1,9 +1,10 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Runner, type WorkerEvents } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { App } from '../app';
 import { openPool } from '../db/connect';
-import { withTimeLimits } from '../db/time-limits';
+import { keepAsking, withTimeLimits } from '../db/time-limits';
 
 const restartAfterMs = 2000;
 
@@ -48,8 +49,12 @@ export async function startJobs(app: App, jobs: Job[]) {
 }
 
 function startWorker(app: App, jobs: Job[], pgPool: Pool) {
+  const events: WorkerEvents = new EventEmitter();
+  // The worker hears of that connection's end by itself.
+  events.on('pool:listen:success', ({ client }) => void keepAsking(client).catch(() => undefined));
   return run({
     pgPool,
+    events,
     // Without batches, a failure to record a job's end is an unhandled rejection, and so a crash.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     concurrency: 2,

@@ -1,6 +1,9 @@
 import { Socket } from 'node:net';
-import type { PoolConfig } from 'pg';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { ClientBase, PoolConfig } from 'pg';
 import type { Config } from '../config';
+
+const heartbeatMs = 2000;
 
 /**
  * The connection settings of a running server. A line can go dead without closing, and then both
@@ -22,4 +25,12 @@ export function withTimeLimits({ DATABASE_URL, DATABASE_TIMEOUT_SECONDS }: Confi
       return socket.setTimeout(limitMs, () => socket.destroy(new Error('PostgreSQL is silent')));
     },
   };
+}
+
+/** For a connection that only listens, so that a quiet night is no silence. It throws when that ends. */
+export async function keepAsking(client: ClientBase): Promise<never> {
+  for (;;) {
+    await sleep(heartbeatMs, undefined, { ref: false });
+    await client.query('select');
+  }
 }

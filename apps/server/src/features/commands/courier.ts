@@ -1,8 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { DeviceCommandKind } from '@fleet/domain/command';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { App } from '../../app';
+import type { Sweep } from '../../core/sweeps';
 import type { DeviceCommand } from '../../ports';
 import { lockVehicles } from '../vehicles/queries';
 import { settleStaffUnlock } from './acknowledgements';
@@ -15,21 +15,24 @@ const takeOverAfterMs = 7000;
 
 export const takeOverFrom = (now: Date) => addMilliseconds(now, takeOverAfterMs);
 
+/** Tries and deadlines live in the database and every server sweeps them, so a crash loses none. */
+export const sweepCommands: Sweep = {
+  name: 'commands',
+  run: ({ courier }) => courier.sweep().then(() => sweepEveryMs),
+};
+
 /** Carries commands to the IoT platform, and fails those that nobody has answered in time. */
 export class CommandCourier {
-  private readonly closing = new AbortController();
   private readonly errands = new Set<Promise<void>>();
 
   constructor(private readonly app: Pick<App, 'db' | 'log' | 'clock' | 'deviceGateway'>) {}
 
-  /** Tries and deadlines live in the database and every server sweeps them, so a crash loses none. */
-  async open(): Promise<void> {
+  async sweep(): Promise<void> {
     await this.failOverdue();
-    this.track(this.keepSweeping());
+    await this.tryAgain();
   }
 
   async close(): Promise<void> {
-    this.closing.abort();
     await Promise.all(this.errands);
   }
 
@@ -56,14 +59,6 @@ export class CommandCourier {
       .where('nextTryAt', 'is not', null)
       .execute()
       .catch((err: unknown) => this.warn(err, 'Could not record the try of a command'));
-  }
-
-  private async keepSweeping(): Promise<void> {
-    while (await this.rest(sweepEveryMs)) {
-      await this.failOverdue()
-        .then(() => this.tryAgain())
-        .catch((err: unknown) => this.warn(err, 'Could not sweep commands'));
-    }
   }
 
   private async tryAgain(): Promise<void> {
@@ -130,17 +125,12 @@ export class CommandCourier {
     });
   }
 
-  /** False when it was cut short by closing. */
-  private rest(ms: number): Promise<boolean> {
-    return sleep(ms, true, { signal: this.closing.signal }).catch(() => false);
-  }
-
   private track(errand: Promise<void>): void {
     this.errands.add(errand);
     void errand.finally(() => this.errands.delete(errand));
   }
 
   private warn(err: unknown, message: string): void {
-    if (!this.closing.signal.aborted) this.app.log.warn({ err }, message);
+    this.app.log.warn({ err }, message);
   }
 }
