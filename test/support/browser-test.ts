@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { leaveSession } from './leave-session';
 import { centre } from './seeder';
 import { startTestServer, type TestServer } from './test-server';
 import { webRoot } from './web-export';
@@ -9,19 +10,9 @@ export const plainMapUrl = `data:application/json,${encodeURIComponent(JSON.stri
 /** Passkeys work on localhost, but not on 127.0.0.1. */
 export const appUrl = ({ url }) => url.replace('127.0.0.1', 'localhost');
 
-/** Leaves the person's session on the device, as signing in would, and opens a screen. */
 export async function openAs(page: Page, server, person, path = '/') {
   const me = await person.api.staff.me.query();
-  const session = { token: person.token, me, endsAt: Date.now() + 12 * 3_600_000 };
-  await page.goto(`${appUrl(server)}/healthz`);
-  await page.evaluate(async (text) => {
-    const opening = indexedDB.open('session');
-    opening.onupgradeneeded = () => opening.result.createObjectStore('values');
-    await new Promise((opened) => (opening.onsuccess = opened));
-    const writing = opening.result.transaction('values', 'readwrite');
-    writing.objectStore('values').put(text, 'session');
-    await new Promise((written) => (writing.oncomplete = written));
-  }, JSON.stringify(session));
+  await leaveSession(page, appUrl(server), { token: person.token, me });
   await page.goto(appUrl(server) + path);
 }
 

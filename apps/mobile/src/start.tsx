@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { DataProvider } from './data/data-provider';
+// In a browser, the map's library and its worker start to load now, beside the session and the fonts.
+import './map/engine/maplibre';
 import type { Ports } from './ports';
 import { Account } from './sync/account';
 import { sendDutyPositions } from './sync/duty-positions';

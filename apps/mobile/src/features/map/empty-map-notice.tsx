@@ -1,5 +1,5 @@
 import { hasPosition } from '@fleet/domain/geo';
-import { filterVehicles, isFiltering, type VehicleFilter } from '@fleet/domain/vehicle-filter';
+import { isFiltering, matchesFilter, type VehicleFilter } from '@fleet/domain/vehicle-filter';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../data/root';
@@ -12,7 +12,7 @@ export function EmptyMapNotice({ filter }: { filter: VehicleFilter }) {
   const { fleet } = useClient();
   const nowMs = useNow();
   const hasPins = useSyncExternalStore(fleet.subscribe, () =>
-    filterVehicles(fleet.all(), filter, nowMs).some(hasPosition),
+    fleet.all().some((vehicle) => hasPosition(vehicle) && matchesFilter(vehicle, filter, nowMs)),
   );
 
   if (hasPins) return null;

@@ -14,18 +14,14 @@ import { MyPositionLayer } from '../../map/layers/my-position-layer';
 import { ZoneLayer } from '../../map/layers/zone-layer';
 import { MapCallout } from '../../map/map-callout';
 import { MapView, type MapHandle } from '../../map/map-view';
-import { SetupNotice } from '../../parts/setup-notice';
 import { StaffLayer } from '../../parts/staff-layer';
-import { VehicleFilterChips } from '../../parts/vehicle-filter-chips';
 import { space, useIsDesk } from '../../ui/theme';
-import { EmptyMapNotice } from './empty-map-notice';
 import { FleetLayer } from './fleet-layer';
 import { MapKeys } from './map-keys';
 import { MapPanels, type Listing } from './map-panels';
-import { MapSearch } from './map-search';
+import { MapToolbar } from './map-toolbar';
 import { SelectedPin } from './selected-pin';
 import { useCameraRules } from './use-camera-rules';
-import { useFloating } from './use-floating';
 import { useMapParams } from './use-map-params';
 import { useNearest } from './use-nearest';
 
@@ -39,13 +35,12 @@ export function FleetMap() {
   const isDesk = useIsDesk();
   const isInFront = useIsFocused();
   const insets = useSafeAreaInsets();
-  const floating = useFloating();
   const map = useRef<MapHandle>(null);
   const [bounds, setBounds] = useState<Bounds>();
   const [listing, setListing] = useState<Listing>();
   const [address, setAddress] = useState<Address>();
 
-  const { filter, setFilter, selectedId, select } = useMapParams();
+  const { filter, selectedId, select } = useMapParams();
   const { data: zones = noZones } = useZones();
   const me = useMyPosition().position;
   const selected = useVehicle(selectedId);
@@ -72,12 +67,6 @@ export function FleetMap() {
     Keyboard.dismiss();
     select(undefined);
     setAddress(undefined);
-  }
-
-  function showAddress(picked: Address) {
-    select(undefined);
-    // A copy, so that picking the same address again brings the map back to it.
-    setAddress({ ...picked });
   }
 
   return (
@@ -108,14 +97,7 @@ export function FleetMap() {
           )}
         </MapView>
 
-        <View style={[styles.top, { top: insets.top + space.md }]}>
-          <MapSearch onSelectVehicle={select} onSelectAddress={showAddress}>
-            <VehicleFilterChips filter={filter} onChange={setFilter} chipStyle={floating} />
-            <SetupNotice>
-              <EmptyMapNotice filter={filter} />
-            </SetupNotice>
-          </MapSearch>
-        </View>
+        <MapToolbar onAddress={setAddress} />
         <MapKeys
           isFindingNearest={nearest.isPending}
           onNearest={({ lat, lon }) => nearest.find({ lat, lon, filter })}
@@ -147,11 +129,4 @@ export function FleetMap() {
 const styles = StyleSheet.create({
   sideBySide: { flex: 1, flexDirection: 'row' },
   map: { flex: 1 },
-  top: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    gap: space.sm,
-    pointerEvents: 'box-none',
-  },
 });

@@ -1,3 +1,4 @@
+import { grouped } from '@fleet/domain/grouped';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
 import { memo, useMemo, useState } from 'react';
@@ -18,7 +19,11 @@ interface Props {
 
 const pageSize = 12;
 
-const charge = ({ batteryPct }: Vehicle) => batteryPct ?? 101;
+/** Sorts the hundred battery levels, not the thousands of vehicles. */
+const emptiestFirst = (vehicles: Vehicle[]) =>
+  [...grouped(vehicles, ({ batteryPct }) => batteryPct ?? 101)]
+    .sort(([a], [b]) => a - b)
+    .flatMap(([, atLevel]) => atLevel);
 
 /** The pins as rows, for a screen reader, a keyboard, or vehicles that stand on one spot. */
 export function VehicleList({ filter, isListed, onSelect }: Props) {
@@ -26,10 +31,7 @@ export function VehicleList({ filter, isListed, onSelect }: Props) {
   const format = useFormat();
   const [shown, setShown] = useState(pageSize);
   const matching = useMatchingVehicles(filter);
-  const vehicles = useMemo(
-    () => matching.filter(isListed).sort((a, b) => charge(a) - charge(b)),
-    [matching, isListed],
-  );
+  const vehicles = useMemo(() => emptiestFirst(matching.filter(isListed)), [matching, isListed]);
   const count = vehicles.length;
 
   if (!count) return <Text tone="inkMuted">{t('map.list.empty')}</Text>;

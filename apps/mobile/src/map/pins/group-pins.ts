@@ -1,7 +1,5 @@
 import { hasPosition, isWithin, type MaybePosition, type Position } from '@fleet/domain/geo';
-import Supercluster from 'supercluster';
-import { project, unproject, type Viewport } from '../camera';
-import { pointFeature } from '../features';
+import { project, unproject, type ScreenPoint, type Viewport } from '../camera';
 
 export type Group<T> = [T & Position, ...(T & Position)[]];
 
@@ -42,6 +40,7 @@ const pinSpacing = (zoom: number) => (zoom >= 15.5 ? 50 : 76);
 /**
  * Gathers what would overlap. A group stands where its first member does, not at its centre of
  * gravity, which could lie on top of a neighbour. Earlier things are preferred as first members.
+ * It runs over the whole fleet every second, so it makes one pass and builds no index of it.
  */
 export function groupPins<T extends MaybePosition>(
   things: readonly T[],
@@ -50,20 +49,27 @@ export function groupPins<T extends MaybePosition>(
   const southWest = unproject({ x: left, y: bottom }, zoom);
   const northEast = unproject({ x: right, y: top }, zoom);
   const bounds: Viewport['bounds'] = [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
-  const points = things
-    .filter((thing) => isWithin(bounds, thing))
-    .filter(hasPosition)
-    .map((thing) => pointFeature(thing, { thing }));
+  const spacing = pinSpacing(zoom);
+  // Each cell of this grid lists the groups that stand in it or next to it.
+  const columns = Math.ceil((right - left) / spacing) + 2;
+  const steps = [-columns, 0, columns].flatMap((row) => [row - 1, row, row + 1]);
+  const cells = new Map<number, (ScreenPoint & { group: Group<T> })[]>();
+  const groups: Group<T>[] = [];
 
-  // One level is all that is needed, so the zoom goes into the size of the world.
-  return new Supercluster<{ thing: T & Position }, { members: Group<T> }>({
-    maxZoom: 0,
-    extent: 512 * 2 ** zoom,
-    radius: pinSpacing(zoom),
-    map: ({ thing }) => ({ members: [thing] }),
-    reduce: (group, { members }) => void group.members.push(...members),
-  })
-    .load(points)
-    .getClusters([-180, -90, 180, 90], 0)
-    .map(({ properties }) => ('cluster' in properties ? properties.members : [properties.thing]));
+  for (const thing of things) {
+    if (!hasPosition(thing) || !isWithin(bounds, thing)) continue;
+    const { x, y } = project(thing, zoom);
+    const cell = Math.floor((y - top) / spacing) * columns + Math.floor((x - left) / spacing);
+    const near = cells.get(cell)?.find((at) => (at.x - x) ** 2 + (at.y - y) ** 2 <= spacing ** 2);
+    if (near) {
+      near.group.push(thing);
+      continue;
+    }
+    const group: Group<T> = [thing];
+    groups.push(group);
+    for (const step of steps) {
+      cells.set(cell + step, [...(cells.get(cell + step) ?? []), { x, y, group }]);
+    }
+  }
+  return groups;
 }

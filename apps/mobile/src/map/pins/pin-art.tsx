@@ -13,8 +13,10 @@ export const artSize = 60;
 export const badgeDrop = 19;
 
 export const ringRadius = 18.5;
+export const ringWidth = 5;
 
-const lookFill = (look: PinLook) => (look === 'offline' ? offlineFill : statusLook[look].fill);
+export const lookFill = (look: PinLook) =>
+  look === 'offline' ? offlineFill : statusLook[look].fill;
 
 /** A disc with the status's icon, over an empty badge that a text layer fills in. */
 export function PinArt({ status, offline }: { status: VehicleStatus; offline: boolean }) {
@@ -35,7 +37,7 @@ export function PinArt({ status, offline }: { status: VehicleStatus; offline: bo
   );
 }
 
-/** The first piece of a cluster's ring, clockwise from the top. Layers turn it to make the rest. */
+/** The first piece of a cluster's ring, clockwise from the top. A layer turns it to make the rest. */
 export function SegmentArt({ look }: { look: PinLook }) {
   // A little over its share, so that no seam shows between two pieces.
   const angle = (2 * Math.PI) / ringSegments + 0.04;
@@ -45,7 +47,7 @@ export function SegmentArt({ look }: { look: PinLook }) {
       d={`M 0 ${-ringRadius} A ${ringRadius} ${ringRadius} 0 0 1 ${end}`}
       fill="none"
       stroke={lookFill(look)}
-      strokeWidth={5}
+      strokeWidth={ringWidth}
     />
   );
 }
