@@ -7,7 +7,9 @@ import { maxZoneVertices } from '@fleet/domain/zone-geometry';
 import { maxCallsPerMinute, maxSocketsPerPerson } from '@fleet/server/core/allowances';
 import { overLimitCloseCode, socketLimits } from '@fleet/server/core/socket-limits';
 import { requestLimits } from '@fleet/server/core/trpc-http';
+import { maxImportsAtOnce } from '@fleet/server/features/imports/routes';
 import { maxWaitingPhotos } from '@fleet/server/features/photos/service';
+import { changeOrganisation } from '@fleet/server/features/units/change-organisation';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { apiClient } from '../support/api-client';
@@ -17,6 +19,7 @@ import { centre } from '../support/seeder';
 import { startServerProcess } from '../support/server-process';
 import { refusal } from '../support/server-test';
 import { startTestServer } from '../support/test-server';
+import { vehiclesCsv, xlsx } from './damaged-files/samples';
 
 const heapMegabytes = 256;
 
@@ -88,6 +91,7 @@ async function openSocket(person = undefined) {
 test.for([
   ['POST', '/trpc/auth.beginSignIn', 'A request can hold at most 5 MB.'],
   ['POST', '/telemetry', 'too large'],
+  ['POST', '/imports/vehicles', '20 MB'],
   ['PUT', '/photos/any', '500 KB'],
 ])('%s %s refuses a gigabyte before any of it is sent', async ([method, path, message]) => {
   const headers = {
@@ -162,6 +166,27 @@ test('lists, texts, times and time zones have their bounds', async () => {
   }
   const dueAt = `2030-01-02T00:00:00.${'0'.repeat(500)}+23:00`;
   expect((await tasks.create.mutate({ ...task, dueAt })).dueAt).toBe('2030-01-01T01:00:00.000Z');
+});
+
+test.for([
+  ['fileTooManyEntries', 'vehicles', () => vehiclesCsv + 'a,b,c,d\n'.repeat(2_000_000)],
+  ['sheetTooWide', 'vehicles', () => xlsx('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')],
+  ['fileUnpacksTooLarge', 'vehicles', () => xlsx(Buffer.alloc(101 * 2 ** 20))],
+  ['tooDeep', 'zones', () => `{"features":${nested(5_000_000)}}`],
+  ['fileTooIntricate', 'zones', () => `<kml>${'<a/>'.repeat(4_000_000)}</kml>`],
+])('a file is refused as %s', async ([code, kind, make]) => {
+  const response = await send(`/imports/${kind}`, make());
+  expect((await response.json()).refusal.code).toBe(code);
+});
+
+test('only so many imports run at once', async () => {
+  let imports;
+  await changeOrganisation(beside.app.db, async () => {
+    imports = times(maxImportsAtOnce + 1, () => send('/imports/vehicles', vehiclesCsv));
+    await Promise.race(imports);
+  });
+  const statuses = (await Promise.all(imports)).map(({ status }) => status);
+  expect(statuses.sort()).toEqual([...times(maxImportsAtOnce, () => 200), 429]);
 });
 
 test('a small file that claims four gigapixels is never decoded', async () => {

@@ -11,8 +11,9 @@ import { isRefusal, refuse } from '@fleet/domain/refusal';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../../app';
+import { Places } from '../../core/allowances';
 import { bearerToken, readBodiesAsBytes } from '../../core/http';
-import { unlessRefused } from '../../core/refused';
+import { Refused, unlessRefused } from '../../core/refused';
 import { authenticate } from '../../core/sessions';
 import { readJson } from './readers/json-file';
 import { importUpload } from './service';
@@ -22,9 +23,13 @@ interface Upload {
   Body: Buffer | undefined;
 }
 
+/** Each holds its whole file, read, in memory. */
+export const maxImportsAtOnce = 4;
+
 /** Register it in a scope of its own: it reads every body as bytes. */
 export function importRoutes(http: FastifyInstance, app: App): void {
   readBodiesAsBytes(http, importTooLarge);
+  const running = new Places(maxImportsAtOnce);
 
   for (const kind of importKinds) {
     const admit = async (request: FastifyRequest) => {
@@ -36,7 +41,10 @@ export function importRoutes(http: FastifyInstance, app: App): void {
     http.post<Upload>(`/imports/${kind}`, options, async (request) => {
       const bytes = request.body ?? Buffer.alloc(0);
       const upload = { ...unlessRefused(optionsIn(request.query)), kind, bytes };
-      return unlessRefused(await importUpload(await admit(request), app, upload));
+      const actor = await admit(request);
+      const done = new AbortController();
+      if (running.take('any', done.signal)) throw new Refused(refuse('tooManyRequests'));
+      return unlessRefused(await importUpload(actor, app, upload).finally(() => done.abort()));
     });
   }
 }

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { SaxesParser } from 'saxes';
+import { parseBlock } from './pbf-block';
 
 export type Tags = Record<string, string | undefined>;
 
@@ -35,8 +36,11 @@ class PbfParser extends OSMTransform {
   }
 }
 
-function pbfElements(file: string): AsyncIterable<OsmElement[]> {
-  return createReadStream(file).compose(new PbfParser());
+async function* pbfElements(file: string): AsyncIterable<OsmElement[]> {
+  // The file's header comes parsed, and the blocks after it as they are stored.
+  for await (const block of createReadStream(file).compose(new PbfParser({ writeRaw: true }))) {
+    if (block instanceof Uint8Array) yield parseBlock(block) as OsmElement[];
+  }
 }
 
 async function* xmlElements(file: string): AsyncIterable<OsmElement[]> {
