@@ -18,7 +18,7 @@ export function s3PhotoStore(bucketUrl: string, config: Config): PhotoStore {
   async function call(method: 'GET' | 'PUT' | 'DELETE', storageId: string, jpeg?: Buffer) {
     const response = await s3.fetch(`${bucketUrl.replace(/\/$/, '')}/${photoPath(storageId)}`, {
       method,
-      body: jpeg,
+      body: jpeg && new Uint8Array(jpeg),
       headers: jpeg && {
         'content-type': 'image/jpeg',
         'x-amz-content-sha256': hash('sha256', jpeg),
@@ -33,8 +33,12 @@ export function s3PhotoStore(bucketUrl: string, config: Config): PhotoStore {
   }
 
   return {
-    put: async (storageId, jpeg) => void (await call('PUT', storageId, jpeg)),
+    async put(storageId, jpeg) {
+      await call('PUT', storageId, jpeg);
+    },
     get: (storageId) => call('GET', storageId),
-    remove: async (storageId) => void (await call('DELETE', storageId)),
+    async remove(storageId) {
+      await call('DELETE', storageId);
+    },
   };
 }

@@ -59,7 +59,7 @@ function startWorker(app: App, jobs: Job[], pgPool: Pool) {
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     concurrency: 2,
     noHandleSignals: true,
-    logger: new Logger(() => (level, message) => {
+    logger: new Logger(() => (level: string, message) => {
       app.log[level === 'error' ? 'error' : 'debug'](message);
     }),
     taskList: Object.fromEntries(
