@@ -145,6 +145,8 @@ test('a file that cannot be read, or is past a limit, is refused whole', async (
     [workbook({ North: table, South: table }), 'sheetsAmbiguous'],
     [workbook({ Fleet: cellAt('XFD', 1_000_000) }), 'sheetTooWide'],
     [workbook({ Fleet: '<row r="2e9"/>' }), 'sheetTooWide'],
+    [sheetOf('A1,'.repeat(20_000)), 'sheetTooWide'],
+    [sheetOf('A1,'.repeat(5_000_000)), 'rowTooLong'],
     [bomb, 'fileUnpacksTooLarge'],
     [understated, 'fileUnpacksTooLarge'],
     [header + '\nA1'.repeat(100_001), 'fileTooManyEntries'],

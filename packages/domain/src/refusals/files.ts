@@ -23,6 +23,7 @@ export const files = {
 
   quoteNotClosed:
     'In row {{row}}, a quotation mark opens a cell and does not close it. Nothing was imported.',
+  rowTooLong: 'Row {{row}} is too long. Look for a quotation mark that is not closed.',
   sheetTooWide: 'The sheet spreads over too many cells. Copy the table alone into a new file.',
   sheetsAmbiguous: 'Several sheets have these columns: {{names}}. Import one sheet at a time.',
   columnsOpen: 'No single column is named for {{fields}}. The file has: {{titles}}.',

@@ -6,7 +6,7 @@ import type { VehicleType } from '@fleet/domain/vehicle';
 import { z } from 'zod';
 import { readJson } from './json-file';
 import { readEach, type Reading } from './reading';
-import { readText } from './text';
+import { readText, unquoted } from './text';
 
 export interface SnapshotVehicle extends Position {
   /** The feed's own id. */
@@ -27,8 +27,6 @@ const snapshot = z.object({
 });
 
 /** Some feeds quote their numbers, and some leave their ids unquoted. */
-const unquoted = (value: unknown) =>
-  typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value;
 const feedId = z
   .union([z.string(), z.int().transform(String)], 'vehicleHasNoId')
   .pipe(requiredText(128));

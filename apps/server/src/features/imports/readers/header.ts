@@ -10,8 +10,8 @@ export interface ColumnRule {
   isOptional?: boolean;
 }
 
-function placesOf(titles: string[], names: string[]): number[] {
-  return titles.flatMap((title, index) => (names.includes(folded(title)) ? index + 1 : []));
+function placesOf(foldedTitles: string[], names: string[]): number[] {
+  return foldedTitles.flatMap((title, index) => (names.includes(title) ? index + 1 : []));
 }
 
 function candidatesFor({ field, aliases }: ColumnRule, titles: string[]): number[] {
@@ -26,19 +26,21 @@ function candidatesFor({ field, aliases }: ColumnRule, titles: string[]): number
 export function findHeader(top: string[][], rules: ColumnRule[]) {
   const needed = rules.filter(({ isOptional }) => !isOptional).length;
   const scores = top.map((cells) => {
-    const named = rules.filter((rule) => candidatesFor(rule, cells).length > 0).length;
+    const titles = cells.filter(isFilled).map(folded);
+    const named = rules.filter((rule) => candidatesFor(rule, titles).length > 0).length;
     // One known word may well be a title or a value.
-    return named > 1 ? named : Math.min(cells.filter(isFilled).length / needed, 1);
+    return named > 1 ? named : Math.min(titles.length / needed, 1);
   });
   const score = Math.max(0, ...scores);
   return { index: scores.indexOf(score), score };
 }
 
 export function matchFields(
-  titles: string[],
+  header: string[],
   rules: ColumnRule[],
   choices: ColumnChoices,
 ): ColumnMatch['fields'] | Refusal {
+  const titles = header.map(folded);
   const chosenPlaces = (choice: string | number) =>
     typeof choice === 'string'
       ? placesOf(titles, [folded(choice)])

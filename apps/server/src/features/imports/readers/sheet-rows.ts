@@ -9,6 +9,9 @@ import { findHeader, type ColumnRule } from './header';
 import { readText } from './text';
 import { isOldWorkbook, readWorkbook } from './workbook';
 
+/** As many as Excel has. */
+const maxSheetColumns = 2 ** 14;
+
 /** The filled rows of a CSV file or an XLSX workbook, from its header on. */
 export async function readSheetRows(
   bytes: Buffer,
@@ -18,6 +21,7 @@ export async function readSheetRows(
   if (isOldWorkbook(bytes)) return refuse('fileOldWorkbook');
   const all = await (isArchive(bytes) ? fromWorkbook(bytes, rules) : fromCsv(bytes, rules, limit));
   if (isRefusal(all)) return all;
+  if (all.some(({ cells }) => cells.length > maxSheetColumns)) return refuse('sheetTooWide');
   const rows = all.slice(findHeader(topOf(all), rules).index);
   return rows.length - 1 > limit ? refuse('fileTooManyEntries', { limit }) : rows;
 }
@@ -51,7 +55,7 @@ async function fromCsv(bytes: Buffer, rules: ColumnRule[], limit: number) {
   if (/^\s*(\[\s*)?[{<]/.test(decoded)) return refuse('fileNotASheet');
   // A file that was pieced together has several kinds of line ending, and Papa knows one at a time.
   const text = decoded.replace(/\r+\n?/g, '\n');
-  const { delimiter } = at(withBestHeader(cutsOf(text.slice(0, headLength)), rules), 0);
+  const { delimiter } = at(withBestHeader(cutsOf(text), rules), 0);
 
   const rows: SheetRow[] = [];
   try {

@@ -26,9 +26,6 @@ export interface SheetFile extends Pick<ImportOptions, 'columns'> {
 
 type SheetReading<Row> = Reading<Row> & { match: ColumnMatch };
 
-/** As many as Excel has. */
-const maxSheetColumns = 2 ** 14;
-
 /** After a separator and a space, a parser takes the quotes for part of the text. */
 const textOf = (cell = '') => oneLine(unguardFormulas(cell.replace(/^ +"(.*)" *$/, '$1')));
 
@@ -40,7 +37,6 @@ export async function readSheet<Row extends object>(
   if (isRefusal(sheet)) return sheet;
   const [header, firstRow] = sheet;
   if (!header || !firstRow) return refuse('fileHasNoEntries');
-  if (header.cells.length > maxSheetColumns) return refuse('sheetTooWide');
 
   const titles = header.cells.map(textOf);
   const fields = matchFields(titles, rules, choices);

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { refuse, type Refusal } from '@fleet/domain/refusal';
 
@@ -16,7 +17,7 @@ export function readText(bytes: Uint8Array): string | Refusal {
 
 /** What a person sees in a cell or a name, without the line breaks and unseen marks of pasted text. */
 export const oneLine = (text: string) =>
-  text
+  stripVTControlCharacters(text)
     .normalize()
     .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -28,6 +29,9 @@ export const folded = (text: string) =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
+
+export const unquoted = (value: unknown) =>
+  typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value;
 
 export const damaged = (error: unknown) =>
   refuse('fileDamaged', { reason: oneLine((error as Error).message).slice(0, 200) });

@@ -53,7 +53,7 @@ async function checkSize(bytes: Buffer): Promise<Refusal | undefined> {
 /** The reader fills the whole rectangle up to the farthest value, so one stray cell can cost gigabytes. */
 function spread(xml: string): number {
   let [rows, columns] = [0, 0];
-  const places = /[<:](?:c|row)\s(?:[^<>]*?\s)?r=["']([A-Z]*)([^"']*)[^<>]*/g;
+  const places = /<(?:\w+:)?(?:c|row)\s(?:[^<>]*?\s)?r=["']([A-Z]*)([^"']*)[^<>]*/g;
   for (const [tag, letters = '', row] of xml.matchAll(places)) {
     if (!(Number(row) <= lastRowOfExcel)) return Infinity;
     if (!letters || tag.endsWith('/')) continue;

@@ -41,6 +41,7 @@ test.each([
   [{ display_name: 'Üsküdar, İstanbul, Türkiye' }, 'Üsküdar'],
   [{ name: '', DistrictName: 'Mitte' }, 'Mitte'],
   [{ name: 'Old\r\nTown\0' }, 'Old Town'],
+  [{ name: '\u001b[32mOld Town\u001b[0m' }, 'Old Town'],
   [{ zone: 7 }, '7'],
   [{ name: [{ text: 'Marais', language: 'fr' }] }, 'Marais'],
   [null, undefined],
@@ -55,7 +56,13 @@ test('a single feature, a bare shape and a byte order mark are all read', async 
   }
 });
 
+test('a type in another case, and quoted numbers, are read as meant', async () => {
+  const loose = { type: ' POLYGON', coordinates: [ring.map((corner) => corner.map(String))] };
+  expect((await read(feature({}, loose))).rows).toMatchObject([{ geometry: triangle }]);
+});
+
 test.each([
+  ['fileHasNoEntries', Buffer.from('\n')],
   ['fileNotJson', Buffer.from('{"type":')],
   ['fileNotUtf8', Buffer.from(JSON.stringify(feature({ name: 'Köln' })), 'latin1')],
   ['fileNotZones', Buffer.from('{"type":"Topology"}')],

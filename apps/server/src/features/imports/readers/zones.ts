@@ -8,7 +8,7 @@ import { isArchive, unpack } from './archive';
 import { readJson } from './json-file';
 import { readKml } from './kml';
 import { readEach, type Reading } from './reading';
-import { readText } from './text';
+import { folded, readText, unquoted } from './text';
 import { featureGroups, featuresOf, type Feature } from './zone-features';
 
 const maxFileVertices = 500_000;
@@ -49,6 +49,7 @@ async function contentOf(bytes: Buffer) {
   const text = isRefusal(plain) ? plain : readText(plain);
   if (isRefusal(text)) return text;
   const content = text.trim();
+  if (!content) return refuse('fileHasNoEntries');
   if (content.startsWith('<')) return readKml(content);
   return content.startsWith('{') ? readJson(content) : refuse('fileNotZones');
 }
@@ -74,9 +75,19 @@ function readZone(zone: Feature): ZoneRow | Refusal {
   return parsed.success ? parsed.data : refusalOfInput(parsed.error);
 }
 
-const collection = z.object({
-  geometries: z.array(z.object({ type: z.string(), coordinates: z.array(z.unknown()) })),
+const withNumbers = (value: unknown): unknown =>
+  Array.isArray(value) ? value.map(withNumbers) : unquoted(value);
+
+/** A shape that a script or a person wrote may have its type in another case, and quoted numbers. */
+const looseShape = z.object({
+  type: z
+    .string()
+    .transform(
+      (type) => ['Polygon', 'MultiPolygon'].find((each) => folded(each) === folded(type)) ?? type,
+    ),
+  coordinates: z.array(z.unknown().transform(withNumbers)),
 });
+const collection = z.object({ geometries: z.array(looseShape) });
 
 /** KML has no MultiPolygon. It lists a zone's parts, often beside a point for the label. */
 function areaOf(geometry: unknown): unknown {
@@ -84,5 +95,6 @@ function areaOf(geometry: unknown): unknown {
     if (part.type === 'Polygon') return [part.coordinates];
     return part.type === 'MultiPolygon' ? part.coordinates : [];
   });
-  return coordinates?.length ? { type: 'MultiPolygon', coordinates } : geometry;
+  if (coordinates?.length) return { type: 'MultiPolygon', coordinates };
+  return looseShape.safeParse(geometry).data ?? geometry;
 }
