@@ -51,6 +51,6 @@ test('the wrong file is named with its fault', async () => {
   const { exitCode, output } = await runDev(['--zones', fleetFile, '--fleet', fleetFile], env)
     .ended;
 
-  expect(output).toMatch(/fleet\.json: The file is not GeoJSON\..*\n$/);
+  expect(output).toMatch(/fleet\.json: The file holds no zones\..*\n$/);
   expect(exitCode).toBe(1);
 });

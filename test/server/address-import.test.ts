@@ -37,6 +37,8 @@ test('every format gives the same record, so each after the first changes nothin
     'OpenAddresses CSV': csv,
     'a whole number with a point': csv.replace(',12,', ',12.0,'),
     'UTF-16 with its mark': Buffer.from(`\ufeff${csv}`, 'utf16le'),
+    'mixed line endings': `Addresses\r\n\r\n${csv}`,
+    'full-width digits': csv.replace('28.976', '２８.976'),
     'decomposed accents': csv.normalize('NFD'),
     'a spreadsheet':
       '\ufeffAddresses, May;;\r\n\r\nStreet;House number;City;Latitude;Longitude\r\n;;;;\r\n" Çeşme  Sokağı";12;Sampletown;41,012;28,976',

@@ -36,7 +36,7 @@ export const vehiclesTable = rowsOf(async (actor, db, afterId = '0') => {
     .orderBy('vehicleStates.vehicleId')
     .limit(pageSize)
     .execute();
-  return rows.map(toVehicle);
+  return rows.map((row) => ({ ...toVehicle(row), zone: row.zone }));
 }).withColumns([
   'qrCode',
   'iotDeviceId',

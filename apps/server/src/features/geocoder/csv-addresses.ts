@@ -46,5 +46,5 @@ function readRow(columns: string[], cells: string[]): AddressReading {
 
 /** Degrees never reach a thousand, so a comma can only be the decimal mark. */
 function degrees(cell = ''): number {
-  return cell.trim() ? Number(cell.replace(',', '.').replace('−', '-')) : NaN;
+  return cell.trim() ? Number(cell.normalize('NFKC').replace(',', '.').replace('−', '-')) : NaN;
 }

@@ -1,5 +1,5 @@
 import { createInterface } from 'node:readline';
-import type { Readable } from 'node:stream';
+import type { Duplex, Readable } from 'node:stream';
 import { readAddressFeature } from '@fleet/domain/address-record';
 import { pick } from 'stream-json/filters/pick.js';
 import { streamValues } from 'stream-json/streamers/stream-values.js';
@@ -34,8 +34,8 @@ async function* fromLines(input: Readable): AsyncIterable<AddressEntry> {
 
 async function* fromCollection(text: Readable): AsyncIterable<AddressEntry> {
   const features: AsyncIterable<{ key: number; value: unknown }> = text
-    .compose(pick.withParserAsStream({ filter: /^(features\.)?\d+$/, streamValues: false }))
-    .compose(streamValues.asStream());
+    .compose<Duplex>(pick.withParserAsStream({ filter: /^(features\.)?\d+$/, streamValues: false }))
+    .compose<Duplex>(streamValues.asStream());
   for await (const { key, value } of features) {
     yield { where: `Feature ${key + 1}`, reading: readAddressFeature(value) };
   }

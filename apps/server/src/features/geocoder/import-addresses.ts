@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { refuse, type Refusal } from '@fleet/domain/refusal';
 import { Refused } from '../../core/refused';
 import type { Database } from '../../db/connect';
-import { damaged, decoderFor } from '../imports/readers/text';
+import { damaged, decoderFor, withPlainLineEnds } from '../imports/readers/text';
 import { csvAddresses } from './csv-addresses';
 import { geoJsonAddresses, looksLikeJson } from './geojson-addresses';
 import { unwatched, type Progress } from './progress';
@@ -54,8 +54,12 @@ async function* textOf(file: string, start: Buffer, progress: Progress): AsyncIt
   const { size } = await stat(file);
   const decoder = decoderFor(start);
   const bytes = createReadStream(file);
+  let heldBack = '';
   for await (const chunk of bytes) {
-    yield decoder.decode(chunk as Buffer, { stream: true });
+    const text = heldBack + decoder.decode(chunk as Buffer, { stream: true });
+    // The next chunk may start with the other half of this line ending.
+    heldBack = text.endsWith('\r') ? '\r' : '';
+    yield withPlainLineEnds(heldBack ? text.slice(0, -1) : text);
     progress('Loading addresses', bytes.bytesRead / size);
   }
 }

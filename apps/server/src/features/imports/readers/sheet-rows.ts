@@ -6,7 +6,7 @@ import { Refused } from '../../../core/refused';
 import { isArchive } from './archive';
 import { csvRows, cutsOf, headLength, mostRowsAboveHeader, type SheetRow } from './csv';
 import { findHeader, type ColumnRule } from './header';
-import { readText } from './text';
+import { readText, withPlainLineEnds } from './text';
 import { isOldWorkbook, readWorkbook } from './workbook';
 
 /** As many as Excel has. */
@@ -53,8 +53,7 @@ async function fromCsv(bytes: Buffer, rules: ColumnRule[], limit: number) {
   const decoded = readText(bytes);
   if (isRefusal(decoded)) return decoded;
   if (/^\s*(\[\s*)?[{<]/.test(decoded)) return refuse('fileNotASheet');
-  // A file that was pieced together has several kinds of line ending, and Papa knows one at a time.
-  const text = decoded.replace(/\r+\n?/g, '\n');
+  const text = withPlainLineEnds(decoded);
   const { delimiter } = at(withBestHeader(cutsOf(text), rules), 0);
 
   const rows: SheetRow[] = [];

@@ -15,6 +15,9 @@ export function readText(bytes: Uint8Array): string | Refusal {
   }
 }
 
+/** A file that was pieced together has several kinds of line ending, and Papa knows one at a time. */
+export const withPlainLineEnds = (text: string) => text.replace(/\r+\n?/g, '\n');
+
 /** What a person sees in a cell or a name, without the line breaks and unseen marks of pasted text. */
 export const oneLine = (text: string) =>
   stripVTControlCharacters(text)
