@@ -49,18 +49,6 @@ export function matchesFilter(vehicle: Vehicle, filter: VehicleFilter, nowMs: nu
   );
 }
 
-export function matchesFilter(vehicle: Vehicle, filter: VehicleFilter, nowMs: number): boolean {
-  return (
-    (filter.type === undefined || filter.type === vehicle.type) &&
-    allows(filter.statuses, vehicle.status) &&
-    allows<string | null>(filter.zoneIds, vehicle.zoneId) &&
-    allows<string | null>(filter.unitIds, vehicle.unitId) &&
-    isInBatteryRange(vehicle, filter) &&
-    isOnSideOfZones(vehicle, filter) &&
-    (filter.offline === undefined || filter.offline === isOffline(vehicle, nowMs))
-  );
-}
-
 export function filterVehicles<V extends Vehicle>(
   vehicles: Iterable<V>,
   filter: VehicleFilter,
