@@ -22,6 +22,20 @@ export default defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  {
+    files: [...app, 'packages/domain/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { property: 'throwIfAborted' },
+          { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+        ].map((feature) => ({ ...feature, message: 'Phones lack it.' })),
+      ],
+    },
+  },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.strict] },
   {
     files: ['**/*.{ts,tsx}'],
