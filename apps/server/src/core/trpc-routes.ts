@@ -29,7 +29,9 @@ export async function trpcRoutes(http: FastifyInstance, app: App, router: AnyTRP
         threshold: 32 * 1024,
         serverNoContextTakeover: true,
         clientNoContextTakeover: true,
-        zlibDeflateOptions: { level: 3 },
+        // Each socket keeps its compressor, which takes 256 kB with the usual settings.
+        serverMaxWindowBits: 13,
+        zlibDeflateOptions: { level: 3, memLevel: 5 },
       },
     },
   });

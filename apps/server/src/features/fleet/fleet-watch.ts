@@ -88,6 +88,7 @@ export class FleetWatch {
     for (const changes of this.inbox) {
       for (const { id, isUpdate, before, after } of changes) {
         if (isUpdate) {
+          if (!seesVehicle(this.actor, after)) continue;
           const isUrgent = before.status !== after.status || before.lat === null;
           if (isUrgent || this.isInFocus(after) || this.isInFocus(before)) this.update(after);
         } else if (after && seesVehicle(this.actor, after)) this.replace(id, after);

@@ -32,6 +32,7 @@ export class LiveFleet {
   private readonly digest = new Digest();
   private readonly serverId = randomUUID();
   private timers: ReturnType<typeof setInterval>[] = [];
+  private isClosed = false;
 
   private readonly warn = (err: unknown) => this.app.log.warn({ err }, 'The live fleet is behind');
   private readonly rereads = new Gatherer((ids) => this.reread(ids), this.warn);
@@ -55,6 +56,7 @@ export class LiveFleet {
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     this.timers.forEach(clearInterval);
     await Promise.all([this.rereads.idle(), this.notices.idle()]);
   }
@@ -82,6 +84,7 @@ export class LiveFleet {
   /** Reads again every vehicle whose version differs from the database's. */
   async reconcile(): Promise<void> {
     for await (const page of storedVersions(this.app.db)) {
+      if (this.isClosed) return;
       const stale = page.filter(({ id, version, retiredAt }) =>
         retiredAt ? this.byId.has(id) : version > (this.byId.get(id)?.version ?? 0),
       );
