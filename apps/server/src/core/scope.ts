@@ -46,6 +46,20 @@ export function seesVehicle(actor: Actor, vehicle: Pick<Vehicle, 'id' | 'unitId'
   );
 }
 
+/** The same rule for an index: an actor sees the vehicles with which they share a tag. */
+export function tagsOfActor({ id, role, unitIds, assignedVehicleIds }: Actor): string[] {
+  if (role === 'admin') return ['all'];
+  return [
+    ...Array.from(unitIds, (unitId) => `u${unitId}`),
+    `h${id}`,
+    ...Array.from(assignedVehicleIds, (vehicleId) => `v${vehicleId}`),
+  ];
+}
+
+export function tagsOfVehicle({ id, unitId, holderId }: Vehicle): string[] {
+  return ['all', `u${unitId ?? ''}`, `h${holderId ?? ''}`, `v${id}`];
+}
+
 /** For a query that joins `vehicleStates`. */
 export function vehicleInScope(actor: Actor): Expression<SqlBool> {
   return sql`(

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { toUpdate, type FleetMessage, type Focus } from '@fleet/domain/fleet-feed';
 import { isWithin } from '@fleet/domain/geo';
 import type { Vehicle } from '@fleet/domain/vehicle';
@@ -8,6 +9,11 @@ import { seesVehicle } from '../../core/scope';
 export type VehicleChange =
   | { id: string; isUpdate: true; before: Vehicle; after: Vehicle }
   | { id: string; isUpdate: false; before?: Vehicle; after?: Vehicle };
+
+interface Fleet {
+  vehicles(): Iterable<Vehicle>;
+  vehicle(id: string): Vehicle | undefined;
+}
 
 /** One huge message would look like silence to a phone's heartbeat on a weak signal. */
 const snapshotPartSize = 1000;
@@ -24,7 +30,6 @@ function focusTest({ viewport, vehicleIds }: Focus) {
  * scope, so the two sides of a change say whether a vehicle came or went.
  */
 export class FleetWatch {
-  private inbox: VehicleChange[][] = [];
   private isInFocus: (vehicle: Vehicle) => boolean;
 
   /** Whole records to send. Undefined stands for a removal. */
@@ -33,7 +38,7 @@ export class FleetWatch {
 
   constructor(
     private actor: Actor,
-    private readonly fleet: { vehicles(): Iterable<Vehicle> },
+    private readonly fleet: Fleet,
     focus: Focus,
   ) {
     this.isInFocus = focusTest(focus);
@@ -48,18 +53,20 @@ export class FleetWatch {
     return [...parts, { type: 'snapshot', vehicles }];
   }
 
-  hear(changes: VehicleChange[]): void {
-    this.inbox.push(changes);
+  hear({ id, isUpdate, before, after }: VehicleChange): void {
+    if (isUpdate) {
+      const isUrgent = before.status !== after.status || before.lat === null;
+      if (isUrgent || this.isInFocus(after) || this.isInFocus(before)) this.update(after);
+    } else if (after && seesVehicle(this.actor, after)) this.replace(id, after);
+    else if (before && seesVehicle(this.actor, before)) this.replace(id, undefined);
   }
 
-  hearDigest(vehicles: Vehicle[]): void {
-    this.readInbox();
-    for (const vehicle of vehicles) if (!this.isInFocus(vehicle)) this.update(vehicle);
+  hearInDigest(vehicle: Vehicle): void {
+    if (!this.isInFocus(vehicle)) this.update(vehicle);
   }
 
   /** What comes into focus may be a minute behind, so it is brought up to date. */
   refocus(focus: Focus): void {
-    this.readInbox();
     const wasInFocus = this.isInFocus;
     this.isInFocus = focusTest(focus);
     for (const vehicle of this.fleet.vehicles()) {
@@ -69,7 +76,6 @@ export class FleetWatch {
 
   /** All that has gathered since the last message, for the actor's access as it now stands. */
   nextMessage(actor: Actor): FleetMessage | undefined {
-    this.readInbox();
     if (actor !== this.actor) this.changeAccess(actor);
     if (!this.records.size && !this.updates.size) return undefined;
 
@@ -84,28 +90,22 @@ export class FleetWatch {
     return message;
   }
 
-  private readInbox(): void {
-    for (const changes of this.inbox) {
-      for (const { id, isUpdate, before, after } of changes) {
-        if (isUpdate) {
-          if (!seesVehicle(this.actor, after)) continue;
-          const isUrgent = before.status !== after.status || before.lat === null;
-          if (isUrgent || this.isInFocus(after) || this.isInFocus(before)) this.update(after);
-        } else if (after && seesVehicle(this.actor, after)) this.replace(id, after);
-        else if (before && seesVehicle(this.actor, before)) this.replace(id, undefined);
-      }
-    }
-    this.inbox = [];
-  }
-
   private changeAccess(actor: Actor): void {
-    for (const vehicle of this.fleet.vehicles()) {
+    for (const vehicle of this.mayComeOrGo(this.actor, actor)) {
       const sees = seesVehicle(actor, vehicle);
       if (sees !== seesVehicle(this.actor, vehicle)) {
         this.replace(vehicle.id, sees ? vehicle : undefined);
       }
     }
     this.actor = actor;
+  }
+
+  /** Access is read again after each step of a task, which must not cost a pass over the fleet. */
+  private mayComeOrGo(was: Actor, is: Actor): Iterable<Vehicle> {
+    if (was.role !== is.role || !isDeepStrictEqual(was.unitIds, is.unitIds))
+      return this.fleet.vehicles();
+    const assignedIds = [...was.assignedVehicleIds, ...is.assignedVehicleIds];
+    return assignedIds.flatMap((id) => this.fleet.vehicle(id) ?? []);
   }
 
   private update(vehicle: Vehicle): void {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { updateSuffices } from '@fleet/domain/fleet-feed';
+import { inPartsOf } from '@fleet/domain/grouped';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { App } from '../../app';
 import { telemetryChannel } from '../../core/change-listener';
@@ -13,11 +14,13 @@ import {
   withReportedState,
   type ReportedState,
 } from '../vehicles/queries';
+import { Audience } from './audience';
 import { Digest } from './digest';
 import type { FleetWatch, VehicleChange } from './fleet-watch';
 import { storedVersions } from './stored-versions';
 
 const digestEveryMs = 60_000;
+const digestPartSize = 500;
 /** Mends what a lost notice left behind, such as that of a server killed after its commit. */
 const reconcileEveryMs = 30_000;
 
@@ -25,8 +28,9 @@ const reconcileEveryMs = 30_000;
 export class LiveFleet {
   /** The open subscriptions, by session and watch id. */
   readonly watches = new Map<string, FleetWatch>();
+  readonly audience = new Audience<FleetWatch>();
   /** They hear every change, with no scope applied. Add one before `open` to hear the first load. */
-  readonly listeners = new Set<Pick<FleetWatch, 'hear'>>();
+  readonly listeners = new Set<{ hear(changes: VehicleChange[]): void }>();
 
   private readonly byId = new Map<string, Vehicle>();
   private readonly digest = new Digest();
@@ -66,6 +70,10 @@ export class LiveFleet {
     return this.byId.values();
   }
 
+  vehicle(id: string): Vehicle | undefined {
+    return this.byId.get(id);
+  }
+
   /** Takes what a telemetry transaction has just committed, without reading it back. */
   takeTelemetry(states: ReportedState[]): void {
     const changes: VehicleChange[] = [];
@@ -95,8 +103,8 @@ export class LiveFleet {
 
   async sendDigest(): Promise<void> {
     const vehicles = this.digest.take(this.byId, this.app.clock.now());
-    for (const watch of [...this.watches.values()]) {
-      watch.hearDigest(vehicles);
+    for (const part of inPartsOf(digestPartSize, vehicles)) {
+      for (const each of part) this.audience.tell(each, (watch) => watch.hearInDigest(each));
       await nextTurn();
     }
   }
@@ -126,7 +134,11 @@ export class LiveFleet {
 
   private publish(changes: VehicleChange[]): void {
     for (const listener of this.listeners) listener.hear(changes);
-    for (const watch of this.watches.values()) watch.hear(changes);
+    for (const change of changes) {
+      const tell = (watch: FleetWatch) => watch.hear(change);
+      if (change.after) this.audience.tell(change.after, tell);
+      if (change.before && !change.isUpdate) this.audience.tell(change.before, tell);
+    }
   }
 
   private tellOtherServers(ids: Set<string>): Promise<void> {

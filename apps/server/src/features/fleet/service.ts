@@ -22,20 +22,23 @@ export async function* watchFleet(
   let watch: FleetWatch | undefined;
   try {
     for await (const { actor } of follow(first, app, signal, { everyMs: sendEveryMs })) {
-      if (watch) {
-        const message = watch.nextMessage(actor);
-        if (message) yield message;
-      } else {
-        watch = new FleetWatch(actor, app.fleet, focus);
+      const isFirst = !watch;
+      watch ??= new FleetWatch(actor, app.fleet, focus);
+      app.fleet.audience.join(watch, actor);
+      if (isFirst) {
         app.fleet.watches.set(key, watch);
         for (const part of watch.snapshot()) {
           yield part;
           // Telemetry and other clients go on between the parts.
           await nextTurn();
         }
+      } else {
+        const message = watch.nextMessage(actor);
+        if (message) yield message;
       }
     }
   } finally {
+    if (watch) app.fleet.audience.leave(watch);
     // After a reconnect, the key may already belong to the new socket's watch.
     if (app.fleet.watches.get(key) === watch) app.fleet.watches.delete(key);
   }

@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { App } from '../../app';
 import { bearerToken } from '../../core/http';
+import { mapInTurns } from '../../core/in-turns';
 
 /** Machines call these many times a second. They are counted, and logged only when they fail. */
 const unloggedRoutes = new Set(['/telemetry', '/healthz', '/readyz', '/metrics']);
@@ -46,24 +47,24 @@ function routeOf({ routeOptions, params }: FastifyRequest, status: number): stri
 }
 
 function addGauges(registry: Registry, { fleet, clock }: App): void {
-  const gauge = (name: string, help: string, read: () => number) =>
+  const gauge = (name: string, help: string, read: () => number | Promise<number>) =>
     new Gauge({
       name,
       help,
       registers: [registry],
-      collect() {
-        this.set(read());
+      async collect() {
+        this.set(await read());
       },
     });
-  const offline = (nowMs: number) => [...fleet.vehicles()].filter((each) => isOffline(each, nowMs));
+  async function countOffline(): Promise<number> {
+    const nowMs = clock.now().getTime();
+    const flags = await mapInTurns([...fleet.vehicles()], (each) => isOffline(each, nowMs));
+    return flags.filter(Boolean).length;
+  }
 
   collectDefaultMetrics({ register: registry });
   gauge('fleet_vehicles', 'Vehicles in service', () => [...fleet.vehicles()].length);
-  gauge(
-    'fleet_vehicles_offline',
-    'Vehicles silent for over 30 minutes',
-    () => offline(clock.now().getTime()).length,
-  );
+  gauge('fleet_vehicles_offline', 'Vehicles silent for over 30 minutes', countOffline);
   gauge(
     'fleet_live_clients',
     'Apps that follow the fleet on this server',

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import { unitInScope, type Reach } from '../../core/scope';
 import type { Database } from '../../db/connect';
 import { selectVehicles } from '../vehicles/queries';
-import { mapInTurns } from './in-turns';
+import { mapInTurns } from '../../core/in-turns';
 import type { Numbered } from './readers/reading';
 
 type Shape = Pick<Zone, 'geometry'>;

@@ -9,7 +9,7 @@ import { audit, auditEvent, type Author } from '../audit/record';
 import { registerVehicles } from '../registry/register-vehicles';
 import { vehicleFacts } from '../registry/service';
 import { holdUnits } from '../units/queries';
-import { mapInTurns } from './in-turns';
+import { mapInTurns } from '../../core/in-turns';
 import { inDestination, type Destination, type ImportJob } from './job';
 import { choice, identifier } from './readers/cells';
 import type { Numbered } from './readers/reading';

@@ -8,7 +8,7 @@ import { boundsAround, overlapCheck } from '../zones/overlap-check';
 import { listZones } from '../zones/service';
 import { addZones, changeZones } from '../zones/write-zones';
 import { farKm, fleetPlaces, kmBetween, warnOfFarZones } from './far-zones';
-import { mapInTurns } from './in-turns';
+import { mapInTurns } from '../../core/in-turns';
 import { inDestination, type Destination, type ImportJob } from './job';
 import { pairZones } from './pair-zones';
 import type { Numbered } from './readers/reading';

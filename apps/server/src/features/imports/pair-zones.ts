@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Zone } from '@fleet/domain/zone';
 import { polygonsOf } from '@fleet/domain/zone-geometry';
-import { mapInTurns } from './in-turns';
+import { mapInTurns } from '../../core/in-turns';
 import { oneLine } from './readers/text';
 
 type Shape = Pick<Zone, 'unitId' | 'geometry'> & { name?: string };

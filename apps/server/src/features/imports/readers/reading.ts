@@ -1,6 +1,6 @@
 import type { Remark } from '@fleet/domain/files';
 import { isRefusal, type Refusal } from '@fleet/domain/refusal';
-import { mapInTurns } from '../in-turns';
+import { mapInTurns } from '../../../core/in-turns';
 
 /** What a reader made of one file. A bad entry is refused alone, and the others are kept. */
 export interface Reading<Row> {

@@ -3,7 +3,7 @@ import { unguardFormulas } from '@fleet/domain/formula-guard';
 import { refusalOfInput } from '@fleet/domain/invalid-input';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import type { ZodError, ZodType } from 'zod';
-import { mapInTurns } from '../in-turns';
+import { mapInTurns } from '../../../core/in-turns';
 import { hasExtraCells } from './csv';
 import { matchFields, type ColumnRule } from './header';
 import { quoted, type Reading } from './reading';

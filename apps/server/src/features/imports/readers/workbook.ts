@@ -1,6 +1,6 @@
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import readXlsxFile from 'read-excel-file/universal';
-import { mapInTurns } from '../in-turns';
+import { mapInTurns } from '../../../core/in-turns';
 import { unpack } from './archive';
 import { filledRows, type SheetRow } from './csv';
 import { damaged } from './text';
