@@ -63,6 +63,12 @@ export function isOffline({ lastTelemetryAt }: Pick<Vehicle, 'lastTelemetryAt'>,
   return lastTelemetryAt === null || nowMs - Date.parse(lastTelemetryAt) > offlineAfterMs;
 }
 
+/** `isOffline` for a whole fleet. Our times are UTC text of one length, so none need be parsed. */
+export function offlineTest(nowMs: number) {
+  const limit = new Date(nowMs - offlineAfterMs).toISOString();
+  return ({ lastTelemetryAt }: Pick<Vehicle, 'lastTelemetryAt'>) => (lastTelemetryAt ?? '') < limit;
+}
+
 export function rangeKm(fullRangeKm: number, batteryPct: number | null): number | null {
   return batteryPct === null ? null : Math.round((fullRangeKm * batteryPct) / 10) / 10;
 }

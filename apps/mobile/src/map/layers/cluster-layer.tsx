@@ -1,4 +1,4 @@
-import { isOffline, type Vehicle } from '@fleet/domain/vehicle';
+import { offlineTest, type Vehicle } from '@fleet/domain/vehicle';
 import { useMemo } from 'react';
 import { useFormat } from '../../i18n/format';
 import { featureCollection, pointFeature } from '../features';
@@ -21,7 +21,8 @@ const scaleFor = (count: number) => 0.66 + 0.17 * String(count).length;
 function featuresOf(cluster: Group<Vehicle>, count: string, nowMs: number) {
   const [first] = cluster;
   const scale = scaleFor(cluster.length);
-  const ring = ringOf(cluster.map((each) => (isOffline(each, nowMs) ? 'offline' : each.status)));
+  const isOffline = offlineTest(nowMs);
+  const ring = ringOf(cluster.map((each) => (isOffline(each) ? 'offline' : each.status)));
   const spanOf = (look: PinLook) => ring.lastIndexOf(look) - ring.indexOf(look);
   const commonest = ring.reduce((best, look) => (spanOf(look) > spanOf(best) ? look : best));
   return {
