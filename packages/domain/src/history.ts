@@ -1,11 +1,14 @@
 import { z } from 'zod';
-import { id, instant } from './fields';
+import { id } from './fields';
 import { distanceM, type Position } from './geo';
+
+/** Of any year, because a span is cut to the days that are kept. */
+const spanEnd = z.iso.datetime({ offset: true });
 
 export const historySchema = z.object({
   id,
-  from: instant,
-  to: instant,
+  from: spanEnd,
+  to: spanEnd,
   /** Asks for only the first and the last report from each spot. */
   brief: z.boolean().optional(),
 });

@@ -97,9 +97,12 @@ test('the tables name every procedure and route that production serves, and no o
 test.for(rows)('$name', async ({ name, outcomes, isFiltered, inputFor, call }) => {
   const got = {};
   const answers = {};
+  let input;
   for (const [who, caller] of Object.entries(callers)) {
-    const input = await inputFor?.(home, caller);
+    input ??= await inputFor?.(home, caller);
     ({ outcome: got[who], answer: answers[who] } = await call(name, caller, input));
+    // A refusal uses nothing up, so the next caller gets the same input, unless it was personal.
+    if (got[who] === 'ok' || inputFor?.length > 1) input = undefined;
   }
   expect(got).toEqual(outcomes);
 

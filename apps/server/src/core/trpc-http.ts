@@ -45,14 +45,14 @@ export function trpcOverHttp(http: FastifyInstance, app: App, served: Served): v
       const { megabytes } = requestLimits;
       const error =
         fault.statusCode === 413 ? new Refused(refuse('tooLarge', { megabytes })) : fault;
-      if (!(error instanceof Refused)) return answerError(error, request, reply);
+      if (!(error instanceof Refused)) return void answerError(error, request, reply);
       const call = { type: 'unknown', path: undefined, input: undefined, ctx: undefined } as const;
       const shape: unknown = getTRPCErrorShape({
         config: served.router._def._config,
         error,
         ...call,
       });
-      return reply.code(getHTTPStatusCodeFromError(error)).send({ error: shape });
+      reply.code(getHTTPStatusCodeFromError(error)).send({ error: shape });
     },
   });
 }

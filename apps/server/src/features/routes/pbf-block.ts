@@ -24,7 +24,7 @@ function checkBlock(field: number, _: unknown, pbf: PbfReader): void {
 /** A zero ends each node's tags. Where one is missing, the parser would look for it for ever. */
 function checkGroup(field: number, _: unknown, pbf: PbfReader): void {
   if (field !== fields.denseNodes) return;
-  const { ids, tags } = pbf.readMessage(readDenseNodes, { ids: [], tags: [] });
+  const { ids, tags } = pbf.readMessage<DenseNodes>(readDenseNodes, { ids: [], tags: [] });
   let ended = 0;
   for (let at = 0; at < tags.length; at += tags[at] ? 2 : 1) if (!tags[at]) ended++;
   if (tags.length > 0 && ended < ids.length) throw new Error('the tags of a node have no end');
