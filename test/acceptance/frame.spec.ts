@@ -69,6 +69,12 @@ test('typed text is not lost without a question, in a sheet or on a screen', asy
   await press('Keep editing');
   await expect(page.getByRole('textbox')).toHaveValue('Bent stand');
   await expect(page.getByRole('button', { name: 'Save status' })).toBeInViewport({ ratio: 1 });
+  await test.step('scrolling to a field leaves the sheet on the bottom edge', async () => {
+    const save = page.getByRole('button', { name: 'Save status' });
+    await save.evaluate((key) => key.scrollIntoView({ block: 'start' }));
+    const { y, height } = await save.boundingBox();
+    expect(568 - y - height).toBeLessThan(24);
+  });
   await press('Close');
   await press('Discard');
   await expect(page.getByRole('dialog')).toHaveCount(0);

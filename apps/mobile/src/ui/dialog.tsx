@@ -38,5 +38,12 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
 }));

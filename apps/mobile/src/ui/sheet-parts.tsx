@@ -2,7 +2,7 @@ import type { BottomSheetBackgroundProps, BottomSheetProps } from '@gorhom/botto
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -68,6 +68,8 @@ export const bottomSheetDefaults = {
   accessibilityRole: null,
   accessibilityLabel: null,
   backgroundComponent: Background,
+  // A browser scrolls what is merely hidden to reach a focused field, leaving the sheet too high.
+  containerStyle: Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } }),
   animationConfigs: { duration: 220 },
   keyboardBlurBehavior: 'restore',
   // A sideways swipe belongs to a row of chips inside the sheet.

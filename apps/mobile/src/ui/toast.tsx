@@ -1,7 +1,7 @@
 import { toast as show } from 'burnt';
 import { Toaster } from 'burnt/web';
 import { AccessibilityInfo, Alert, Platform } from 'react-native';
-import { radius, typography, useTheme } from './theme';
+import { radius, typography, useIsDesk, useTheme } from './theme';
 
 const haptics = { done: 'success', error: 'error', none: 'none' } as const;
 /** A phone's own toast cuts longer text short, and Android's is gone in two seconds. */
@@ -23,9 +23,13 @@ export const toast = {
   error: toastOf('error', 6),
 };
 
+/** Clear of a banner with the header under it, and of the main key. */
+const offset = { top: 120, bottom: 104 };
+
 /** Where toasts appear in a browser. Phones draw their own. */
 export function ToastHost() {
   const { colors } = useTheme();
+  const position = useIsDesk() ? 'bottom-center' : 'top-center';
   const style = {
     fontFamily: typography.strong.fontFamily,
     fontSize: typography.body.fontSize,
@@ -36,5 +40,7 @@ export function ToastHost() {
     color: colors.ground,
     pointerEvents: 'none',
   } as const;
-  return <Toaster position="top-center" toastOptions={{ style }} />;
+  return (
+    <Toaster position={position} offset={offset} mobileOffset={offset} toastOptions={{ style }} />
+  );
 }
