@@ -13,7 +13,9 @@ export function Sidebar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const groups = [{ name: 'main', sections: mainSections }, ...sectionGroupsFor(useMe().role)];
+  const groups = sectionGroupsFor(useMe().role);
+  const listed = groups.filter(({ name }) => name !== 'personal');
+  const personal = groups.find(({ name }) => name === 'personal')?.sections ?? [];
 
   return (
     <View
@@ -27,8 +29,9 @@ export function Sidebar() {
           {t('common.appName')}
         </Text>
       </View>
+      <TileRow sections={mainSections} />
       <ScrollView>
-        {groups.map(({ name, sections }) => (
+        {listed.map(({ name, sections }) => (
           <View key={name} style={styles.group}>
             {sections.map((section) => (
               <SidebarLink key={section.href} {...section} />
@@ -36,11 +39,26 @@ export function Sidebar() {
           </View>
         ))}
       </ScrollView>
+      <TileRow sections={personal} />
     </View>
   );
 }
 
-function SidebarLink({ href, label, icon, Count }: Section) {
+/** Side by side, as on a phone. They and their counts stay in view however long the list is. */
+function TileRow({ sections }: { sections: readonly Section[] }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.group, styles.tiles]}>
+      {sections.map((section) => (
+        <View key={section.href} style={styles.tileSlot}>
+          <SidebarLink {...section} isTile />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function SidebarLink({ href, label, icon, Count, isTile }: Section & { isTile?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const pathname = usePathname();
@@ -53,12 +71,27 @@ function SidebarLink({ href, label, icon, Count }: Section) {
     <Link href={href} dismissTo={!segments.includes('(tabs)')} asChild>
       <Pressable aria-current={isCurrent ? 'page' : undefined}>
         {({ hovered, pressed }) => (
-          <View style={[styles.link, (isCurrent || hovered || pressed) && styles.current]}>
+          <View
+            style={[
+              styles.link,
+              isTile && styles.tile,
+              (isCurrent || hovered || pressed) && styles.current,
+            ]}
+          >
             <Icon icon={icon} tone={tone} />
-            <Text variant="strong" tone={tone} style={styles.label}>
+            <Text
+              variant={isTile ? 'label' : 'strong'}
+              tone={tone}
+              centered={isTile}
+              style={!isTile && styles.label}
+            >
               {t(label)}
             </Text>
-            {Count && <Count />}
+            {Count && (
+              <View style={isTile && styles.tileCount}>
+                <Count />
+              </View>
+            )}
           </View>
         )}
       </Pressable>
@@ -67,7 +100,7 @@ function SidebarLink({ href, label, icon, Count }: Section) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  sidebar: { width: 240, borderRightWidth: 1, borderColor: colors.housingRaised },
+  sidebar: { width: 264, borderRightWidth: 1, borderColor: colors.housingRaised },
   brand: {
     minHeight: 63,
     flexDirection: 'row',
@@ -76,8 +109,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.lg,
   },
   group: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     borderTopWidth: 1,
     borderColor: colors.housingRaised,
   },
@@ -89,6 +122,10 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.key,
   },
+  tiles: { flexDirection: 'row' },
+  tileSlot: { flexGrow: 1, flexShrink: 1 },
+  tile: { flexDirection: 'column', gap: 3, paddingHorizontal: space.sm, paddingVertical: space.sm },
+  tileCount: { position: 'absolute', top: 0, left: '55%' },
   current: { backgroundColor: colors.housingRaised },
   label: { flex: 1, fontSize: 16 },
 }));
