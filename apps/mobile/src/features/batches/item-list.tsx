@@ -14,9 +14,18 @@ import { EmptyState } from '../../ui/states';
 import { StatusBadge, StatusMark } from '../../ui/status-badge';
 import { ItemKeys } from './item-keys';
 
+/** What was finished before the list opened goes last. No row moves from under a thumb later. */
+function usePendingFirst(items: BatchItem[]): BatchItem[] {
+  const [finished] = useState(
+    () => new Set(items.filter(({ state }) => state !== 'pending').map(({ id }) => id)),
+  );
+  return [...items].sort((a, b) => Number(finished.has(a.id)) - Number(finished.has(b.id)));
+}
+
 export function ItemList({ batch, header }: { batch: BatchWithItems; header: ReactNode }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const items = usePendingFirst(batch.items);
   const [skipping, setSkipping] = useState<BatchItem>();
 
   const open = ({ vehicleId }: BatchItem) => router.push(`/vehicles/${vehicleId}`);
@@ -31,7 +40,7 @@ export function ItemList({ batch, header }: { batch: BatchWithItems; header: Rea
       <DataList
         label={t('common.section.vehicles')}
         header={header}
-        items={batch.items}
+        items={items}
         keyOf={({ id }) => id}
         onOpen={open}
         renderRow={(item) => (

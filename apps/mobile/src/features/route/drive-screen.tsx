@@ -83,7 +83,7 @@ function useSourceName({ kind, id }: RouteSource): string | undefined {
     batch &&
     t('route.progress', {
       name: t(`batches.name.${batch.type}`),
-      done: batch.progress.done,
+      done: batch.items.length - batch.progress.pending,
       total: batch.items.length,
     })
   );
