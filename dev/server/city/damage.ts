@@ -4,6 +4,7 @@ import type { ReportCategory, Severity } from '@fleet/domain/report';
 import type { App } from '@fleet/server/app';
 import { unlessRefused } from '@fleet/server/core/refused';
 import { uploadPhoto } from '@fleet/server/features/photos/service';
+import { subMinutes } from 'date-fns/subMinutes';
 import { minutesAgo, type Crew } from './crew';
 import { scooterPhoto } from './scooter-photo';
 
@@ -23,6 +24,7 @@ const findings: Record<Severity, [ReportCategory, string][]> = {
   ],
 };
 
+const oldestMinutes = 330;
 const reportsOfACrew = [
   { severity: 'low', progress: 'resolved' },
   { severity: 'high', progress: 'in the workshop' },
@@ -44,10 +46,17 @@ async function photograph(
 /** Files reports with photos, and takes each a different way towards its repair. */
 export async function reportDamage(app: App, crew: Crew, random: Random): Promise<void> {
   const { lead, operator } = crew;
+  // The reports are dated back, and a timeline must not show a ride after one.
+  const ridden = await app.db
+    .selectFrom('statusChanges')
+    .select('vehicleId')
+    .where('at', '>', subMinutes(new Date(), oldestMinutes).toISOString())
+    .execute();
+  const riddenIds = new Set(ridden.map(({ vehicleId }) => vehicleId));
   for (const [index, { severity, progress }] of reportsOfACrew.entries()) {
     const [vehicle] = crew.take(
       1,
-      ({ type, status }) => type === 'scooter' && status === 'available',
+      ({ id, type, status }) => type === 'scooter' && status === 'available' && !riddenIds.has(id),
     );
     if (!vehicle) return;
     const vehicleId = vehicle.id;
@@ -57,7 +66,7 @@ export async function reportDamage(app: App, crew: Crew, random: Random): Promis
       photograph(app, crew, category, 'whole'),
     ]);
     const { id } = await operator.api.reports.create({
-      ...minutesAgo(330 - 45 * index - random.integer(0, 40)),
+      ...minutesAgo(oldestMinutes - 45 * index - random.integer(0, 40)),
       ...{ vehicleId, category, severity, description, photoIds },
     });
 
