@@ -41,6 +41,7 @@ export function DataList<Item>(props: Props<Item>) {
 
   const list = (
     <FlashList
+      role={isDesk ? 'rowgroup' : undefined}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
@@ -51,6 +52,8 @@ export function DataList<Item>(props: Props<Item>) {
       ListHeaderComponent={isDesk ? null : header}
       ListFooterComponent={loadingMore ? <LoadingState /> : <View style={styles.end} />}
       onEndReached={loadingMore ? undefined : props.onEndReached}
+      // Where no row takes the focus, the keyboard needs the list itself to scroll it.
+      tabIndex={onOpen ? undefined : 0}
       // New work arrives at the top, and must not be scrolled out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
