@@ -3,10 +3,11 @@ import type { Vehicle } from '@fleet/domain/vehicle';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../data/connection';
 import type { CommandRun } from '../data/use-command-run';
+import { Button } from '../ui/button';
 import { commandIcons } from '../ui/command-look';
 import { useConfirm } from '../ui/confirm';
 import { PadKey } from '../ui/pad-key';
-import { Inline } from '../ui/stack';
+import { Inline, Stack } from '../ui/stack';
 
 interface Props {
   vehicles: readonly Vehicle[];
@@ -34,10 +35,11 @@ export function DeviceKeys({ vehicles, run, kinds = deviceCommandKinds }: Props)
     }
   }
 
+  const [Keys, CommandKey] = kinds.length > 1 ? [Inline, PadKey] : [Stack, Button];
   return (
-    <Inline>
+    <Keys>
       {kinds.map((kind) => (
-        <PadKey
+        <CommandKey
           key={kind}
           label={t(`scan.command.${kind}`)}
           icon={commandIcons[kind]}
@@ -45,6 +47,6 @@ export function DeviceKeys({ vehicles, run, kinds = deviceCommandKinds }: Props)
           onPress={() => void send(kind)}
         />
       ))}
-    </Inline>
+    </Keys>
   );
 }

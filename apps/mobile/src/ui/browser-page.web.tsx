@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type * as native from './browser-page';
 import { useTheme } from './theme';
 
-/** What React Native's styles cannot say: the keyboard's focus ring, and the scroll bars. */
+/** What React Native's styles cannot say: the focus ring, scroll bars, a hint that is cut short. */
 export const PageStyles: typeof native.PageStyles = () => {
   const { colors, dark } = useTheme();
   return (
     <style>{`
       html { color-scheme: ${dark ? 'dark' : 'light'}; background: ${colors.ground}; }
       * { scrollbar-width: thin; scrollbar-color: ${colors.outline} transparent; }
+      input { text-overflow: ellipsis; }
       :where(:focus-visible) { outline: 3px solid ${colors.focus}; outline-offset: 2px; }
     `}</style>
   );

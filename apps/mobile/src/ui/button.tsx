@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon } from './icon';
 import { Key, keyLooks, type KeyKind } from './key';
 import { Text } from './text';
-import { size, space, useTheme } from './theme';
+import { size, space, useIsCramped, useTheme } from './theme';
 
 export interface Action {
   label: string;
@@ -25,6 +25,7 @@ interface Props extends Action {
 export function Button(props: Props) {
   const { label, spokenLabel, kind = 'plain', icon, busy = false, disabled, grow } = props;
   const { colors } = useTheme();
+  const isTight = useIsCramped() && grow;
   const { ink } = keyLooks[kind];
 
   return (
@@ -35,7 +36,7 @@ export function Button(props: Props) {
       disabled={busy || disabled}
       onPress={() => props.onPress()}
       style={[kind === 'trigger' ? styles.main : styles.other, grow && styles.grow, props.style]}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, isTight && styles.tight]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {!busy && icon && <Icon icon={icon} tone={ink} />}
@@ -51,4 +52,5 @@ const styles = StyleSheet.create({
   other: { minHeight: size.target },
   grow: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
   face: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  tight: { gap: space.xs, paddingHorizontal: space.sm },
 });

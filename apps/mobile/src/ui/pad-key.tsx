@@ -31,5 +31,12 @@ export function PadKey({
 
 const styles = StyleSheet.create({
   key: { flex: 1, alignSelf: 'stretch', minHeight: size.mainKey },
-  face: { flexDirection: 'column', gap: 2, paddingHorizontal: space.xs, paddingVertical: 6 },
+  // From the top, so that the icons of a row stay in line when one label takes two.
+  face: {
+    flexDirection: 'column',
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    paddingVertical: 6,
+  },
 });

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
-import { makeStyles, space, useTheme } from './theme';
+import { makeStyles, radius, space, useTheme } from './theme';
 
 export interface RowProps {
   title: string;
@@ -50,6 +50,7 @@ export function Row(props: RowProps) {
           onPress={() => onPress()}
           style={({ hovered, pressed }) => [
             styles.content,
+            Boolean(action) && styles.besideAction,
             hovered && styles.hovered,
             pressed && styles.pressed,
           ]}
@@ -77,6 +78,12 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     outlineOffset: -3,
+  },
+  besideAction: {
+    marginRight: space.xs,
+    paddingRight: space.sm,
+    borderTopRightRadius: radius.key,
+    borderBottomRightRadius: radius.key,
   },
   hovered: { backgroundColor: colors.hover },
   pressed: { backgroundColor: colors.sunken },

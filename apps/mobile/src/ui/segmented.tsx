@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
 import { pressedBySpaceToo } from './space-bar';
 import { Text } from './text';
-import { makeStyles, radius, size, space, useIsDesk } from './theme';
+import { makeStyles, radius, size, space, useIsCramped, useIsDesk } from './theme';
 
 interface Props<Value> {
   label: string;
@@ -14,6 +14,7 @@ interface Props<Value> {
 
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   const styles = useStyles();
+  const paddingHorizontal = useIsCramped() ? space.xs : space.md;
   const maxWidth = useIsDesk() ? options.length * 240 : undefined;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { maxWidth }]}>
@@ -29,6 +30,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
             {...pressedBySpaceToo(() => onChange(option.value))}
             style={({ pressed }) => [
               styles.segment,
+              { paddingHorizontal },
               pressed && styles.pressed,
               chosen && styles.chosen,
             ]}
@@ -47,6 +49,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 const useStyles = makeStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.key,
     borderWidth: 1,
     borderColor: colors.line,
@@ -60,7 +63,6 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: space.md,
     borderRadius: radius.key,
     borderWidth: 3,
     borderColor: colors.sunken,

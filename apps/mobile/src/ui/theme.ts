@@ -120,3 +120,9 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 export function useIsDesk(): boolean {
   return useWindowDimensions().width >= 1024;
 }
+
+/** On a small phone, or with large text. Ornament then gives way to the words. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 375;
+}

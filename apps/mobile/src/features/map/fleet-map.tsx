@@ -5,7 +5,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocus, useVehicle } from '../../data/fleet';
 import { useZones } from '../../data/organisation';
@@ -28,11 +28,12 @@ import { useNearest } from './use-nearest';
 const noZones: Zone[] = [];
 
 /** About how much of the map each floating part hides. */
-const heights = { searchAndChips: 124, selectedPin: 36, summarySheet: 290, keys: 104 };
+const heights = { searchAndChips: 124, selectedPin: 36, summarySheet: 256, keys: 104 };
 
 export function FleetMap() {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
+  const { fontScale } = useWindowDimensions();
   const isInFront = useIsFocused();
   const insets = useSafeAreaInsets();
   const map = useRef<MapHandle>(null);
@@ -57,7 +58,7 @@ export function FleetMap() {
     nearest: nearest.found,
     selectionPadding: {
       top: top + heights.selectedPin,
-      bottom: isDesk ? heights.keys : heights.summarySheet,
+      bottom: isDesk ? heights.keys : heights.summarySheet * fontScale,
       left: space.xxl,
       right: space.xxl,
     },

@@ -19,6 +19,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Inline, Stack } from '../../ui/stack';
 import { StatusBadge } from '../../ui/status-badge';
 import { Text } from '../../ui/text';
+import { useIsCramped } from '../../ui/theme';
 
 interface Props {
   vehicle: Vehicle;
@@ -35,6 +36,8 @@ export function VehicleSummary({ vehicle, me, isNearest, onClose }: Props) {
   const nowMs = useNow();
   const claimedBy = useClaims().get(id);
   const zone = useZones().data?.find((each) => each.id === vehicle.zoneId);
+  const isCramped = useIsCramped();
+  const lines = isCramped ? 'small' : 'body';
   const isPlaced = hasPosition(vehicle);
 
   const what = [
@@ -51,7 +54,7 @@ export function VehicleSummary({ vehicle, me, isNearest, onClose }: Props) {
   ];
 
   return (
-    <Stack gap="md">
+    <Stack gap={isCramped ? 'sm' : 'md'}>
       <Inline>
         <Inline grow wrap gap="md" align="baseline">
           <Text role="heading" aria-level={2} variant="display">
@@ -88,8 +91,12 @@ export function VehicleSummary({ vehicle, me, isNearest, onClose }: Props) {
       </Inline>
 
       <Stack gap="xs">
-        <Text tone="inkMuted">{what.filter(Boolean).join(' · ')}</Text>
-        <Text tone="inkMuted">{where.filter(Boolean).join(' · ')}</Text>
+        <Text variant={lines} tone="inkMuted">
+          {what.filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant={lines} tone="inkMuted">
+          {where.filter(Boolean).join(' · ')}
+        </Text>
       </Stack>
 
       <Inline>

@@ -75,7 +75,7 @@ function useColumns(): Column<ShownReport>[] {
           <Stack grow gap="xs">
             <Text>{t(`reports.category.${report.category}`)}</Text>
             {report.description ? (
-              <Text variant="small" tone="inkMuted" numberOfLines={1}>
+              <Text variant="small" tone="inkMuted" numberOfLines={2}>
                 {report.description}
               </Text>
             ) : null}

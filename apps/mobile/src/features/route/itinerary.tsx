@@ -9,9 +9,10 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { LocationNotice } from '../../parts/location-notice';
 import type { LiveStop } from '../../sync/route/active-route';
 import { Banner } from '../../ui/banner';
+import { Panel } from '../../ui/panel';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
+import { space, useIsCramped } from '../../ui/theme';
 import { NextStopCard } from './next-stop-card';
 import { RouteTotals } from './route-totals';
 import { StopList } from './stop-list';
@@ -28,6 +29,8 @@ interface Props {
 export function Itinerary({ drive, next, onChoose }: Props) {
   const { t } = useTranslation();
   const scroller = useAnimatedRef<Animated.ScrollView>();
+  const isCramped = useIsCramped();
+  const totals = <RouteTotals drive={drive} />;
   const { stops } = drive;
   const flagged = stops.filter(({ flag }) => flag).length;
   const planAgain = { label: t('route.planAgain'), onPress: drive.planAgain };
@@ -39,9 +42,10 @@ export function Itinerary({ drive, next, onChoose }: Props) {
 
   return (
     <>
-      <RouteTotals drive={drive} />
+      {!isCramped && totals}
       <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
         <NextStopCard stop={next} />
+        {isCramped && <Panel flush>{totals}</Panel>}
         {flagged > 0 && (
           <Banner
             tone="caution"

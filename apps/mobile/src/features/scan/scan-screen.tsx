@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { Stack } from '../../ui/stack';
-import { useIsDesk } from '../../ui/theme';
+import { useIsCramped, useIsDesk } from '../../ui/theme';
 import { BulkBar, type BulkSheet } from './bulk-bar';
 import { ClearListKey } from './clear-list-key';
 import { ScannedVehicles } from './scanned-vehicles';
@@ -19,6 +19,7 @@ import { useTakeScan } from './use-take-scan';
 export function ScanScreen() {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
+  const isCramped = useIsCramped();
   const list = useScanList();
   const takeScan = useTakeScan(list);
   const run = useCommandRun(list.sent, list.setSent);
@@ -40,7 +41,7 @@ export function ScanScreen() {
       back={false}
       width={isBulk ? 'wide' : 'reading'}
       actions={latest && <ClearListKey onClear={list.clear} />}
-      footer={isBulk && !isDesk && bar}
+      footer={isBulk && !isDesk && (count > 0 || !isCramped) && bar}
     >
       <Stack gap={isDesk ? 'xl' : 'md'} style={[styles.fill, isDesk && styles.sideBySide]}>
         <Stack gap="md" grow={isDesk} style={!isReviewing && styles.fill}>

@@ -55,9 +55,9 @@ export function Share({ part, whole, caption }: { part: number; whole: number; c
   const format = useFormat();
   const share = shareOf(part, whole);
   return (
-    <Inline gap="md">
+    <Inline wrap gap="md">
       <Ring share={share} color={colors.accent} size={useIsDesk() ? 88 : 48} />
-      <View style={styles.grow}>
+      <View style={styles.share}>
         <Text variant="strong">{format.percent(share * 100)}</Text>
         <Text variant="small" tone="inkMuted">
           {caption}
@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
   },
-  grow: { flex: 1 },
+  share: { flexGrow: 1, flexBasis: 60 },
 });

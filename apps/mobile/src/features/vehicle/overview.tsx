@@ -12,8 +12,8 @@ export function Overview({ vehicle }: { vehicle: Vehicle }) {
   return (
     <>
       <FailedSearches vehicleId={vehicle.id} />
-      <RiderBlock vehicle={vehicle} />
       <Condition vehicle={vehicle} />
+      <RiderBlock vehicle={vehicle} />
       <VehicleCommands vehicle={vehicle} />
       <OpenReports vehicleId={vehicle.id} />
       <VehicleWork vehicleId={vehicle.id} />

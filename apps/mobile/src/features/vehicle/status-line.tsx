@@ -7,14 +7,16 @@ import { NotSentBadge } from '../../parts/report-row';
 import { Inline, Stack } from '../../ui/stack';
 import { StatusMark } from '../../ui/status-badge';
 import { Text } from '../../ui/text';
+import { useIsCramped } from '../../ui/theme';
 
 export function StatusLine({ vehicle: { id, status, locked, holderId } }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const isUnsent = useUnsentActions().some(({ body }) => body.vehicleId === id);
   const lock = locked === null ? 'lockUnknown' : locked ? 'locked' : 'unlocked';
   return (
-    <Inline gap="md">
-      <StatusMark status={status} size={56} />
+    <Inline gap={isCramped ? 'sm' : 'md'}>
+      <StatusMark status={status} size={isCramped ? 36 : 56} />
       <Stack grow gap="xs">
         <Text role="heading" aria-level={2} variant="title">
           {t(`common.status.${status}`)}
