@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const app = ['apps/mobile/**', 'dev/mobile/**'];
-const tests = ['test/**', '**/*.test.{ts,tsx}', '*.config.ts'];
+const tests = ['test/**', '**/*.test.{ts,tsx}', '*.config.ts', 'dev/screenshots.ts'];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/public', '.data', 'test-results']),

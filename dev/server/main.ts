@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { SettingsError } from '@fleet/server/config';
 import { exitWithAdvice } from '@fleet/server/core/advice';
 import type { Mail } from '@fleet/server/ports';
@@ -14,11 +15,14 @@ import { catchMail } from './stand-ins/mail-catcher';
 
 interface Options {
   app?: true;
+  built?: true;
   lan?: true;
   empty?: true;
   zones?: string;
   fleet?: string;
 }
+
+const builtApp = fileURLToPath(new URL('../../apps/mobile/dist/web', import.meta.url));
 
 async function chooseCity({ empty, zones, fleet }: Options) {
   if (zones && fleet) return realCity({ zones, fleet });
@@ -43,7 +47,8 @@ async function develop(options: Options): Promise<void> {
   });
 
   const metro = options.app && (await Metro.start(lanUrl(config)));
-  const { app, http, simulator } = await createDevServer(config, city, mails);
+  const webRoot = options.built && builtApp;
+  const { app, http, simulator } = await createDevServer({ ...config, webRoot }, city, mails);
   await metro?.serveThrough(http);
   await http.listen({ host: config.HOST, port: config.PORT });
 
@@ -72,6 +77,7 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => p
 await new Command('npm run dev --')
   .description('Run the server with stand-ins for all that is outside it, on a simulated city.')
   .option('--app', 'serve the app too')
+  .addOption(new Option('--built', 'serve the app that `npm run build` made').conflicts('app'))
   .option('--lan', 'let phones on this network connect; anyone on it can then sign in')
   .option('--zones <file>', "a real city's zones, as GeoJSON")
   .option('--fleet <file>', "that city's vehicles, as a GBFS snapshot")
