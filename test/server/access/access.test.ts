@@ -101,8 +101,9 @@ test.for(rows)('$name', async ({ name, outcomes, isFiltered, inputFor, call }) =
   for (const [who, caller] of Object.entries(callers)) {
     input ??= await inputFor?.(home, caller);
     ({ outcome: got[who], answer: answers[who] } = await call(name, caller, input));
-    // A refusal uses nothing up, so the next caller gets the same input, unless it was personal.
-    if (got[who] === 'ok' || inputFor?.length > 1) input = undefined;
+    // A refusal uses nothing up, so the next caller gets the same input if it can serve them.
+    const isPersonal = inputFor?.length > 1 || input?.actionId;
+    if (got[who] === 'ok' || isPersonal) input = undefined;
   }
   expect(got).toEqual(outcomes);
 
