@@ -33,6 +33,7 @@ const config: ExpoConfig = {
   backgroundColor: housing.light,
   icon: './assets/icon.png',
   platforms: ['ios', 'android', 'web'],
+  locales: { tr: './locales/tr.json' },
   extra: { eas: { projectId: settings.EAS_PROJECT_ID } },
   web: { output: 'single', favicon: './assets/logo.png', themeColor: housing.light },
   ios: {
@@ -67,7 +68,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: { ios: ['en', 'tr'] } }],
     '@maplibre/maplibre-react-native',
     // Passkeys need Android 9.
     ['expo-build-properties', { android: { minSdkVersion: 28 } }],

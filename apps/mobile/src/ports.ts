@@ -39,6 +39,13 @@ export interface QueueStorage {
   exclusively<T>(work: () => Promise<T>): Promise<T>;
 }
 
+/** Choices that belong to the device, so they outlast a sign-out. */
+export interface Preferences {
+  get(key: 'language'): string | undefined;
+  set(key: 'language', value: string): void;
+  onChange: (listener: () => void) => Unsubscribe;
+}
+
 export interface Network {
   serverUrl: string;
   fetch: (url: string, init?: RequestInit) => Promise<Response>;
@@ -147,6 +154,7 @@ export interface Ports {
   sessionStorage: SessionStorage;
   cacheStorage: CacheStorage;
   queueStorage: QueueStorage;
+  preferences: Preferences;
   photoFiles: PhotoFiles;
   files: Files;
   /** A viewfinder that fills its parent. */

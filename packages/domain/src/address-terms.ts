@@ -1,5 +1,7 @@
 /** How addresses and queries are spelled for comparison. */
 
+import { plainSpelling } from './spelling';
+
 /** Each kind of street, by the abbreviation that stands for all its spellings. */
 const streetKinds = {
   st: ['street', 'strasse', 'str'],
@@ -28,12 +30,7 @@ const abbreviations = new Map(
 const maxTermLength = 120;
 
 function words(text: string): string[] {
-  const folded = text
-    .normalize('NFKD')
-    .replace(/\p{Mark}|['’]/gu, '')
-    // Going through capitals turns ı into i and ß into ss.
-    .toUpperCase()
-    .toLowerCase()
+  const folded = plainSpelling(text)
     .slice(0, maxTermLength)
     .replace(/(?<=\p{Letter})(strasse|str)\b/gu, ' st')
     .replace(/\b(no|nr)\W*(?=\d)/g, '');

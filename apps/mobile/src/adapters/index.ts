@@ -12,6 +12,7 @@ import { deviceNetwork } from './network';
 import { passkeys } from './passkeys';
 import { PhotoCamera } from './photo-camera';
 import { photoFiles } from './photo-files';
+import { preferences } from './preferences';
 import { queueStorage } from './queue-storage';
 import { Scanner } from './scanner';
 import { sessionStorage } from './session-storage';
@@ -25,6 +26,7 @@ export function realPorts(serverUrl?: string): Ports {
     sessionStorage,
     cacheStorage: cacheStorage(),
     queueStorage: queueStorage(),
+    preferences: preferences(),
     photoFiles: photoFiles(),
     files,
     PhotoCamera,

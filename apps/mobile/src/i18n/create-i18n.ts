@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from './en';
+import type { en } from './en';
+import { languages } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,14 +9,15 @@ declare module 'i18next' {
   }
 }
 
-const resources = { en: { translation: en } };
+const resources = Object.fromEntries(
+  languages.map(({ code, catalogue }) => [code, { translation: catalogue }]),
+);
 
-/** Speaks the first of the person's languages that has a catalogue. */
-export function createI18n(preferredLanguages: readonly string[]) {
+export function createI18n(language: string) {
   const i18n = createInstance().use(initReactI18next);
   void i18n.init({
     resources,
-    lng: preferredLanguages.find((language) => language in resources) ?? 'en',
+    lng: language,
     fallbackLng: 'en',
     initAsync: false,
     // React escapes what it renders.

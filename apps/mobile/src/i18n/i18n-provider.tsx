@@ -1,13 +1,16 @@
 import { useCalendars, useLocales } from 'expo-localization';
-import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { createDeviceI18n } from './device-i18n';
+import { createI18n } from './create-i18n';
 import { FormatContext } from './format';
 import { createFormatters } from './formatters';
+import { languageFor } from './languages';
 
-export function I18nProvider({ children }: PropsWithChildren) {
-  const [i18n] = useState(createDeviceI18n);
-  const [{ languageTag, measurementSystem }] = useLocales();
+export function I18nProvider({ choice, children }: PropsWithChildren<{ choice: string }>) {
+  const locales = useLocales();
+  const { language, languageTag } = languageFor(locales, choice);
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const [{ measurementSystem }] = locales;
   const [{ uses24hourClock: uses24HourClock }] = useCalendars();
   const usesMiles = measurementSystem === 'us' || measurementSystem === 'uk';
   // Intl formatters are slow to build, so all rows of all lists share one set.

@@ -1,3 +1,4 @@
+import { searchFor } from '@fleet/domain/spelling';
 import type { StatsFilter } from '@fleet/domain/stats';
 import { branchIds, inTreeOrder } from '@fleet/domain/unit-tree';
 import type { LucideIcon } from 'lucide-react-native';
@@ -70,9 +71,8 @@ function PlaceChip({ icon, title, everywhere, places, chosenId, onChoose }: Chip
   const [isOpen, setIsOpen] = useState(false);
   const [search, setSearch] = useState('');
   const chosenName = places.find(({ value }) => value === chosenId)?.label ?? title;
-  const found = places.filter(({ label }) =>
-    label.toLowerCase().includes(search.trim().toLowerCase()),
-  );
+  const isSought = searchFor(search);
+  const found = places.filter(({ label }) => isSought(label));
 
   function close() {
     setIsOpen(false);

@@ -4,6 +4,11 @@ import type { ReactNode } from 'react';
 
 export const PageStyles: () => ReactNode = () => null;
 
+export const usePageLanguage: () => void = () => undefined;
+
 export const usePageTitle: (title: string) => void = () => undefined;
 
-export const useBrowserExitGuard: (active: boolean, ask: (leave: () => void) => void) => void = () => undefined;
+export const useBrowserExitGuard: (
+  active: boolean,
+  ask: (leave: () => void) => void,
+) => void = () => undefined;

@@ -17,6 +17,14 @@ export const PageStyles: typeof native.PageStyles = () => {
   );
 };
 
+/** Screen readers choose their voice by it. */
+export const usePageLanguage: typeof native.usePageLanguage = () => {
+  const { language } = useTranslation().i18n;
+  useEffect(() => {
+    document.documentElement.lang = language;
+  }, [language]);
+};
+
 export const usePageTitle: typeof native.usePageTitle = (title) => {
   const appName = useTranslation().t('common.appName');
   const isFocused = useIsFocused();

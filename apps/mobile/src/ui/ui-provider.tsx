@@ -8,8 +8,7 @@ import { useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { I18nProvider } from '../i18n/i18n-provider';
-import { PageStyles } from './browser-page';
+import { PageStyles, usePageLanguage } from './browser-page';
 import { ConfirmProvider } from './confirm';
 import { darkTheme, lightTheme, ThemeContext } from './theme';
 import { ToastHost } from './toast';
@@ -20,6 +19,7 @@ export function UiProvider({ children }: PropsWithChildren) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const { colors, dark } = theme;
   const [fontsLoaded, fontError] = useFonts(fonts);
+  usePageLanguage();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -34,11 +34,9 @@ export function UiProvider({ children }: PropsWithChildren) {
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
         <SafeAreaProvider>
           <ThemeProvider value={navigationTheme}>
-            <I18nProvider>
-              <StatusBar style="light" />
-              <PageStyles />
-              <ConfirmProvider>{(fontsLoaded || fontError) && children}</ConfirmProvider>
-            </I18nProvider>
+            <StatusBar style="light" />
+            <PageStyles />
+            <ConfirmProvider>{(fontsLoaded || fontError) && children}</ConfirmProvider>
           </ThemeProvider>
         </SafeAreaProvider>
         <ToastHost />

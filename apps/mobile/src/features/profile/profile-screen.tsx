@@ -8,6 +8,7 @@ import { Panel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
 import { Inline, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { LanguagePanel } from './language-panel';
 import { PasskeysPanel } from './passkeys-panel';
 import { SignOutButton } from './sign-out-button';
 
@@ -19,6 +20,7 @@ export function ProfileScreen() {
       <Panel>
         <DutyToggle />
       </Panel>
+      <LanguagePanel />
       <PasskeysPanel />
       <SignOutButton />
     </Screen>

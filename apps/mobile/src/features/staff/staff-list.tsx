@@ -1,3 +1,4 @@
+import { searchFor } from '@fleet/domain/spelling';
 import type { Staff } from '@fleet/domain/staff';
 import { useTranslation } from 'react-i18next';
 import { useUnitNames } from '../../data/use-unit-names';
@@ -42,13 +43,9 @@ export function StaffList({ staff, search, isInvited, onOpen }: Props) {
     return <Badge label={t(`staff.standing.${standing}`)} tone={standingTones[standing]} />;
   }
 
-  const wanted = search.trim().toLocaleLowerCase();
+  const isSought = searchFor(search);
   const found = staff
-    .filter((person) =>
-      `${person.displayName} ${person.email} ${unitsOf(person)}`
-        .toLocaleLowerCase()
-        .includes(wanted),
-    )
+    .filter((person) => isSought(`${person.displayName} ${person.email} ${unitsOf(person)}`))
     .sort((a, b) => Number(b.active) - Number(a.active));
 
   return (

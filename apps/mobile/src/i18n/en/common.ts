@@ -4,7 +4,6 @@ import type { VehicleStatus, VehicleType } from '@fleet/domain/vehicle';
 export const common = {
   appName: 'Fleet Ops',
 
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
@@ -12,7 +11,6 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   lower: 'Lower: {{label}}',
   none: 'None',
   openSettings: 'Open settings',

@@ -5,6 +5,7 @@ export const profile = {
   noUnits: 'None yet. Ask an administrator to add you to one.',
   unitCount_one: '{{count}} unit',
   unitCount_other: '{{count}} units',
+  language: { title: 'Language', device: 'Automatic' },
   passkeys: {
     title: 'Passkeys',
     unnamed: 'Passkey',

@@ -36,7 +36,6 @@ export const tasks = {
     assignee: 'Assignee',
     due: 'Due',
     status: 'Status',
-    note: 'Note',
     nextStep: 'Next step',
   },
   truncated: 'This shows the first {{limit}} tasks. Choose a zone or a unit to see the rest.',

@@ -1,3 +1,4 @@
+import { searchFor } from '@fleet/domain/spelling';
 import type { Staff } from '@fleet/domain/staff';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
@@ -28,8 +29,7 @@ export function AssigneeChoices({ unitId, takesOverFrom, value = null, onChange 
 
   const isMember = ({ unitIds }: Staff) => !unitId || unitIds.includes(unitId);
   const rank = (person: Staff) => 2 * Number(isMember(person)) + Number(person.onDuty);
-  const isSought = ({ displayName }: Staff) =>
-    displayName.toLocaleLowerCase().includes(search.trim().toLocaleLowerCase());
+  const isSought = ({ displayName }: Staff) => searchFor(search)(displayName);
 
   const nobody: Choice<string | null> = {
     value: null,

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { caseless } from '@fleet/domain/spelling';
 import type { Zone } from '@fleet/domain/zone';
 import { polygonsOf } from '@fleet/domain/zone-geometry';
 import { mapInTurns } from '../../core/in-turns';
@@ -6,7 +7,7 @@ import { oneLine } from './readers/text';
 
 type Shape = Pick<Zone, 'unitId' | 'geometry'> & { name?: string };
 
-const nameKey = ({ unitId, name = '' }: Shape) => `${unitId} ${oneLine(name).toLowerCase()}`;
+const nameKey = ({ unitId, name = '' }: Shape) => `${unitId} ${caseless(oneLine(name))}`;
 
 const withKeys = <Each extends Shape>(zone: Each) => ({
   zone,

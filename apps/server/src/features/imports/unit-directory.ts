@@ -1,12 +1,10 @@
 import { refuse, type Refusal } from '@fleet/domain/refusal';
+import { caseless } from '@fleet/domain/spelling';
 import type { Unit } from '@fleet/domain/unit';
 import { quoted } from './readers/reading';
 import { oneLine } from './readers/text';
 
-const keyOf = (label: string) =>
-  oneLine(label)
-    .toLowerCase()
-    .replace(/ ?\/ ?/g, '/');
+const keyOf = (label: string) => caseless(oneLine(label)).replace(/ ?\/ ?/g, '/');
 
 /** How files name units: by name, as "Parent / Name" where two share one, or by id. */
 export class UnitDirectory {

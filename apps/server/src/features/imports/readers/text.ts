@@ -1,6 +1,7 @@
 import { stripVTControlCharacters } from 'node:util';
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { refuse, type Refusal } from '@fleet/domain/refusal';
+import { plainSpelling } from '@fleet/domain/spelling';
 
 /** UTF-8, or what the byte order mark says. It throws on anything else, rather than garbling names. */
 export const decoderFor = (start: Uint8Array) =>
@@ -27,11 +28,7 @@ export const oneLine = (text: string) =>
     .trim();
 
 /** "QR code", "qr_code" and "qrCode" fold to one word. */
-export const folded = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+export const folded = (text: string) => plainSpelling(text).replace(/[^\p{L}\p{N}]/gu, '');
 
 export const unquoted = (value: unknown) =>
   typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value;

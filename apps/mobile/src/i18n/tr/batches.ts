@@ -1,0 +1,121 @@
+import type { Translation } from '../translation';
+
+export const batches: Translation['batches'] = {
+  type: {
+    charging: 'Şarj',
+    maintenance: 'Bakım',
+    collection: 'Toplama',
+    redeployment: 'Dağıtım',
+    inspection: 'Kontrol',
+  },
+  name: {
+    charging: 'Şarj paketi',
+    maintenance: 'Bakım paketi',
+    collection: 'Toplama paketi',
+    redeployment: 'Dağıtım paketi',
+    inspection: 'Kontrol paketi',
+  },
+  status: { draft: 'Taslak', active: 'Aktif', completed: 'Tamamlandı', cancelled: 'İptal edildi' },
+  itemState: { pending: 'Yapılmadı', done: 'Tamamlandı', skipped: 'Atlandı' },
+  progress: '{{finished}}/{{total}}',
+  vehicles: '{{count}} araç',
+  field: {
+    batch: 'Paket',
+    type: 'Paket türü',
+    unit: 'Birim',
+    progress: 'İlerleme',
+    created: 'Oluşturulma',
+    skipReason: 'Atlama nedeni',
+  },
+
+  views: 'Gösterilecek paketler',
+  open: 'Sürenler',
+  finished: 'Bitenler',
+  empty: {
+    open: {
+      title: 'Süren paket yok',
+      message: 'Ekip lideri, bir turda gidilecek araçları bir iş paketinde toplar.',
+    },
+    finished: {
+      title: 'Biten paket yok',
+      message: 'Tamamlanan ve iptal edilen paketler burada saklanır.',
+    },
+  },
+
+  buildRoute: 'Rota oluştur',
+  activate: 'Paketi başlat',
+  draftNotice: 'Bu taslak başlatılana kadar kimseye bildirim gitmez ve hiçbir araç ayrılmaz.',
+  completed: 'Paket tamamlandı',
+  outcome: '{{done}} tamamlandı, {{skipped}} atlandı',
+  doneItem: 'Bitti: {{code}}',
+  removeItem: 'Çıkar: {{code}}',
+  noItems: { title: 'Burada araç yok', message: 'Araçlar çıkarıldı veya başka bir işe alındı.' },
+  cancel: {
+    action: 'Paketi iptal et',
+    title: 'Bu paket iptal edilsin mi?',
+    message: 'Biten işler geçerli kalır. Diğer araçlar başka bir pakete alınabilir.',
+    keep: 'Paket kalsın',
+    done: 'Paket iptal edildi',
+  },
+  skip: {
+    action: 'Atla',
+    title: 'Atla: {{code}}',
+    reason: 'Neden',
+    save: 'Aracı atla',
+    common: {
+      notFound: 'Bulunamadı',
+      noAccess: 'Ulaşılamıyor',
+      inUse: 'Sürüşte',
+      notNeeded: 'Gerek kalmadı',
+    },
+  },
+  conflict: {
+    title: '{{count}} araç atlandı',
+    message_one: '{{codes}} zaten aktif bir pakette.',
+    message: 'Zaten aktif bir pakette olanlar: {{codes}}',
+    andMore: '{{codes}} ve {{more}} araç daha',
+  },
+
+  create: {
+    title: 'Yeni paket',
+    next_zero: 'Araç seçin',
+    next: '{{count}} araçla devam et',
+    save: 'Paketi oluştur',
+    saveDraft: 'Taslak kaydet',
+  },
+  add: {
+    title: 'Pakete ekle',
+    vehicles: 'Araç ekle',
+    save_zero: 'Araç seçin',
+    save: '{{count}} aracı ekle',
+    done: '{{count}} araç eklendi',
+    older: 'Eski paketleri göster',
+    none: 'Süren paket yok. Bu araçlarla yeni bir paket başlatın.',
+  },
+  pick: {
+    ways: 'Araç seçme yöntemi',
+    filter: 'Filtre',
+    lasso: 'Kement',
+    selected: 'Seçili ({{total}})',
+    selectAll: '{{total}} aracı seç',
+    clear: 'Seçimi temizle',
+    inBatch: 'Pakette',
+    noMatch: {
+      title: 'Eşleşen araç yok',
+      message: 'Daha fazlası için filtreleri genişletin.',
+      action: 'Tüm araçları göster',
+    },
+    nothing: {
+      title: 'Seçili araç yok',
+      message:
+        'Araçları Filtre sekmesinde işaretleyin, Kement sekmesinde çevrelerini çizin ya da toplu okutup “Pakete ekle” düğmesine dokunun.',
+      scan: 'Araç okut',
+    },
+    map: 'Eşleşen araçların haritası',
+    canvas: 'Çizim alanı',
+    draw: 'Kement çiz',
+    drawing: 'Araçların çevresine bir halka çizin.',
+    caught_zero: 'Bu halkada eşleşen araç yok',
+    caught: 'Halkada {{count}} araç var',
+  },
+};
