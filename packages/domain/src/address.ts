@@ -19,7 +19,7 @@ export interface Address {
 /** Further than this from every address, a place has none. */
 export const addressReachM = 250;
 
-export const maxAddressQueryLength = 200;
+const maxAddressQueryLength = 200;
 export const addressSearch = z.object({ q: text(maxAddressQueryLength) });
 
 export function toAddress({ lat, lon }: Position, properties: AddressFields): Address {

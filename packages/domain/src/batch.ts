@@ -79,7 +79,7 @@ export interface WorkChange {
 }
 
 export const maxBatchSize = 500;
-export const maxSkipReasonLength = 200;
+const maxSkipReasonLength = 200;
 
 const vehicleIds = z.array(id).min(1, 'chooseVehicle').max(maxBatchSize, 'tooMany');
 

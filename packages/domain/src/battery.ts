@@ -1,4 +1,4 @@
-import type { VehicleStatus } from './vehicle';
+import type { Vehicle, VehicleStatus } from './vehicle';
 
 export const lowBelowPct = 15;
 export const emptyBelowPct = 5;
@@ -19,3 +19,6 @@ export function statusForBattery(status: ParkedStatus, batteryPct: number | null
   if (batteryPct < lowBelowPct && status === 'available') return 'low_battery';
   return status;
 }
+
+/** Sorts the emptiest first, and a battery that is not known last. */
+export const batteryRank = ({ batteryPct }: Pick<Vehicle, 'batteryPct'>) => batteryPct ?? 101;

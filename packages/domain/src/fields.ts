@@ -23,3 +23,5 @@ export const name = requiredText(120);
 export const note = text(500);
 
 export const email = text(254).toLowerCase().pipe(z.email('invalidEmail'));
+
+export const isDistinct = (ids: string[]) => new Set(ids).size === ids.length;

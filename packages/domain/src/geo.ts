@@ -46,3 +46,6 @@ export function boundsOf(things: Iterable<MaybePosition>): Bounds | undefined {
   }
   return west <= east ? [west, south, east, north] : undefined;
 }
+
+/** Along a meridian, on the sphere that `distanceM` uses. */
+export const metresPerDegree = 111_195;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isBatteryStatus } from './battery';
+import { batteryRank, isBatteryStatus } from './battery';
 import { distanceM, hasPosition, positionSchema, type Position } from './geo';
 import type { Vehicle } from './vehicle';
 import { matchesFilter, vehicleFilterSchema, type VehicleFilter } from './vehicle-filter';
@@ -26,7 +26,6 @@ function isCandidate({ status }: Vehicle, { statuses = [] }: VehicleFilter): boo
   return (status !== 'in_use' && status !== 'collected') || statuses.includes(status);
 }
 
-const battery = ({ vehicle }: Nearest) => vehicle.batteryPct ?? 101;
 const reportedAt = ({ vehicle }: Nearest) => Date.parse(vehicle.lastTelemetryAt ?? '');
 
 /** A tie goes to the lower battery under a charging filter, and otherwise to the earlier report. */
@@ -39,7 +38,7 @@ export function nearestVehicle(
   const isCharging = isChargingFilter(filter);
   const compare = (a: Nearest, b: Nearest) =>
     a.distanceM - b.distanceM ||
-    (isCharging ? battery(a) - battery(b) : 0) ||
+    (isCharging ? batteryRank(a.vehicle) - batteryRank(b.vehicle) : 0) ||
     reportedAt(a) - reportedAt(b) ||
     Number(a.vehicle.id) - Number(b.vehicle.id);
 

@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import { z } from 'zod';
 import { at } from './at';
-import { id } from './fields';
+import { id, isDistinct } from './fields';
 import { positionSchema, type Position } from './geo';
 
 export const maxRouteStops = 25;
@@ -15,10 +15,7 @@ export const routeRequest = z.object({
     .array(z.object({ vehicleId: id, taskId: id.nullable().default(null) }))
     .min(1, 'noStops')
     .max(maxRouteStops, 'tooManyStops')
-    .refine(
-      (stops) => new Set(stops.map((stop) => stop.vehicleId)).size === stops.length,
-      'repeatedStop',
-    ),
+    .refine((stops) => isDistinct(stops.map((stop) => stop.vehicleId)), 'repeatedStop'),
   mode: z.enum(travelModes).default('van'),
   keepOrder: z.boolean().default(false),
 });

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { maxBatchSize } from './batch';
-import { id } from './fields';
+import { id, isDistinct } from './fields';
 import type { Position } from './geo';
 import { statsFilterSchema } from './stats';
 import { taskTypes, type Task } from './task';
 
 export const maxShiftStops = 600;
-export const maxShiftCrews = 30;
+const maxShiftCrews = 30;
 export const maxCapacity = 200;
 export const usualCapacity = 25;
 /** A plan looks at this many tasks, the most urgent first. */
@@ -18,8 +18,6 @@ const crewsOf = <Crew extends z.ZodType<{ staffId: string }>>(crew: Crew) =>
     .min(1, 'chooseCrew')
     .max(maxShiftCrews, 'tooMany')
     .refine((crews) => isDistinct(crews.map(({ staffId }) => staffId)), 'repeatedCrew');
-
-const isDistinct = (ids: string[]) => new Set(ids).size === ids.length;
 
 export const shiftRequestSchema = statsFilterSchema.extend({
   types: z.array(z.enum(taskTypes)).min(1, 'chooseWork').max(taskTypes.length),

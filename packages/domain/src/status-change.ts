@@ -25,7 +25,7 @@ export const setStatusSchema = statusChoiceSchema.extend({
 export type SetStatus = z.infer<typeof setStatusSchema>;
 
 /** The rules that hold whatever the vehicle. */
-export function checkStatusChoice({ status, note }: StatusChoice): Refusal | undefined {
+function checkStatusChoice({ status, note }: StatusChoice): Refusal | undefined {
   if (status === 'in_use') return refuse('inUseByTelemetry');
   if (status === 'out_of_service' && !note?.trim()) return refuse('noteRequired');
   return undefined;

@@ -3,7 +3,7 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 export const provingRisePct = 20;
 /** After Done, a swap with no rise is called waiting for this long, and then unverified. */
-export const swapWaitMinutes = 10;
+const swapWaitMinutes = 10;
 /** A later rise is somebody else's work. */
 const riseCountsForMs = minutesToMilliseconds(30);
 

@@ -62,3 +62,9 @@ export function byLatitude<Item>(items: Item[], edgeOf: (item: Item) => Edge) {
   }
   return (lat: number) => bands[bandOf(lat)] ?? [];
 }
+
+/** Every so many corners of a ring, where a rough outline will do. */
+export function thinned(ring: Vertex[], mostCorners: number): Vertex[] {
+  const step = Math.ceil(ring.length / mostCorners);
+  return ring.filter((_, corner) => corner % step === 0);
+}

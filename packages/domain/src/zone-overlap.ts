@@ -1,6 +1,6 @@
 import { area } from '@turf/area';
 import { at } from './at';
-import { isWithin, type Bounds } from './geo';
+import { isWithin, metresPerDegree, type Bounds } from './geo';
 import type { ZoneGeometry } from './zone';
 import { changedBounds } from './zone-change';
 import { boundsOfLines, byLatitude, edgesOf, lonAt } from './zone-edges';
@@ -8,7 +8,6 @@ import { polygonsOf } from './zone-geometry';
 
 /** Neighbours that share a border overlap by rounding errors. */
 const sliverM2 = 1;
-const metresPerDegree = 111_195;
 const leastStrips = 1000;
 
 type Shapes = Record<'other' | 'after', ZoneGeometry> & { before: ZoneGeometry | undefined };

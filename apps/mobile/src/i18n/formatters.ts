@@ -26,6 +26,7 @@ export function createFormatters(t: TFunction, conventions: Conventions) {
 
   const number = numbers({ maximumFractionDigits: 1 });
   const share = numbers({ style: 'percent', maximumFractionDigits: 1 });
+  const percent = (value: number) => share(value / 100);
   const hour12 =
     uses24HourClock === null
       ? new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12
@@ -69,7 +70,12 @@ export function createFormatters(t: TFunction, conventions: Conventions) {
   return {
     number,
     /** Takes 0 to 100. */
-    percent: (percent: number) => share(percent / 100),
+    percent,
+    /** "Battery 57%". */
+    battery: (level: number | null) =>
+      level === null
+        ? t('common.batteryUnknown')
+        : t('common.batteryLevel', { percent: percent(level) }),
     distance,
     speed: (kmh: number) =>
       usesMiles

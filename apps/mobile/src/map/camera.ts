@@ -2,7 +2,7 @@
  * The geometry of a flat, north-up map. Both engines are only ever given a centre and a zoom,
  * because each treats padding in its own way and keeps it after the move.
  */
-import type { Bounds, Position } from '@fleet/domain/geo';
+import { boundsOf, type Bounds, type Position } from '@fleet/domain/geo';
 
 export interface ScreenPoint {
   x: number;
@@ -94,4 +94,9 @@ export function cameraFor(target: MapTarget, size: Size, padding: Padding = {}):
     center: unproject({ x: x + (right - left) / 2, y: y + (bottom - top) / 2 }, zoom),
     zoom,
   };
+}
+
+export function viewAround(positions: Position[]): MapTarget {
+  const bounds = boundsOf(positions);
+  return bounds ? { bounds } : wholeWorld;
 }

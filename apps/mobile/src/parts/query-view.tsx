@@ -53,9 +53,9 @@ export function QueryView<Data>({ query, children }: Props<Data>) {
   return <AwaitingData />;
 }
 
-export function AwaitingData() {
+export function AwaitingData({ message }: { message?: string }) {
   const { t } = useTranslation();
-  if (!useIsOffline()) return <LoadingState />;
+  if (!useIsOffline()) return <LoadingState message={message} />;
   return (
     <EmptyState
       tone="caution"

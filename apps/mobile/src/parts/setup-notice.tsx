@@ -4,7 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../data/me';
-import { useSetup } from '../data/use-setup';
+import { useCitySetup } from '../data/use-city-setup';
 import { Panel } from '../ui/panel';
 import { Row } from '../ui/row';
 import { floating } from '../ui/theme';
@@ -17,7 +17,7 @@ export function SetupNotice({ children }: PropsWithChildren) {
 function NextStep({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const router = useRouter();
-  const next = useSetup()?.next;
+  const next = useCitySetup()?.next;
   if (!next) return children;
   return (
     <Panel flush style={styles.notice}>

@@ -65,7 +65,7 @@ export function VehicleFilterChips({ filter, onChange, chipStyle }: Props) {
       <ChipRow>
         {isFiltering(filter) && (
           <IconButton
-            label={t('map.filter.clear')}
+            label={t('common.clearFilters')}
             icon={FunnelX}
             onPress={() => onChange({})}
             style={chipStyle}

@@ -1,13 +1,12 @@
 import type { Refusal } from '@fleet/domain/refusal';
 import type { AppRouter } from '@fleet/server/router';
 import { createTRPCClient, httpLink, type TRPCClient, type TRPCLink } from '@trpc/client';
-import type { inferRouterInputs, inferRouterOutputs } from '@trpc/server';
+import type { inferRouterOutputs } from '@trpc/server';
 import { tap } from '@trpc/server/observable';
 import type { Network } from '../ports';
 import { endsSession, HttpError, refusalOf, type ErrorBody } from './failure';
 
 export type Api = TRPCClient<AppRouter>;
-export type Inputs = inferRouterInputs<AppRouter>;
 export type Outputs = inferRouterOutputs<AppRouter>;
 
 type Request = Omit<RequestInit, 'headers'> & { headers?: Record<string, string> };

@@ -13,10 +13,8 @@ export function BatteryBadge({ percent }: { percent: number | null }) {
   const { t } = useTranslation();
   const format = useFormat();
   const label = percent === null ? t('common.unknown') : format.percent(percent);
-  const spoken =
-    percent === null ? t('common.batteryUnknown') : t('common.batteryLevel', { percent: label });
   return (
-    <View accessible role="img" aria-label={spoken}>
+    <View accessible role="img" aria-label={format.battery(percent)}>
       <Badge label={label} {...batteryLook(percent)} />
     </View>
   );

@@ -1,10 +1,11 @@
-import { useRouter, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from './browser-page';
+import { goBack } from './go-back';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { makeStyles, space } from './theme';
@@ -21,7 +22,6 @@ export interface HeaderProps {
 export function ScreenHeader(props: HeaderProps & { column: StyleProp<ViewStyle> }) {
   const { title, subtitle, back = '/', actions, column } = props;
   const { t } = useTranslation();
-  const router = useRouter();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   usePageTitle(title);
@@ -34,7 +34,7 @@ export function ScreenHeader(props: HeaderProps & { column: StyleProp<ViewStyle>
             kind="housing"
             label={t('common.back')}
             icon={ArrowLeft}
-            onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
+            onPress={() => goBack(back)}
             style={styles.back}
           />
         )}

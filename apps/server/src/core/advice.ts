@@ -7,7 +7,7 @@ interface SystemError extends Error {
 }
 
 /** One line that says what to do, for the faults that a person can mend. */
-export function adviceFor(error: unknown): string | undefined {
+function adviceFor(error: unknown): string | undefined {
   if (error instanceof SettingsError) return error.message;
   if (error instanceof AggregateError) return adviceFor(error.errors[0]);
   if (!(error instanceof Error)) return undefined;

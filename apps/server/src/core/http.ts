@@ -1,8 +1,10 @@
 import type { Refusal } from '@fleet/domain/refusal';
 import { getHTTPStatusCodeFromError } from '@trpc/server/http';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { App } from '../app';
 import { faultMessage } from './procedures';
-import { Refused } from './refused';
+import { Refused, unlessRefused } from './refused';
+import { authenticate } from './sessions';
 
 export function bearerToken({ headers }: Pick<FastifyRequest, 'headers'>): string | undefined {
   return /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1];
@@ -35,4 +37,9 @@ export function readBodiesAsBytes(http: FastifyInstance, tooLarge: Refusal): voi
   http.setErrorHandler((error: FastifyError, request, reply) =>
     answerError(error.statusCode === 413 ? new Refused(tooLarge) : error, request, reply),
   );
+}
+
+/** Who calls a route outside tRPC. Without a session, it throws the refusal. */
+export async function callerOf(app: App, request: Pick<FastifyRequest, 'headers'>) {
+  return unlessRefused(await authenticate(app, bearerToken(request)));
 }

@@ -1,6 +1,6 @@
 import { refuse, type Refusal } from '@fleet/domain/refusal';
 
-export const maxJsonDepth = 32;
+const maxJsonDepth = 32;
 
 const codeOf = (character: string) => character.charCodeAt(0);
 const [quote, backslash, comma] = [codeOf('"'), codeOf('\\'), codeOf(',')];

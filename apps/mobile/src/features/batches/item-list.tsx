@@ -82,14 +82,9 @@ interface RowProps {
 }
 
 function ItemRow({ item, reason, ...row }: RowProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const vehicle = useVehicle(item.vehicleId);
-  const batteryPct = vehicle?.batteryPct ?? null;
-  const battery =
-    batteryPct === null
-      ? t('common.batteryUnknown')
-      : t('common.batteryLevel', { percent: format.percent(batteryPct) });
+  const battery = format.battery(vehicle?.batteryPct ?? null);
   return (
     <Row
       {...row}

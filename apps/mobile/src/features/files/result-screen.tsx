@@ -1,8 +1,8 @@
 import type { ImportKind, ImportReport } from '@fleet/domain/files';
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { goBack } from '../../ui/go-back';
 import { Screen } from '../../ui/screen';
 import type { HeaderProps } from '../../ui/screen-header';
 import { RemarkPanel } from './entry-panels';
@@ -15,9 +15,8 @@ interface Props extends HeaderProps {
 
 export function ResultScreen({ kind, report, ...header }: Props) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { counts, refused, uninvited = [] } = report;
-  const leave = () => (router.canGoBack() ? router.back() : router.replace('/files'));
+  const leave = () => goBack('/files');
 
   return (
     <Screen

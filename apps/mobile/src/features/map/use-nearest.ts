@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../data/root';
 import type { Client } from '../../sync/client';
+import { withinMs } from '../../sync/patience';
 import { toast } from '../../ui/toast';
 
 /** On a weak signal, an answer from the cache beats a longer wait. */
@@ -19,16 +20,14 @@ async function findNearest(
   const hasUnsentWork = queue.state.getState().unsent.length > 0;
   if (hasUnsentWork || connection.state.getState().status === 'offline') return fromCache();
 
-  const request = new AbortController();
-  const timer = setTimeout(() => request.abort(), patienceMs);
   try {
-    const nearest = await api.vehicles.nearest.query(question, { signal: request.signal });
+    const nearest = await withinMs(patienceMs, (signal) =>
+      api.vehicles.nearest.query(question, { signal }),
+    );
     if (nearest) fleet.refresh([nearest.vehicle]);
     return nearest;
   } catch {
     return fromCache();
-  } finally {
-    clearTimeout(timer);
   }
 }
 

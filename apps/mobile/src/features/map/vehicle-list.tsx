@@ -1,3 +1,4 @@
+import { batteryRank } from '@fleet/domain/battery';
 import { grouped } from '@fleet/domain/grouped';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
@@ -21,9 +22,7 @@ const pageSize = 12;
 
 /** Sorts the hundred battery levels, not the thousands of vehicles. */
 const emptiestFirst = (vehicles: Vehicle[]) =>
-  [...grouped(vehicles, ({ batteryPct }) => batteryPct ?? 101)]
-    .sort(([a], [b]) => a - b)
-    .flatMap(([, atLevel]) => atLevel);
+  [...grouped(vehicles, batteryRank)].sort(([a], [b]) => a - b).flatMap(([, atLevel]) => atLevel);
 
 /** The pins as rows, for a screen reader, a keyboard, or vehicles that stand on one spot. */
 export function VehicleList({ filter, isListed, onSelect }: Props) {

@@ -42,7 +42,7 @@ export function PhotoTaker({ taken, onShot, onClose }: Props) {
       <Inline align="stretch">
         <IconButton
           kind={torch ? 'selected' : 'plain'}
-          label={t(torch ? 'reports.photos.torchOff' : 'reports.photos.torchOn')}
+          label={t(torch ? 'scan.torchOff' : 'scan.torchOn')}
           icon={Flashlight}
           disabled={camera !== 'ready'}
           onPress={() => setTorch(!torch)}

@@ -50,7 +50,7 @@ export function ReportsScreen() {
                   isNarrowed ? 'reports.list.filteredMessage' : 'reports.list.emptyMessage',
                 )}
                 action={
-                  isNarrowed ? { label: t('reports.list.clearFilters'), onPress: clear } : undefined
+                  isNarrowed ? { label: t('common.clearFilters'), onPress: clear } : undefined
                 }
               />
             }

@@ -1,10 +1,9 @@
-import { boundsOf } from '@fleet/domain/geo';
 import { decodeLine } from '@fleet/domain/route';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { wholeWorld, type MapTarget } from '../../map/camera';
+import { viewAround, type MapTarget } from '../../map/camera';
 import { MyPositionLayer } from '../../map/layers/my-position-layer';
 import { MapMarker } from '../../map/map-marker';
 import { MapView, type MapHandle } from '../../map/map-view';
@@ -51,8 +50,7 @@ export function RouteMap({ stops, position, onChoose }: Props) {
 }
 
 function viewOf(stops: LiveStop[]): MapTarget {
-  const bounds = boundsOf(stops.flatMap(({ leg }) => decodeLine(leg.polyline)));
-  return bounds ? { bounds } : wholeWorld;
+  return viewAround(stops.flatMap(({ leg }) => decodeLine(leg.polyline)));
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../data/organisation';
 import { usePorts } from '../../data/root';
-import { useSetup } from '../../data/use-setup';
+import { useCitySetup } from '../../data/use-city-setup';
 import { ImportKey } from '../../parts/import-key';
 import { QueryView } from '../../parts/query-view';
 import { RoleGate } from '../../parts/role-gate';
@@ -42,7 +42,7 @@ export function SetupScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
-  const setup = useSetup();
+  const setup = useCitySetup();
   const query = { ...useUnits(), data: setup };
   const url = `${usePorts().network.serverUrl}/telemetry`;
   const title = t('admin.setup.title');

@@ -1,9 +1,8 @@
-import { boundsOf } from '@fleet/domain/geo';
 import { decodeLine } from '@fleet/domain/route';
 import type { ShiftStop } from '@fleet/domain/shift';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { wholeWorld, type MapTarget } from '../../map/camera';
+import { viewAround, type MapTarget } from '../../map/camera';
 import { featureCollection, pointFeature } from '../../map/features';
 import { PathLayer } from '../../map/layers/path-layer';
 import { mapFont } from '../../map/map-font';
@@ -109,6 +108,5 @@ function CrewLine({ route: { staffId, name, start, legs }, color, onOpen }: Line
 }
 
 function viewOf(routes: DraftRoute[]): MapTarget {
-  const bounds = boundsOf(routes.flatMap(({ start, stops }) => [start, ...stops]));
-  return bounds ? { bounds } : wholeWorld;
+  return viewAround(routes.flatMap(({ start, stops }) => [start, ...stops]));
 }

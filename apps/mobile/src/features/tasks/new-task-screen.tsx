@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useVehicle } from '../../data/fleet';
 import { useClient } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
+import { SubmitKey } from '../../parts/submit-key';
 import { AssignmentRows, AssignmentSheet, type AssignmentField } from '../../parts/work/assignment';
 import { taskIcons } from '../../parts/work/looks';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { ChoiceGrid } from '../../ui/choice-grid';
 import { FormField } from '../../ui/form-field';
+import { goBack } from '../../ui/go-back';
 import { Icon } from '../../ui/icon';
 import { Panel } from '../../ui/panel';
 import { schemaResolver } from '../../ui/schema-resolver';
@@ -24,7 +25,7 @@ export function NewTaskScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { api } = useClient();
-  const { run, busy, problem } = useAttempt();
+  const attempt = useAttempt();
   const params = useLocalSearchParams<{ vehicle?: string }>();
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: schemaResolver(newTaskSchema),
@@ -36,10 +37,10 @@ export function NewTaskScreen() {
   const leave = useDiscardGuard(Boolean(task.note));
 
   const save = handleSubmit((values) =>
-    run(async () => {
+    attempt.run(async () => {
       await api.tasks.create.mutate(values);
       toast.done(t('tasks.create.done'));
-      leave(() => (router.canGoBack() ? router.back() : router.replace('/tasks')));
+      leave(() => goBack('/tasks'));
     }),
   );
   const makeBatch = {
@@ -51,17 +52,7 @@ export function NewTaskScreen() {
     <Screen
       title={t('tasks.create.title')}
       back="/tasks"
-      footer={
-        <>
-          {problem !== undefined && <Banner tone="danger" message={problem} />}
-          <Button
-            kind="trigger"
-            label={t('tasks.create.save')}
-            busy={busy}
-            onPress={() => void save()}
-          />
-        </>
-      }
+      footer={<SubmitKey label={t('tasks.create.save')} attempt={attempt} onSubmit={save} />}
     >
       <VehicleField
         vehicle={vehicle}

@@ -20,7 +20,7 @@ export function UnitTasks({ filter, onClear }: { filter: TaskFilter; onClear: ()
       title={t(`tasks.empty.${whyEmpty}.title`)}
       message={t(`tasks.empty.${whyEmpty}.message`)}
       action={
-        whyEmpty === 'unit' ? undefined : { label: t('tasks.clearFilters'), onPress: onClear }
+        whyEmpty === 'unit' ? undefined : { label: t('common.clearFilters'), onPress: onClear }
       }
     />
   );

@@ -8,6 +8,7 @@ import { useMyLoad } from '../../data/use-van';
 import { CodeScanner } from '../../parts/code-scanner/code-scanner';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { goBack } from '../../ui/go-back';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { Stack } from '../../ui/stack';
@@ -30,8 +31,7 @@ export function MoveScreen() {
 
   function finish() {
     if (endsDuty) leave();
-    if (router.canGoBack()) router.back();
-    else router.replace('/van');
+    goBack('/van');
   }
 
   return (

@@ -58,7 +58,7 @@ export function VehicleListScreen() {
         icon={SearchX}
         title={t('stats.list.empty')}
         message={t('stats.list.emptyHint')}
-        action={{ label: t('stats.list.clearFilters'), onPress: clear }}
+        action={{ label: t('common.clearFilters'), onPress: clear }}
       />
     );
 

@@ -1,3 +1,4 @@
+import { grouped } from '@fleet/domain/grouped';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
@@ -47,11 +48,7 @@ function Days({ entries }: { entries: TimelineEntry[] }) {
     );
   }
 
-  const days = new Map<string, TimelineEntry[]>();
-  for (const entry of entries) {
-    const day = format.date(entry.at);
-    days.set(day, [...(days.get(day) ?? []), entry]);
-  }
+  const days = grouped(entries, ({ at }) => format.date(at));
   return [...days].map(([day, ofDay]) => (
     <Panel key={day} title={day} flush>
       {ofDay.map((entry) => (

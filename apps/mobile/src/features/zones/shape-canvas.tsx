@@ -77,7 +77,7 @@ export function ShapeCanvas({ editor, zone, otherZones }: Props) {
         {aroundMe && (
           <IconButton
             icon={LocateFixed}
-            label={t('zones.editor.myPosition')}
+            label={t('map.myPosition')}
             onPress={() => map.current?.show(aroundMe)}
             style={floating}
           />

@@ -1,7 +1,6 @@
 import type { Unit } from '@fleet/domain/unit';
 import type { Zone, ZoneGeometry } from '@fleet/domain/zone';
 import type { ZoneDetails } from '@fleet/domain/zone-input';
-import { useRouter } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
@@ -11,6 +10,7 @@ import { useSave } from '../../data/use-save';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
+import { goBack } from '../../ui/go-back';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { Inline } from '../../ui/stack';
@@ -29,13 +29,10 @@ interface Props {
 export function ZoneEditor({ zone, zones, units }: Props) {
   const { t } = useTranslation();
   const { api } = useClient();
-  const router = useRouter();
   const confirm = useConfirm();
   const editor = useShapeEditor(zone?.geometry);
   const leave = useDiscardGuard(editor.isEdited);
-  const { save, attempt } = useSave('zones', () =>
-    leave(() => (router.canGoBack() ? router.back() : router.replace('/zones'))),
-  );
+  const { save, attempt } = useSave('zones', () => leave(() => goBack('/zones')));
   const [isNaming, setIsNaming] = useState(false);
   const otherZones = useMemo(() => zones.filter((other) => other !== zone), [zones, zone]);
   const { geometry } = editor;

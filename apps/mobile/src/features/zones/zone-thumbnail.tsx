@@ -1,5 +1,6 @@
 import type { Zone } from '@fleet/domain/zone';
 import { zoneBounds } from '@fleet/domain/zone-bounds';
+import { thinned } from '@fleet/domain/zone-edges';
 import { polygonsOf } from '@fleet/domain/zone-geometry';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -23,7 +24,7 @@ function outlineOf(zone: Zone): string {
   };
   return polygonsOf(zone.geometry)
     .flat()
-    .map((ring) => ring.filter((_, n) => n % Math.ceil(ring.length / cornersPerRing) === 0))
+    .map((ring) => thinned(ring, cornersPerRing))
     .map((ring) => `M${ring.map(place).join('L')}Z`)
     .join('');
 }

@@ -115,7 +115,7 @@ export const batches = {
     inBatch: 'In a batch',
     noMatch: {
       title: 'No vehicles match',
-      message: 'Widen the filters to see more.',
+      message: 'Loosen the filters to see more.',
       action: 'Show all vehicles',
     },
     nothing: {

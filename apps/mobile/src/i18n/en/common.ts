@@ -8,6 +8,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
+  clearFilters: 'Clear filters',
   close: 'Close',
   delete: 'Delete',
   done: 'Done',

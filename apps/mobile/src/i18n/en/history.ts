@@ -3,8 +3,6 @@ export const history = {
   mapLabel: 'Map of the positions reported',
   stay: '{{from}} to {{until}}',
   stoodFor: 'Stood for {{duration}}',
-  locked: 'Locked',
-  unlocked: 'Unlocked',
   earlier: 'Earlier position',
   later: 'Later position',
   hint: 'Tap the line or the chart to pick a moment.',

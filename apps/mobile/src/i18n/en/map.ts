@@ -28,7 +28,6 @@ export const map = {
     andMore: '{{first}} +{{more}}',
     insideZones: 'Inside zones',
     noZones: 'Your units have no zones yet.',
-    clear: 'Clear filters',
   },
 
   list: {

@@ -47,9 +47,7 @@ export const reports = {
     taken: '{{taken}} of {{limit}} photos',
     add: 'Add photo',
     shutter: 'Take photo',
-    torchOn: 'Turn the torch on',
-    torchOff: 'Turn the torch off',
-    notTaken: 'The photo could not be taken or saved. Try again, or free some storage.',
+    notTaken: 'The photo could not be taken or saved. Try again, or free some space.',
     noCamera: 'The camera did not start. Close any other app that uses it, and try again.',
     numbered: 'Photo {{number}} of {{total}}',
     remove: 'Remove photo',
@@ -62,7 +60,6 @@ export const reports = {
     empty: 'No reports here',
     emptyMessage: 'To report damage, scan the vehicle and choose Report issue.',
     filteredMessage: 'No report matches these filters.',
-    clearFilters: 'Clear filters',
   },
   page: {
     title: 'Report',

@@ -61,15 +61,15 @@ export const route = {
   nowhere: {
     title: 'Nowhere to go',
     message:
-      'Nothing here can be reached now. It is finished, in a ride, or has no known position.',
+      'Nothing here can be reached now. It is finished, being ridden, or has no known position.',
   },
   finished: {
     title: 'Route finished',
     tally: '{{done}} done, {{skipped}} skipped.',
     waiting_one: '{{count}} more stop is waiting.',
     waiting_other: '{{count}} more stops are waiting.',
-    outOfReach_one: '{{count}} vehicle is in a ride or has no known position.',
-    outOfReach_other: '{{count}} vehicles are in a ride or have no known position.',
+    outOfReach_one: '{{count}} vehicle is being ridden or has no known position.',
+    outOfReach_other: '{{count}} vehicles are being ridden or have no known position.',
     next: 'Plan the next route',
     resume: 'Back to your route',
   },

@@ -32,7 +32,6 @@ export const stats = {
     lastReport: 'Last report',
     empty: 'No vehicles match',
     emptyHint: 'Check the code, or loosen the filters.',
-    clearFilters: 'Clear filters',
     none: 'No vehicles yet',
     noneHint: 'Vehicles appear here once an administrator registers them for your unit.',
   },

@@ -27,7 +27,6 @@ export const tasks = {
   mine: 'My tasks',
   unit: 'Unit tasks',
   doneToday: 'Done today',
-  clearFilters: 'Clear filters',
   field: {
     task: 'Task',
     type: 'What needs doing',

@@ -22,7 +22,6 @@ export const zones = {
     },
     undo: 'Undo',
     tapCentre: 'Tap at the cross',
-    myPosition: 'Show my position',
     removeCorner: 'Remove corner',
     next: 'Name and save',
     details: 'Name and unit',

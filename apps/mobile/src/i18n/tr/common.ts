@@ -7,6 +7,7 @@ export const common: Translation['common'] = {
   back: 'Geri',
   cancel: 'Vazgeç',
   clear: 'Temizle',
+  clearFilters: 'Filtreleri temizle',
   close: 'Kapat',
   delete: 'Sil',
   done: 'Bitti',

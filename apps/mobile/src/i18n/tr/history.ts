@@ -5,8 +5,6 @@ export const history: Translation['history'] = {
   mapLabel: 'Bildirilen konumların haritası',
   stay: '{{from}} – {{until}}',
   stoodFor: '{{duration}} durdu',
-  locked: 'Kilitli',
-  unlocked: 'Kilit açık',
   earlier: 'Önceki konum',
   later: 'Sonraki konum',
   hint: 'Bir an seçmek için çizgiye veya grafiğe dokunun.',

@@ -30,7 +30,6 @@ export const map: Translation['map'] = {
     andMore: '{{first}} +{{more}}',
     insideZones: 'Bölge içi',
     noZones: 'Birimlerinizin henüz bölgesi yok.',
-    clear: 'Filtreleri temizle',
   },
 
   list: {

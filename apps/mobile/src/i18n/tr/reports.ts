@@ -43,8 +43,6 @@ export const reports: Translation['reports'] = {
     taken: '{{taken}}/{{limit}} fotoğraf',
     add: 'Fotoğraf ekle',
     shutter: 'Fotoğraf çek',
-    torchOn: 'Feneri aç',
-    torchOff: 'Feneri kapat',
     notTaken: 'Fotoğraf çekilemedi veya kaydedilemedi. Tekrar deneyin ya da cihazda yer açın.',
     noCamera: 'Kamera açılmadı. Kamerayı kullanan diğer uygulamaları kapatıp tekrar deneyin.',
     numbered: 'Fotoğraf {{number}}/{{total}}',
@@ -58,7 +56,6 @@ export const reports: Translation['reports'] = {
     empty: 'Arıza kaydı yok',
     emptyMessage: 'Hasar bildirmek için aracı okutup “Arıza bildir” düğmesine dokunun.',
     filteredMessage: 'Bu filtrelerle eşleşen kayıt yok.',
-    clearFilters: 'Filtreleri temizle',
   },
   page: {
     title: 'Arıza kaydı',

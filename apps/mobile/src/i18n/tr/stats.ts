@@ -31,7 +31,6 @@ export const stats: Translation['stats'] = {
     lastReport: 'Son sinyal',
     empty: 'Eşleşen araç yok',
     emptyHint: 'Kodu kontrol edin veya filtreleri genişletin.',
-    clearFilters: 'Filtreleri temizle',
     none: 'Henüz araç yok',
     noneHint: 'Bir yönetici biriminize araç kaydedince burada görünür.',
   },

@@ -24,7 +24,6 @@ export const tasks: Translation['tasks'] = {
   mine: 'Görevlerim',
   unit: 'Birim görevleri',
   doneToday: 'Bugün bitenler',
-  clearFilters: 'Filtreleri temizle',
   field: {
     task: 'Görev',
     type: 'Yapılacak iş',

@@ -23,7 +23,6 @@ export const zones: Translation['zones'] = {
     },
     undo: 'Geri al',
     tapCentre: 'Artının olduğu yeri seç',
-    myPosition: 'Konumumu göster',
     removeCorner: 'Köşeyi kaldır',
     next: 'Adlandır ve kaydet',
     details: 'Ad ve birim',

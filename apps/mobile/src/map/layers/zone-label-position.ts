@@ -1,28 +1,24 @@
 import type { Position } from '@fleet/domain/geo';
 import type { ZoneGeometry } from '@fleet/domain/zone';
-import { zoneBounds } from '@fleet/domain/zone-bounds';
+import { boundsOfLines, thinned } from '@fleet/domain/zone-edges';
 import { polygonsOf } from '@fleet/domain/zone-geometry';
 import polylabel from 'polylabel';
 
 /** Every probe walks every corner, and a city boundary has tens of thousands. */
 const cornersPerRing = 200;
 
-function thinned<Corner>(ring: Corner[]): Corner[] {
-  const step = Math.ceil(ring.length / cornersPerRing);
-  return ring.filter((_, corner) => corner % step === 0);
-}
+const rough = (ring: number[][]) => thinned(ring, cornersPerRing);
 
 /** In degrees. A zone may be a parking bay or a whole borough. */
 function precisionFor(coordinates: number[][][]): number {
-  const [west = 0, south = 0, east = 0, north = 0] =
-    zoneBounds([{ geometry: { type: 'Polygon', coordinates } }]) ?? [];
+  const [west, south, east, north] = boundsOfLines(coordinates);
   return Math.max(east - west, north - south) / 100;
 }
 
 /** The roomiest spot inside the zone. Its centre of gravity can lie in a hole or in the sea. */
 export function zoneLabelPosition(geometry: ZoneGeometry): Position {
   const [lon = 0, lat = 0] = polygonsOf(geometry)
-    .map((rings) => polylabel(rings.map(thinned), precisionFor(rings)))
+    .map((rings) => polylabel(rings.map(rough), precisionFor(rings)))
     .reduce((best, spot) => (spot.distance > best.distance ? spot : best));
   return { lat, lon };
 }

@@ -1,10 +1,10 @@
-import { boundsOf, distanceM, isWithin, type Position } from '@fleet/domain/geo';
+import { distanceM, isWithin, type Position } from '@fleet/domain/geo';
 import { stopSeconds, type Waypoint } from '@fleet/domain/history';
 import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
-import { wholeWorld } from '../../map/camera';
+import { viewAround } from '../../map/camera';
 import { featureCollection, pointFeature } from '../../map/features';
 import { PathLayer } from '../../map/layers/path-layer';
 import { MapCallout } from '../../map/map-callout';
@@ -23,7 +23,7 @@ export function HistoryMap({ waypoints, chosen, onChoose }: Props) {
   const format = useFormat();
   const map = useRef<MapHandle>(null);
   const height = useIsDesk() ? 400 : 320;
-  const [bounds] = useState(() => boundsOf(waypoints));
+  const [initialView] = useState(() => viewAround(waypoints));
   const [firstChosen] = useState(chosen);
 
   useEffect(() => {
@@ -45,7 +45,7 @@ export function HistoryMap({ waypoints, chosen, onChoose }: Props) {
       <MapView
         ref={map}
         label={t('history.mapLabel')}
-        initialView={bounds ? { bounds } : wholeWorld}
+        initialView={initialView}
         padding={{ top: space.xl, left: space.sm, right: space.sm }}
         onPress={chooseClosestTo}
       >

@@ -27,7 +27,7 @@ export function WaypointStepper({ waypoint, earlier, later, onChoose }: Props) {
   const facts = [
     hasStood && t('history.stoodFor', { duration: format.duration(stoodS) }),
     !hasStood && speedKmh !== null && format.speed(speedKmh),
-    locked !== null && t(locked ? 'history.locked' : 'history.unlocked'),
+    locked !== null && t(locked ? 'vehicle.locked' : 'vehicle.unlocked'),
   ];
   const stepTo = (other: Waypoint | undefined) => ({
     disabled: !other,
@@ -47,9 +47,7 @@ export function WaypointStepper({ waypoint, earlier, later, onChoose }: Props) {
           {facts.filter(Boolean).join(' · ')}
         </Text>
         <Text variant="small" tone="inkMuted" centered>
-          {batteryPct === null
-            ? t('common.batteryUnknown')
-            : t('common.batteryLevel', { percent: format.percent(batteryPct) })}
+          {format.battery(batteryPct)}
         </Text>
       </Stack>
       <IconButton label={t('history.later')} icon={ChevronRight} {...stepTo(later)} />

@@ -8,6 +8,7 @@ import {
 import { straightPlan } from '@fleet/domain/straight-plan';
 import { nearestNeighbourTours } from '@fleet/domain/tours/nearest-neighbour';
 import type { Client } from '../client';
+import { withinMs } from '../patience';
 
 const patienceMs = 8000;
 
@@ -24,17 +25,12 @@ export async function planStops(
     return estimate();
 
   const stops = destinations.map(({ vehicleId, taskId }) => ({ vehicleId, taskId }));
-  const attempt = new AbortController();
-  const timer = setTimeout(() => attempt.abort(), patienceMs);
   try {
-    const route = await api.routes.plan.mutate(
-      { origin, stops, ...options },
-      { signal: attempt.signal },
+    const route = await withinMs(patienceMs, (signal) =>
+      api.routes.plan.mutate({ origin, stops, ...options }, { signal }),
     );
     return route.stops;
   } catch {
     return estimate();
-  } finally {
-    clearTimeout(timer);
   }
 }

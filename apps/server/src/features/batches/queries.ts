@@ -2,7 +2,8 @@ import type { Batch, BatchWithItems } from '@fleet/domain/batch';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
-import { codeOf, nameOf } from '../tasks/queries';
+import { nameOf } from '../staff/queries';
+import { codeOf } from '../vehicles/queries';
 
 const progress = sql<Batch['progress']>`(
   select json_build_object(

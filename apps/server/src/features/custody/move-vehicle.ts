@@ -7,14 +7,14 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
-import { seesVehicle, vehicleLatelyInScope } from '../../core/scope';
+import { seesVehicle } from '../../core/scope';
 import type { Database } from '../../db/connect';
 import { performNotifying, type Notify } from '../notifications/notifying';
 import { changeStatusOf } from '../status/change-status';
 import { readFacts, type Facts } from '../status/facts';
 import { vehicleAfter, writeStatuses, type StatusWrite } from '../status/write-status';
 import { checkAssignee } from '../tasks/assignee';
-import { lockVehicles, toVehicle } from '../vehicles/queries';
+import { lockActedOn, toVehicle } from '../vehicles/queries';
 
 /** A load is handed over vehicle by vehicle, and its receiver is told once. */
 const oneHandoverMinutes = 5;
@@ -23,9 +23,7 @@ const oneHandoverMinutes = 5;
 export function moveVehicle(actor: Actor, app: App, move: Move & ActionEnvelope) {
   return performNotifying(actor, app, move, async (tx, doneAt, notify) => {
     const { vehicleId } = move;
-    const reached = await lockVehicles(tx, [vehicleId])
-      .where(vehicleLatelyInScope(actor, app.clock.now()))
-      .executeTakeFirst();
+    const reached = await lockActedOn(actor, tx, vehicleId, app.clock.now());
     if (!reached) return refuse('notFound');
     const facts = at(await readFacts(actor, tx, [toVehicle(reached)], doneAt), 0);
     const refusal = laterChange(facts) ? undefined : checkMove(reached, move, actor);

@@ -3,7 +3,8 @@ import { grouped } from '@fleet/domain/grouped';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { staffInScope, vehicleInScope } from '../../core/scope';
-import { codeOf } from '../tasks/queries';
+import { selectLiveDuties } from '../staff/queries';
+import { codeOf } from '../vehicles/queries';
 
 const maxListed = 2000;
 
@@ -12,23 +13,14 @@ const maxListed = 2000;
  * they are. Those of people who have gone off duty come first.
  */
 export async function listStillOut(actor: Actor, { db, clock }: App): Promise<VanLoad[]> {
+  const onDutyIds = selectLiveDuties({ db, clock }).clearSelect().select('duties.staffId');
   const rows = await db
     .selectFrom('vehicleStates')
     .innerJoin('staff', 'staff.id', 'holderId')
     .select(['vehicleStates.vehicleId', 'staff.id as holderId', 'displayName as holderName'])
     .select((eb) => [
       codeOf(eb.ref('vehicleStates.vehicleId')).as('qrCode'),
-      eb
-        .exists(
-          eb
-            .selectFrom('duties')
-            .innerJoin('sessions', 'sessions.id', 'duties.sessionId')
-            .select('duties.staffId')
-            .whereRef('duties.staffId', '=', 'staff.id')
-            .where('sessions.expiresAt', '>', clock.now().toISOString()),
-        )
-        .$castTo<boolean>()
-        .as('onDuty'),
+      eb('staff.id', 'in', onDutyIds).$castTo<boolean>().as('onDuty'),
       eb
         .selectFrom('statusChanges')
         .select('at')

@@ -6,15 +6,11 @@ import type { Actor } from '../../core/actor';
 import { announce } from '../../core/changes';
 import type { Database } from '../../db/connect';
 import { transaction } from '../../db/transaction';
-import { selectStaff } from '../staff/queries';
+import { selectLiveDuties, selectStaff } from '../staff/queries';
 
-export async function getMyDuty(actor: Actor, { db, clock }: App) {
-  const duty = await db
-    .selectFrom('duties')
-    .innerJoin('sessions', 'sessions.id', 'duties.sessionId')
-    .select('duties.sessionId')
+export async function getMyDuty(actor: Actor, app: App) {
+  const duty = await selectLiveDuties(app)
     .where('duties.staffId', '=', actor.id)
-    .where('sessions.expiresAt', '>', clock.now().toISOString())
     .executeTakeFirst();
   return { onDuty: duty !== undefined, onThisDevice: duty?.sessionId === actor.sessionId };
 }

@@ -1,4 +1,5 @@
 import { maxImportRows, type ImportReport } from '@fleet/domain/files';
+import { inPartsOf } from '@fleet/domain/grouped';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import { registrationSchema, type Registration } from '@fleet/domain/registration';
 import { readSticker } from '@fleet/domain/sticker';
@@ -52,8 +53,7 @@ export async function importVehicles(job: ImportJob): Promise<ImportReport | Ref
   return inDestination(job, async (destination) => {
     const plans = await plan(destination, sheet.rows);
     const vehicles = job.dryRun ? [] : plans.flatMap(({ vehicle }) => vehicle ?? []);
-    while (vehicles.length > 0) {
-      const some = vehicles.splice(0, vehiclesPerStatement);
+    for (const some of inPartsOf(vehiclesPerStatement, vehicles)) {
       const refusal = await register(destination.tx, job.author, some);
       if (refusal) return refusal;
     }

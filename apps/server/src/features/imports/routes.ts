@@ -12,9 +12,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../../app';
 import { Places } from '../../core/allowances';
-import { bearerToken, readBodiesAsBytes } from '../../core/http';
+import { callerOf, readBodiesAsBytes } from '../../core/http';
 import { Refused, unlessRefused } from '../../core/refused';
-import { authenticate } from '../../core/sessions';
 import { readJson } from './readers/json-file';
 import { importUpload } from './service';
 
@@ -33,7 +32,7 @@ export function importRoutes(http: FastifyInstance, app: App): void {
 
   for (const kind of importKinds) {
     const admit = async (request: FastifyRequest) => {
-      const actor = unlessRefused(await authenticate(app, bearerToken(request)));
+      const actor = await callerOf(app, request);
       return unlessRefused(mayImport(actor, kind) ? actor : refuse(`${roleToImport[kind]}sOnly`));
     };
     // Once so that a stranger's file is not even read, and again because an upload can take minutes.

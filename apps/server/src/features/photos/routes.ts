@@ -3,9 +3,8 @@ import { refuse } from '@fleet/domain/refusal';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import sharp from 'sharp';
 import type { App } from '../../app';
-import { bearerToken, readBodiesAsBytes } from '../../core/http';
-import { Refused, unlessRefused } from '../../core/refused';
-import { authenticate } from '../../core/sessions';
+import { callerOf, readBodiesAsBytes } from '../../core/http';
+import { unlessRefused } from '../../core/refused';
 import { tooLarge } from './clean-photo';
 import { findPhoto, uploadPhoto } from './service';
 
@@ -24,7 +23,7 @@ export function photoRoutes(http: FastifyInstance, app: App): void {
   readBodiesAsBytes(http, tooLarge);
 
   const readCall = async (request: PhotoRequest) => ({
-    actor: unlessRefused(await authenticate(app, bearerToken(request))),
+    actor: await callerOf(app, request),
     id: unlessRefused(photoId.safeParse(request.params.id).data ?? refuse('notFound')),
   });
 

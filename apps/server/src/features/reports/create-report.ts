@@ -5,12 +5,11 @@ import type { CreateReport } from '@fleet/domain/report';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { performOnce } from '../../core/receipts';
-import { vehicleLatelyInScope } from '../../core/scope';
 import { streetAddressAt } from '../geocoder/service';
 import { attachPhotos } from '../photos/service';
 import { timesDone } from '../status/facts';
 import { holdForReport } from '../status/hold-for-report';
-import { lockVehicles, toVehicle } from '../vehicles/queries';
+import { lockActedOn, toVehicle } from '../vehicles/queries';
 import { selectReports } from './queries';
 import { announceReports } from './steps';
 
@@ -19,9 +18,7 @@ export async function createReport(actor: Actor, app: App, input: CreateReport &
   const place = await placeOf(app, input);
 
   return performOnce(actor, app, input, async (tx, doneAt) => {
-    const row = await lockVehicles(tx, [vehicleId])
-      .where(vehicleLatelyInScope(actor, app.clock.now()))
-      .executeTakeFirst();
+    const row = await lockActedOn(actor, tx, vehicleId, app.clock.now());
     if (!row) return refuse('notFound');
 
     const timeDone = await timesDone(actor, tx, [vehicleId], doneAt);

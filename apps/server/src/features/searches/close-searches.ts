@@ -1,4 +1,5 @@
 /** Failed searches count until their vehicle turns up: by a signal, or in somebody's hands. */
+import { metresPerDegree } from '@fleet/domain/geo';
 import { newPlaceFromM } from '@fleet/domain/search';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -12,7 +13,6 @@ import { notifyingTransaction, type Notify } from '../notifications/notifying';
 import { lockVehicles } from '../vehicles/queries';
 
 const sweepEveryMs = 1000;
-const metresPerDegree = 111_195;
 
 /** A condition on `failedSearches`. Over a few streets, the earth is flat enough. */
 const isReportedElsewhere = sql<boolean>`(

@@ -6,10 +6,10 @@ import type { Search, SoughtVehicle } from '@fleet/domain/search';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { announce } from '../../core/changes';
-import { vehicleInScope, vehicleLatelyInScope } from '../../core/scope';
+import { vehicleInScope } from '../../core/scope';
 import { streetAddressAt } from '../geocoder/service';
 import { performNotifying } from '../notifications/notifying';
-import { lockVehicles, selectVehicles } from '../vehicles/queries';
+import { lockActedOn, selectVehicles } from '../vehicles/queries';
 import { closeOutdated, followSignal, markFound } from './close-searches';
 
 const maxListedSearches = 2000;
@@ -21,9 +21,7 @@ export async function logSearch(actor: Actor, app: App, search: Search & ActionE
   const now = app.clock.now();
 
   return performNotifying(actor, app, search, async (tx, at, notify) => {
-    const vehicle = await lockVehicles(tx, [vehicleId])
-      .where(vehicleLatelyInScope(actor, now))
-      .executeTakeFirst();
+    const vehicle = await lockActedOn(actor, tx, vehicleId, now);
     if (!vehicle) return refuse('notFound');
     if (found) {
       await markFound(tx, [vehicleId], at);

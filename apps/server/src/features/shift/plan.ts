@@ -19,8 +19,8 @@ import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { anyOf } from '../../db/any-of';
-import { codeOf } from '../tasks/queries';
 import { hindrance } from '../vehicles/hindrance';
+import { codeOf } from '../vehicles/queries';
 import { musterCrews } from './crews';
 import { openWork } from './queries';
 

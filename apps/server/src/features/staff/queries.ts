@@ -1,5 +1,5 @@
 import { canLead } from '@fleet/domain/staff';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { staffInScope } from '../../core/scope';
@@ -14,16 +14,10 @@ const unitIds = sql<string[]>`array(
 export function selectStaff(actor: Actor, { db, clock }: Pick<App, 'db' | 'clock'>) {
   const ifLocatable = <T>(column: string) =>
     sql<T | null>`case when ${canLead(actor)} or staff.id = ${actor.id} then ${sql.ref(column)} end`;
-  const liveSessions = db
-    .selectFrom('sessions')
-    .select('id')
-    .where('expiresAt', '>', clock.now().toISOString());
 
   return db
     .selectFrom('staff')
-    .leftJoin('duties', (join) =>
-      join.onRef('duties.staffId', '=', 'staff.id').on('duties.sessionId', 'in', liveSessions),
-    )
+    .leftJoin(selectLiveDuties({ db, clock }).as('duties'), 'duties.staffId', 'staff.id')
     .select([
       'staff.id',
       'staff.email',
@@ -47,4 +41,17 @@ export async function staffByEmail(db: Database, emails: string[]) {
     .where('email', '=', anyOf(emails))
     .execute();
   return new Map(staff.map((person) => [person.email, person]));
+}
+
+/** A duty ends with its session, also before the row is cleaned up. */
+export function selectLiveDuties({ db, clock }: Pick<App, 'db' | 'clock'>) {
+  return db
+    .selectFrom('duties')
+    .innerJoin('sessions', 'sessions.id', 'duties.sessionId')
+    .selectAll('duties')
+    .where('sessions.expiresAt', '>', clock.now().toISOString());
+}
+
+export function nameOf(staffId: Expression<string | null>) {
+  return sql<string | null>`(select display_name from staff where staff.id = ${staffId})`;
 }

@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { toPage } from '../../core/page';
-import { seesVehicle, vehicleLatelyInScope } from '../../core/scope';
+import { seesVehicle } from '../../core/scope';
 import { performNotifying } from '../notifications/notifying';
-import { lockVehicles } from '../vehicles/queries';
+import { lockActedOn } from '../vehicles/queries';
 import { getVehicle } from '../vehicles/service';
 import { changeStatusOf } from './change-status';
 import { selectStatusChanges } from './queries';
@@ -16,9 +16,7 @@ const pageSize = 100;
 
 export function setStatus(actor: Actor, app: App, input: SetStatus & ActionEnvelope) {
   return performNotifying(actor, app, input, async (tx, doneAt, notify) => {
-    const reached = await lockVehicles(tx, [input.vehicleId])
-      .where(vehicleLatelyInScope(actor, app.clock.now()))
-      .executeTakeFirst();
+    const reached = await lockActedOn(actor, tx, input.vehicleId, app.clock.now());
     if (!reached) return refuse('notFound');
 
     const outcome = await changeStatusOf(actor, app, tx, { ...input, doneAt, notify });

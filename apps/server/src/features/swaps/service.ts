@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { workInScope } from '../../core/scope';
-import { codeOf } from '../tasks/queries';
+import { codeOf } from '../vehicles/queries';
 
 const listedOfEachKind = 200;
 const unverifiedForDays = 7;
@@ -33,10 +33,8 @@ export async function listSwaps(
     ofLast(unverifiedForDays).where('verifiedAt', 'is', null).execute(),
     ofLast(1).where('verifiedAt', 'is not', null).execute(),
   ]);
-  return kinds
-    .flat()
-    .map(({ verifiedAt, ...swap }) => ({
-      ...swap,
-      state: swapState(swap.doneAt, verifiedAt !== null, now.getTime()),
-    }));
+  return kinds.flat().map(({ verifiedAt, ...swap }) => ({
+    ...swap,
+    state: swapState(swap.doneAt, verifiedAt !== null, now.getTime()),
+  }));
 }

@@ -1,6 +1,8 @@
 import { subHours } from 'date-fns/subHours';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db/connect';
+import { nameOf } from '../staff/queries';
+import { codeOf } from '../vehicles/queries';
 
 const swapVerified = sql<boolean | null>`(
   select verified_at is not null from battery_swaps where task_id = tasks.id
@@ -30,14 +32,6 @@ export function selectTasks(db: Database) {
 
 export function readTask(db: Database, id: string) {
   return selectTasks(db).where('tasks.id', '=', id).executeTakeFirstOrThrow();
-}
-
-export function codeOf(vehicleId: Expression<string>) {
-  return sql<string>`(select qr_code from vehicles where vehicles.id = ${vehicleId})`;
-}
-
-export function nameOf(staffId: Expression<string | null>) {
-  return sql<string | null>`(select display_name from staff where staff.id = ${staffId})`;
 }
 
 /** Longer than any day, clock changes included. It lets the index do the first cut. */

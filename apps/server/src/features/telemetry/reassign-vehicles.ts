@@ -13,7 +13,7 @@ const everywhere: Bounds = [-180, -90, 180, 90];
  * Keeps telemetry and other zone edits waiting until the transaction ends. Every write to `zones`
  * takes this lock by itself. It must come before any row lock on a zone or a vehicle.
  */
-export async function lockZones(tx: Database): Promise<void> {
+async function lockZones(tx: Database): Promise<void> {
   await sql`select lock_zones()`.execute(tx);
 }
 

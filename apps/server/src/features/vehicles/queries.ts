@@ -1,5 +1,8 @@
 import { rangeKm, type Vehicle } from '@fleet/domain/vehicle';
+import { sql, type Expression } from 'kysely';
+import type { Actor } from '../../core/actor';
 import { announce } from '../../core/changes';
+import { vehicleLatelyInScope } from '../../core/scope';
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
 
@@ -80,4 +83,13 @@ export function announceVehicles(tx: Database, vehicles: Pick<Vehicle, 'id' | 'u
     vehicleIds: vehicles.map(({ id }) => id),
     unitIds: vehicles.map(({ unitId }) => unitId),
   });
+}
+
+/** The vehicle of a queued action, which may have left the person's scope since they acted. */
+export function lockActedOn(actor: Actor, tx: Database, vehicleId: string, now: Date) {
+  return lockVehicles(tx, [vehicleId]).where(vehicleLatelyInScope(actor, now)).executeTakeFirst();
+}
+
+export function codeOf(vehicleId: Expression<string>) {
+  return sql<string>`(select qr_code from vehicles where vehicles.id = ${vehicleId})`;
 }

@@ -1,4 +1,5 @@
 import { maxBatchSize } from '@fleet/domain/batch';
+import { batteryRank } from '@fleet/domain/battery';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
@@ -22,9 +23,7 @@ import { TickMark } from '../../../ui/tick-mark';
 import { PickerPane } from './picker-pane';
 import type { Selection } from './use-selection';
 
-const unknownLast = 101;
-const byBattery = (a: Vehicle, b: Vehicle) =>
-  (a.batteryPct ?? unknownLast) - (b.batteryPct ?? unknownLast);
+const byBattery = (a: Vehicle, b: Vehicle) => batteryRank(a) - batteryRank(b);
 
 /** Only a hint: the server decides. */
 function useIdsInBatches(): ReadonlySet<string> {

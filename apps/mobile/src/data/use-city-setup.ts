@@ -4,7 +4,7 @@ import { useStaff, useUnits, useZones } from './organisation';
 import { useClient } from './root';
 
 /** How far an admin has got with an empty install. Undefined until all of it is known. */
-export function useSetup() {
+export function useCitySetup() {
   const { fleet } = useClient();
   const units = useUnits().data;
   const zones = useZones().data;
