@@ -13,7 +13,7 @@ export const profile: Translation['profile'] = {
     none: 'Geçiş anahtarınız yok. Bu cihazda kodsuz giriş yapmak için bir tane ekleyin.',
     addedOn: 'Eklenme: {{date}}',
     lastUsed: 'son kullanım {{ago}}',
-    add: 'Geçiş anahtarı ekle',
+    add: 'Ekle',
     added: 'Geçiş anahtarı eklendi',
     remove: 'Kaldır: {{name}}',
     removeQuestion: 'Bu geçiş anahtarı kaldırılsın mı?',
