@@ -40,7 +40,10 @@ export class FleetFeed {
       const [watchId, focus] = [newId(), this.focus()];
       const snapshot: Vehicle[] = [];
       const onData = (message: FleetMessage) => {
-        if (message.type === 'changes') return this.fleet.apply(message);
+        if (message.type === 'changes') {
+          this.fleet.apply(message);
+          return;
+        }
         snapshot.push(...message.vehicles);
         if (message.more) return;
         this.fleet.replace(snapshot.splice(0));

@@ -24,7 +24,10 @@ export function answerLive<Data>(
       },
       onError: (error) => {
         const refusal = refusalOf(error);
-        if (!refusal || refusal.code === 'tooManyRequests') return connection.drop();
+        if (!refusal || refusal.code === 'tooManyRequests') {
+          connection.drop();
+          return;
+        }
         void queryClient.cancelQueries({ queryKey });
         queryClient.getQueryCache().find({ queryKey })?.setState({ status: 'error', error });
       },

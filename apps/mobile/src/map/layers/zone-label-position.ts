@@ -3,6 +3,7 @@ import type { ZoneGeometry } from '@fleet/domain/zone';
 import { boundsOfLines, thinned } from '@fleet/domain/zone-edges';
 import { polygonsOf } from '@fleet/domain/zone-geometry';
 import polylabel from 'polylabel';
+import { cameraFor } from '../camera';
 
 /** Every probe walks every corner, and a city boundary has tens of thousands. */
 const cornersPerRing = 200;
@@ -21,4 +22,10 @@ export function zoneLabelPosition(geometry: ZoneGeometry): Position {
     .map((rings) => polylabel(rings.map(rough), precisionFor(rings)))
     .reduce((best, spot) => (spot.distance > best.distance ? spot : best));
   return { lat, lon };
+}
+
+/** From this zoom on, the zone is at least about as wide as a short name. */
+export function zoneLabelZoom(geometry: ZoneGeometry): number {
+  const bounds = zoneBounds([{ geometry }]);
+  return bounds ? Math.floor(cameraFor({ bounds }, { width: 190, height: 190 }).zoom) : 0;
 }

@@ -4,7 +4,7 @@ import { useTheme } from '../../ui/theme';
 import { featureCollection, pointFeature } from '../features';
 import { mapFont } from '../map-font';
 import { MapLayer, MapSource } from '../map-layer';
-import { zoneLabelPosition } from './zone-label-position';
+import { zoneLabelPosition, zoneLabelZoom } from './zone-label-position';
 
 interface ZoneLayerProps {
   zones: readonly Pick<Zone, 'name' | 'geometry'>[];
@@ -25,7 +25,9 @@ export const ZoneLayer = memo(function ZoneLayer({ zones, id = 'zones', color }:
       ),
       // A label on the shape itself would be repeated in every tile that the shape touches.
       names: featureCollection(
-        zones.map(({ geometry, name }) => pointFeature(zoneLabelPosition(geometry), { name })),
+        zones.map(({ geometry, name }) =>
+          pointFeature(zoneLabelPosition(geometry), { name, fromZoom: zoneLabelZoom(geometry) }),
+        ),
       ),
     }),
     [zones],
@@ -57,6 +59,7 @@ export const ZoneLayer = memo(function ZoneLayer({ zones, id = 'zones', color }:
           id={`${id}-names`}
           level="lines"
           type="symbol"
+          filter={['>=', ['zoom'], ['get', 'fromZoom']]}
           layout={{
             'text-field': ['get', 'name'],
             'text-font': mapFont,
