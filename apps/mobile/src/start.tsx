@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { z } from 'zod';
 import { DataProvider } from './data/data-provider';
 // In a browser, the map's library and its worker start to load now, beside the session and the fonts.
 import './map/engine/maplibre';
@@ -10,6 +11,8 @@ import { sendDutyPositions } from './sync/duty-positions';
 const routes = require.context('./app', true, /\.tsx$/);
 
 export function start(ports: Ports): void {
+  // Zod would compile its parsers with `eval`, which the page's security policy forbids.
+  z.config({ jitless: true });
   const account = new Account(ports);
   sendDutyPositions(ports, account);
   void account.restore();
