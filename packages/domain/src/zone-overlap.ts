@@ -1,9 +1,8 @@
 import { area } from '@turf/area';
-import { at } from './at';
 import { isWithin, metresPerDegree, type Bounds } from './geo';
 import type { ZoneGeometry } from './zone';
 import { changedBounds } from './zone-change';
-import { boundsOfLines, byLatitude, edgesOf, lonAt } from './zone-edges';
+import { boundsOfLines, byLatitude, edgesOf, lonAt, type Edge } from './zone-edges';
 import { polygonsOf } from './zone-geometry';
 
 /** Neighbours that share a border overlap by rounding errors. */
@@ -27,11 +26,12 @@ export function encroaches(other: ZoneGeometry, after: ZoneGeometry, before?: Zo
   };
   const box = whereCoverMayGrow(shapes);
   if (!box) return false;
-  const widthAt = newCoverAlongParallels(shapes);
+  const edges = edgesLevelWith(box, shapes);
+  const widthAt = newCoverAlongParallels(edges);
 
   let coveredM2 = 0;
   let [, from] = box;
-  for (const to of stripEnds(shapes, box)) {
+  for (const to of stripEnds(edges, box)) {
     const lat = (from + to) / 2;
     coveredM2 +=
       widthAt(lat) * Math.cos((lat * Math.PI) / 180) * (to - from) * metresPerDegree ** 2;
@@ -55,12 +55,21 @@ function whereCoverMayGrow({ other, after, before }: Shapes): Bounds | undefined
   return west < east && south < north ? [west, south, east, north] : undefined;
 }
 
+type Edges = ReturnType<typeof edgesLevelWith>;
+
+function edgesLevelWith([, south, , north]: Bounds, shapes: Shapes) {
+  const isLevel = ([, a, , b]: Edge) => Math.max(a, b) >= south && Math.min(a, b) <= north;
+  return (['other', 'after', 'before'] as const).flatMap((shape) =>
+    (shapes[shape] ? polygonsOf(shapes[shape]) : []).flatMap((rings, part) =>
+      rings.flatMap((ring) => edgesOf(ring).filter(isLevel)).map((edge) => ({ shape, part, edge })),
+    ),
+  );
+}
+
 /** A strip ends at every corner, so that no part of a shape can lie between two of them. */
-function stripEnds({ other, after }: Shapes, box: Bounds): number[] {
+function stripEnds(edges: Edges, box: Bounds): number[] {
   const [, south, , north] = box;
-  const corners = [other, after]
-    .flatMap((shape) => polygonsOf(shape).flat(2))
-    .map((corner) => ({ lon: at(corner, 0), lat: at(corner, 1) }));
+  const corners = edges.map(({ edge: [lon, lat] }) => ({ lon, lat }));
   const step = (north - south) / leastStrips;
   const lats = new Set([
     ...corners.filter((corner) => isWithin(box, corner)).map(({ lat }) => lat),
@@ -70,12 +79,7 @@ function stripEnds({ other, after }: Shapes, box: Bounds): number[] {
 }
 
 /** For a latitude: the degrees of longitude that are in `other` and `after`, and not in `before`. */
-function newCoverAlongParallels(shapes: Shapes) {
-  const edges = (['other', 'after', 'before'] as const).flatMap((shape) =>
-    (shapes[shape] ? polygonsOf(shapes[shape]) : []).flatMap((rings, part) =>
-      rings.flatMap(edgesOf).map((edge) => ({ shape, part, edge })),
-    ),
-  );
+function newCoverAlongParallels(edges: Edges) {
   const edgesNear = byLatitude(edges, ({ edge }) => edge);
 
   return (lat: number) => {
