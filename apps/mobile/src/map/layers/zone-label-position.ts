@@ -1,5 +1,6 @@
 import type { Position } from '@fleet/domain/geo';
 import type { ZoneGeometry } from '@fleet/domain/zone';
+import { zoneBounds } from '@fleet/domain/zone-bounds';
 import { boundsOfLines, thinned } from '@fleet/domain/zone-edges';
 import { polygonsOf } from '@fleet/domain/zone-geometry';
 import polylabel from 'polylabel';
