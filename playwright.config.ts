@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'test/acceptance',
   globalSetup: ['./test/support/template-database.ts', './test/support/web-export.ts'],
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

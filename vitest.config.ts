@@ -2,6 +2,10 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The product has no module-level state, so test files can share one load of it.
+    isolate: false,
+    // More could use up the 100 connections of a stock PostgreSQL.
+    maxWorkers: 3,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },

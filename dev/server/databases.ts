@@ -45,5 +45,7 @@ export async function dropDatabasesNamed(prefix: string): Promise<void> {
       [prefix],
     ),
   );
-  for (const { datname } of rows) await dropDatabase(datname);
+  // Each drop waits for a checkpoint, and drops that run together share one.
+  while (rows.length)
+    await Promise.all(rows.splice(0, 20).map(({ datname }) => dropDatabase(datname)));
 }

@@ -3,6 +3,7 @@ import { createDatabase, databaseUrl, dropDatabasesNamed } from '@fleet/dev-serv
 import { exitWithAdvice } from '@fleet/server/core/advice';
 import { connect } from '@fleet/server/db/connect';
 import { migrate } from '@fleet/server/db/migrate';
+import { runMigrations } from 'graphile-worker';
 
 const suffix = () => randomBytes(4).toString('hex');
 
@@ -12,6 +13,7 @@ export default async function migrateTemplate() {
   await createDatabase(template).catch(exitWithAdvice);
   const db = connect(databaseUrl(template), console);
   await migrate(db).finally(() => db.destroy());
+  await runMigrations({ connectionString: databaseUrl(template) });
   process.env.FLEET_TEST_TEMPLATE = template;
   return () => dropDatabasesNamed(template);
 }
