@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import type { App } from '../app';
@@ -20,14 +21,19 @@ export function endStaleSockets(http: FastifyInstance, { changes, log }: App): v
     else void reply.code(503).send({ message: 'The database is unreachable.' });
   });
 
+  // A WebSocket's own count includes what waits for our compressor, which is not the reader's fault.
+  const wires = new WeakMap<WebSocket, Socket>();
+  http.websocketServer.on('connection', (socket, request) => wires.set(socket, request.socket));
+
   // A large snapshot is a large backlog too, but one that shrinks.
   const backlogs = new WeakMap<WebSocket, number>();
   const checks = setInterval(() => {
     for (const socket of clients) {
       const before = backlogs.get(socket) ?? 0;
-      backlogs.set(socket, socket.bufferedAmount);
-      if (before <= maxBacklogBytes || socket.bufferedAmount < before) continue;
-      log.warn({ bytes: socket.bufferedAmount }, 'Dropped a socket whose reader has stalled');
+      const bytes = wires.get(socket)?.writableLength ?? 0;
+      backlogs.set(socket, bytes);
+      if (before <= maxBacklogBytes || bytes < before) continue;
+      log.warn({ bytes }, 'Dropped a socket whose reader has stalled');
       socket.terminate();
     }
   }, checkEveryMs).unref();
