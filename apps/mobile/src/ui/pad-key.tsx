@@ -22,7 +22,7 @@ export function PadKey({
       faceStyle={styles.face}
     >
       <Icon icon={icon} />
-      <Text variant="label" centered maxFontSizeMultiplier={1.4}>
+      <Text variant="label" centered maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
       </Text>
     </Key>
@@ -31,6 +31,7 @@ export function PadKey({
 
 const styles = StyleSheet.create({
   key: { flex: 1, alignSelf: 'stretch', minHeight: size.mainKey },
+  label: { marginVertical: 'auto' },
   // From the top, so that the icons of a row stay in line when one label takes two.
   face: {
     flexDirection: 'column',

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
@@ -25,6 +25,9 @@ export function Row(props: RowProps) {
   const { title, subtitle, icon, leading, trailing, action, onPress, children } = props;
   const { colors } = useTheme();
   const styles = useStyles();
+  // Large text needs the whole width, so what would stand beside it goes under it.
+  const isStacked = useWindowDimensions().fontScale >= 1.5;
+  const badges = trailing && <View style={styles.beside}>{trailing}</View>;
   const content = (
     <>
       {leading ??
@@ -37,13 +40,14 @@ export function Row(props: RowProps) {
           </Text>
         ) : null}
         {children}
+        {isStacked && badges}
       </View>
-      {trailing && <View style={styles.beside}>{trailing}</View>}
+      {!isStacked && badges}
     </>
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.stacked]}>
       {onPress ? (
         <Pressable
           role="button"
@@ -61,7 +65,9 @@ export function Row(props: RowProps) {
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {action && <View style={[styles.beside, styles.action]}>{action}</View>}
+      {action && (
+        <View style={[styles.beside, styles.action, isStacked && styles.below]}>{action}</View>
+      )}
     </View>
   );
 }
@@ -90,4 +96,6 @@ const useStyles = makeStyles(({ colors }) => ({
   words: { flex: 1, gap: 2 },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   action: { paddingRight: space.md },
+  stacked: { flexWrap: 'wrap' },
+  below: { width: '100%', justifyContent: 'flex-end', paddingBottom: space.md },
 }));
