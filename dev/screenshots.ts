@@ -56,12 +56,12 @@ async function filmOf(codes: string[]) {
   const frames = [];
   for (const code of codes) {
     const sticker = await QRCode.toBuffer(`https://go.fleet.example/v/${code}`, {
-      scale: 5,
+      scale: 4,
       margin: 2,
     });
     const frame = await sharp(stem)
       .resize(640)
-      .composite([{ input: sticker }])
+      .composite([{ input: sticker, left: 255, top: 160 }])
       .toBuffer();
     // The last stays in view until the picture is taken.
     frames.push(...Array(code === codes.at(-1) ? 900 : 90).fill(frame));
@@ -78,7 +78,11 @@ async function shootOperator(browser: Browser, url: string, filmPath: string) {
   const page = await newPage(browser, { viewport: phone, deviceScaleFactor: 2 });
 
   await openAs(page, { url }, omar);
-  await press(page, 'Nearest');
+  const map = page.getByRole('region', { name: 'Fleet map' });
+  await map.waitFor();
+  await page.waitForTimeout(drawingMs);
+  await map.press('-');
+  await map.blur();
   await shoot(page, 'map', 'light');
 
   await page.goto(`${url}/scan?mode=bulk`);
