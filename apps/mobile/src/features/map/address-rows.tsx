@@ -14,18 +14,38 @@ interface Props {
   onPick: (address: Address) => void;
 }
 
-export function AddressRows({ search: { addresses, isUnavailable, isSearching }, hasVehicles, onPick }: Props) {
+export function AddressRows({
+  search: { addresses, isUnavailable, isSearching },
+  hasVehicles,
+  onPick,
+}: Props) {
   const { t } = useTranslation();
   if (isUnavailable) {
-    return <Row icon={CloudOff} title={t('map.search.unavailable')} subtitle={t('map.search.unavailableHint')} />;
+    return (
+      <Row
+        icon={CloudOff}
+        title={t('map.search.unavailable')}
+        subtitle={t('map.search.unavailableHint')}
+      />
+    );
   }
   if (addresses.length === 0 && !hasVehicles) {
     if (isSearching) return <Row icon={Search} title={t('map.search.searching')} />;
-    return <Row icon={SearchX} title={t('map.search.nothing')} subtitle={t('map.search.nothingHint')} />;
+    return (
+      <Row icon={SearchX} title={t('map.search.nothing')} subtitle={t('map.search.nothingHint')} />
+    );
   }
   return addresses.map((address) => {
     const [title = '', ...rest] = addressLines(address);
     const subtitle = rest.join(', ');
-    return <Row key={`${title}, ${subtitle}`} icon={MapPin} title={title} subtitle={subtitle} onPress={() => onPick(address)} />;
+    return (
+      <Row
+        key={`${title}, ${subtitle}`}
+        icon={MapPin}
+        title={title}
+        subtitle={subtitle}
+        onPress={() => onPick(address)}
+      />
+    );
   });
 }

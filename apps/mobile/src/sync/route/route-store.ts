@@ -60,8 +60,12 @@ export class RouteStore {
     if (!stops) return;
 
     const jobs = openJobs.filter((job) => stops.some((stop) => stop.vehicleId === job.vehicleId));
-    const outcomes = Object.fromEntries(Object.entries(this.outcomesFrom(source)).filter(([key]) => !reopened.includes(key)));
-    const unfinished = this.routes().find((each) => each.source.kind !== 'vehicle' && jobsLeft(each).length > 0);
+    const outcomes = Object.fromEntries(
+      Object.entries(this.outcomesFrom(source)).filter(([key]) => !reopened.includes(key)),
+    );
+    const unfinished = this.routes().find(
+      (each) => each.source.kind !== 'vehicle' && jobsLeft(each).length > 0,
+    );
     this.state.setState({
       route: { source, origin, stops, jobs, outcomes },
       interrupted: source.kind === 'vehicle' ? unfinished : undefined,
@@ -119,7 +123,9 @@ export class RouteStore {
   }
 
   private outcomesFrom({ kind, id }: RouteSource): ActiveRoute['outcomes'] {
-    return this.routes().find(({ source }) => source.kind === kind && source.id === id)?.outcomes ?? {};
+    return (
+      this.routes().find(({ source }) => source.kind === kind && source.id === id)?.outcomes ?? {}
+    );
   }
 
   private change(changesTo: (route: ActiveRoute) => Partial<ActiveRoute>): void {
