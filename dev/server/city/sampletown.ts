@@ -2,7 +2,7 @@ import { distanceM, lonLat } from '@fleet/domain/geo';
 import { Random } from '@fleet/domain/random';
 import type { Registration } from '@fleet/domain/registration';
 import { millisecondsInDay } from 'date-fns/constants';
-import { generateTown, type Town } from '../town/generate';
+import { generateTown } from '../town/generate';
 import { townCentre } from '../town/landscape';
 import { shifted } from '../town/metres';
 import { pointOn } from '../town/plane';

@@ -38,6 +38,8 @@ export async function trpcRoutes(http: FastifyInstance, app: App, router: AnyTRP
   endStaleSockets(http, app);
   http.get('/trpc', { websocket: true }, (socket, request) => {
     const guard = new SocketGuard(socket);
+    /* eslint-disable @typescript-eslint/no-unsafe-class-instance-assignment --
+       Fastify has ws's CommonJS types and tRPC its ES module types, of the same classes. */
     getWSConnectionHandler({
       wss: http.websocketServer,
       router,
@@ -52,6 +54,7 @@ export async function trpcRoutes(http: FastifyInstance, app: App, router: AnyTRP
         return { app, token, ip: request.ip, guard };
       },
     })(socket, request.raw);
+    /* eslint-enable @typescript-eslint/no-unsafe-class-instance-assignment */
   });
 }
 
