@@ -3,7 +3,7 @@ import { test } from '../support/browser-test';
 import { crewOf } from '../support/crew';
 import { keysOf } from '../support/keys';
 
-test('8. Batch conflict and completion', async ({ server, page, open }) => {
+test('Check 8: Batch conflict and completion', async ({ server, page, open }) => {
   const { lead, vehicles, newBatch } = await crewOf(server, { vehicleCount: 2 });
   await newBatch([vehicles[0]], { type: 'maintenance' });
   const key = keysOf(page);

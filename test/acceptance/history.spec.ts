@@ -9,7 +9,7 @@ import { offset } from '../support/seeder';
 const lineColor = '#08636F';
 const dayMs = 86_400_000;
 
-test('check 11: a day of telemetry is a line, with timestamps on tap', async ({
+test('Check 11: a day of telemetry is a line, with timestamps on tap', async ({
   server,
   page,
   open,

@@ -18,7 +18,7 @@ const fleetMap = (page) => page.getByRole('region', { name: 'Fleet map' });
 const summaryOf = (page, code) => page.getByRole('region', { name: `Vehicle ${code}` });
 const key = (page, name) => page.getByRole('button', { name, exact: true });
 
-test('check 2: telemetry that moves a vehicle by 200 m moves its pin', async ({
+test('Check 2: telemetry that moves a vehicle by 200 m moves its pin', async ({
   server,
   page,
   open,
@@ -41,7 +41,7 @@ test('check 2: telemetry that moves a vehicle by 200 m moves its pin', async ({
   await expect(page).toHaveURL(new RegExp(`/vehicles/${v1.id}$`));
 });
 
-test('check 3: Nearest highlights the closest match with its distance, offline too', async ({
+test('Check 3: Nearest highlights the closest match with its distance, offline too', async ({
   server,
   page,
   open,

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { test } from '../support/browser-test';
 import { offset, square } from '../support/seeder';
 
-test("check 12: an operator's stats count only the vehicles in their unit's zones", async ({
+test("Check 12: an operator's stats count only the vehicles in their unit's zones", async ({
   server,
   page,
   open,

@@ -35,6 +35,8 @@ export function StopList({ stops, scroller, onMove, onChoose }: Props) {
           )}
           customHandle
           dragActivationDelay={0}
+          // Otherwise a finger that sets off at once from the handle is taken for a scroll.
+          dragActivationFailOffset={Infinity}
           overDrag="vertical"
           enableActiveItemSnap={false}
           activeItemScale={1}
