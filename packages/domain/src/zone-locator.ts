@@ -7,7 +7,7 @@ import { polygonsOf } from './zone-geometry';
 
 export type ZoneLocator<Found> = (position: Position) => Found | undefined;
 
-/** Finds the zone of a position. Where zones overlap, the smallest wins, then the oldest. */
+/** Finds the smallest zone that holds a position. A tie goes to the older one. */
 export function zoneLocator<Found extends Pick<Zone, 'id' | 'geometry'>>(
   zones: readonly Found[],
 ): ZoneLocator<Found> {

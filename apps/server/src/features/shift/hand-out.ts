@@ -53,7 +53,7 @@ export async function handOut(
 }
 
 /**
- * A vehicle can be in only one active batch, so its other tasks go to the crew as plain tasks.
+ * Active batches cannot share a vehicle, so its other tasks go to the crew as plain tasks.
  * Collecting comes first, because an operator may do that only in a batch.
  */
 function oneForEachVehicle(staffId: string, tasks: FreeTask[]): FreeTask[] {

@@ -8,8 +8,8 @@ import type { Database } from '../../db/connect';
 export type Author = Pick<Actor, 'id' | 'sessionId' | 'role'>;
 
 /**
- * When an action on a vehicle counts as done. A phone's clock can jump between two actions, so one
- * never counts as earlier than the same session's previous action on that vehicle.
+ * When an action on a vehicle counts as done. A phone's clock can jump between two actions, so the
+ * time of what that session last did to the vehicle is a lower bound.
  */
 export async function timesDone(actor: Author, tx: Database, vehicleIds: string[], doneAt: Date) {
   const ofSession = sql`vehicle_id = ${anyOf(vehicleIds)} and session_id = ${actor.sessionId}`;
