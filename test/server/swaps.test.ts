@@ -48,6 +48,32 @@ test('a rise after Done does too, once, with two servers and the operator gone',
   expect((await history()).filter(({ staffId }) => staffId === omar.id)).toHaveLength(1);
 });
 
+test.for(['before', 'after'])(
+  'a full battery reported %s Done is the operator’s change too, listed once',
+  async (when, { server }) => {
+    const { omar, report, done, history } = await flatVehicleWithTask(server);
+    if (when === 'after') await done();
+    await report(100);
+    if (when === 'before') await done();
+
+    await expect.poll(history).toMatchObject([
+      { from: 'needs_charging', to: 'available', cause: 'staff', staffId: omar.id },
+      { to: 'needs_charging', cause: 'telemetry' },
+    ]);
+  },
+);
+
+test('a swap proved by a fast device clock does not beat the next change', async ({ server }) => {
+  const { lead, omar, v1, done, history, status } = await flatVehicleWithTask(server);
+  await done();
+  const ts = server.clock.now().getTime() + 240_000;
+  await iotPlatform(server).report(v1, { battery: 100, ts });
+  await expect.poll(async () => (await history())[0].staffId).toBe(omar.id);
+
+  await lead.api.vehicles.setStatus.mutate({ ...action(), vehicleId: v1.id, status: 'to_collect' });
+  expect(await status()).toBe('to_collect');
+});
+
 test('without a rise the lead sees it as unverified, and a later rise proves nothing', async ({
   server,
 }) => {

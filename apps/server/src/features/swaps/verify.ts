@@ -14,7 +14,8 @@ import { transaction } from '../../db/transaction';
 import { changeStatus } from '../status/change-status';
 import { announceWork } from '../tasks/write-tasks';
 import { selectPoints } from '../telemetry/points';
-import { lockVehicles } from '../vehicles/queries';
+import { announceVehicles, lockVehicles } from '../vehicles/queries';
+import { creditOperator } from './credit';
 
 const sweepEveryMs = 1000;
 const swapsPerSweep = 100;
@@ -73,7 +74,8 @@ async function judge(app: App, tx: Database, { taskId, vehicleId }: SwapKey): Pr
     .set({ ...verdict, isFinal, judgedThrough: vehicle?.lastTelemetryAt })
     .where('taskId', '=', taskId)
     .execute();
-  if (!vehicle || verdict.verifiedAt === null) return;
+  const { verifiedAt } = verdict;
+  if (!vehicle || verifiedAt === null) return;
 
   await announceWork(tx, 'tasks', [swap]);
   // A Done that arrives hours late may find the new battery flat again.
@@ -82,6 +84,9 @@ async function judge(app: App, tx: Database, { taskId, vehicleId }: SwapKey): Pr
     const operator = { id: swap.staffId, sessionId: swap.sessionId, role: swap.role };
     const change = { vehicleIds: [vehicleId], doneAt: new Date(doneAt) };
     await changeStatus(operator, app, tx, { ...change, status: 'available' });
+  } else {
+    await creditOperator(tx, { ...swap, vehicleId, verifiedAt }, app.clock.now());
+    await announceVehicles(tx, [vehicle]);
   }
 }
 
