@@ -79,7 +79,7 @@ await new Command('npm run dev --')
   .option('--app', 'serve the app too')
   .addOption(new Option('--built', 'serve the app that `npm run build` made').conflicts('app'))
   .option('--lan', 'let phones on this network connect; anyone on it can then sign in')
-  .option('--zones <file>', "a real city's zones, as GeoJSON")
+  .option('--zones <file>', "a real city's zones, in any format that can be imported")
   .option('--fleet <file>', "that city's vehicles, as a GBFS snapshot")
   .addOption(
     new Option('--empty', 'load no data and run no simulator').conflicts(['zones', 'fleet']),

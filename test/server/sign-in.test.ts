@@ -27,9 +27,7 @@ test('unknown and deactivated accounts get the same answer, before any prompt', 
   await expect(auth.beginSignIn.mutate(newcomer)).rejects.toMatchObject(refusal('noPasskey'));
 });
 
-test('a passkey whose counter stays 0 signs in every time, and each challenge works once', async ({
-  gate,
-}) => {
+test('a zero counter never blocks sign-in, and a challenge is single-use', async ({ gate }) => {
   const { server, auth, enrol, signIn } = await gate();
   const person = await server.seed.staff('operator');
   const { device } = await enrol(person);

@@ -28,7 +28,7 @@ test('tasks.mine follows a task from one person to another and to its end', asyn
   );
 });
 
-test('the first Accept wins, and the loser is told who has the task', async ({ server }) => {
+test('a second Accept is refused with the holder’s name', async ({ server }) => {
   const { omar, pia, vehicles, newTask } = await crewOf(server);
   const task = await newTask(vehicles[0]);
   const race = await Promise.allSettled([omar, pia].map((each) => step(each, task, 'accepted')));

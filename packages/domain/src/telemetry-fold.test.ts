@@ -42,7 +42,7 @@ test.for(vehicleStatuses.filter(isHeld))('nothing changes %s', (status) => {
   for (const state of states({ status }, readings)) expect(state.status).toBe(status);
 });
 
-test('a battery status set by hand stays until the battery rises across 80%', () => {
+test('only a charge past 80% ends a battery status that staff chose', () => {
   const byHand = { status: 'low_battery', batteryStatusByHand: true, batteryPct: 90 };
   expect(statuses(byHand, ...levels(95, 3, null, 80, 3))).toBe(
     'low_battery low_battery low_battery available needs_charging',

@@ -28,7 +28,7 @@ export function RiderBlock({ vehicle: { id, status } }: { vehicle: Vehicle }) {
   );
 
   if (!data || !isBlocked(status)) return null;
-  if (data.confirmed && isBlocked(data.confirmed.status)) {
+  if (data.confirmed?.status === status) {
     return (
       <Banner
         tone="neutral"

@@ -60,7 +60,7 @@ export const followUp = {
     confirmed: 'Blocked for riders',
     confirmedAgo: 'The rider platform confirmed it {{ago}}.',
     sending: 'Block not confirmed yet',
-    sendingHint: 'Riders can rent it until the rider platform has been told.',
+    sendingHint: 'Riders may be able to rent it until the rider platform confirms this status.',
     failing: 'Riders may still rent it',
     failingHint: 'The rider platform has not confirmed the block. It is sent again until it does.',
   },

@@ -57,7 +57,7 @@ export const followUp: Translation['followUp'] = {
     confirmed: 'Kiralamaya kapalı',
     confirmedAgo: 'Kiralama platformu {{ago}} onayladı.',
     sending: 'Kapatma henüz onaylanmadı',
-    sendingHint: 'Kiralama platformuna iletilene kadar araç kiralanabilir.',
+    sendingHint: 'Kiralama platformu bu durumu onaylayana kadar araç kiralanabilir.',
     failing: 'Araç hâlâ kiralanabilir',
     failingHint: 'Kiralama platformu kapatmayı onaylamadı. Onaylanana kadar yeniden gönderilir.',
   },

@@ -63,7 +63,7 @@ function addGauges(registry: Registry, { fleet, clock }: App): void {
   }
 
   collectDefaultMetrics({ register: registry });
-  gauge('fleet_vehicles', 'Vehicles in service', () => [...fleet.vehicles()].length);
+  gauge('fleet_vehicles', 'Vehicles that are not retired', () => [...fleet.vehicles()].length);
   gauge('fleet_vehicles_offline', 'Vehicles silent for over 30 minutes', countOffline);
   gauge(
     'fleet_live_clients',
