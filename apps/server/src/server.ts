@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { pino } from 'pino';
 import type { App } from './app';
 import type { Config } from './config';
@@ -50,8 +50,10 @@ export async function createServer(
   const allowances = new Allowances();
   const app: App = { ...ports, config, db, log, allowances, changes, fleet, census, courier };
 
+  // With pino's own type, the result would be no plain FastifyInstance.
+  const loggerInstance: FastifyBaseLogger = log;
   const http = Fastify({
-    loggerInstance: log,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
     requestTimeout: 300_000,
