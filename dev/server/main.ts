@@ -63,10 +63,12 @@ async function develop(options: Options): Promise<void> {
 
   console.log(`\nReady at ${config.PUBLIC_URL}`);
   if (options.lan) console.log(`In a phone's development build, open ${lanUrl(config)}`);
-  if (!city)
-    console.log(
-      `Nothing is loaded into ${database.name}. \`npm run fleet -- admin add\` makes the first admin.`,
-    );
+  if (!city) {
+    // An address that was given is set already, and may hold a password.
+    const setting = process.env.DATABASE_URL ? '' : `DATABASE_URL='${database.url}' `;
+    console.log(`Nothing is loaded into ${database.name}. This makes the first admin:`);
+    console.log(`  ${setting}npm run fleet -- admin add EMAIL --name NAME`);
+  }
   console.log('Ctrl-C stops everything.');
   await simulator?.run();
 }
