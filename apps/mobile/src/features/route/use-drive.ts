@@ -27,7 +27,10 @@ export function useDrive(route: ActiveRoute) {
   const order = stops.map(({ vehicleId }) => vehicleId);
   const wanted = (openJobs ?? []).filter((job) => !isSetAside(route, job));
   const later = wanted.filter(({ vehicleId }) => !order.includes(vehicleId));
-  const waiting = destinationsOf(route.source, later, fleet.get).length;
+  const waiting = useSyncExternalStore(
+    fleet.subscribe,
+    () => destinationsOf(route.source, later, fleet.get).length,
+  );
 
   return {
     stops,
