@@ -119,6 +119,26 @@ test('Lock spares a ridden vehicle, also at a red light, but not an abandoned on
   expect(await lock()).toBe('sent');
 });
 
+test('a Lock that waits out an outage is not sent once a ride has begun', async ({ kerb }) => {
+  const { server, receiver, platform, answering, mute: ridden } = kerb;
+  const triesFor = ({ iotDeviceId }) =>
+    receiver.received.filter(({ deviceId }) => deviceId === iotDeviceId).length;
+  receiver.nextStatuses = Array(1000).fill(503);
+  const command = await kerb.send('lock', [ridden, answering]);
+  await platform.report(ridden, riding);
+  // Lets a try that began before the report arrive.
+  const triesSoFar = triesFor(answering);
+  await expect.poll(() => triesFor(answering)).toBeGreaterThan(triesSoFar);
+  await server.app.courier.close();
+
+  const triesBeforeRide = triesFor(ridden);
+  receiver.nextStatuses = [];
+  await expect.poll(() => kerb.outcomes(command)).toEqual(['sent', 'confirmed']);
+  server.clock.advance({ seconds: 30 });
+  await expect.poll(() => kerb.outcomes(command)).toEqual(['no response', 'confirmed']);
+  expect(triesFor(ridden)).toBe(triesBeforeRide);
+});
+
 test('a vehicle that staff unlocked is not in use until it has locked again', async ({ kerb }) => {
   const { platform, answering: vehicle } = kerb;
   const command = await kerb.send('unlock', [vehicle]);

@@ -2,7 +2,7 @@ import type { Job } from './core/jobs';
 import { forgetScopeExits } from './core/scope-exits-job';
 import type { Sweep } from './core/sweeps';
 import { forgetExpiredSignIns } from './features/auth/expiry-job';
-import { sweepCommands } from './features/commands/courier';
+import { sweepCommands } from './features/commands/sweep';
 import { forgetOldNotifications } from './features/notifications/cleanup-job';
 import { removeOrphanPhotos } from './features/photos/orphans-job';
 import { deliverStatusEvents } from './features/rider-platform/delivery-sweep';

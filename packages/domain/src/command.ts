@@ -61,9 +61,13 @@ interface Motion {
   lastTelemetryAt: string | null;
 }
 
-/** On some hardware Lock brakes the wheel, so it is never sent while a rider may be aboard. */
-export function isBeingRidden({ inRide, lastMovingAt, lastTelemetryAt }: Motion, nowMs: number) {
+function isBeingRidden({ inRide, lastMovingAt, lastTelemetryAt }: Motion, nowMs: number) {
   if (inRide) return true;
   if (lastMovingAt === null) return false;
   return lastMovingAt === lastTelemetryAt || nowMs - Date.parse(lastMovingAt) <= riddenWithinMs;
+}
+
+/** On some hardware Lock brakes the wheel, so it is never sent while a rider may be aboard. */
+export function endangersRider(kind: CommandKind, motion: Motion, nowMs: number): boolean {
+  return (kind === 'lock' || kind === 'open_battery') && isBeingRidden(motion, nowMs);
 }

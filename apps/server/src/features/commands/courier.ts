@@ -1,36 +1,23 @@
-import type { DeviceCommandKind } from '@fleet/domain/command';
-import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
+import { endangersRider, type DeviceCommandKind } from '@fleet/domain/command';
+import { isRefusal, type Refusal } from '@fleet/domain/refusal';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { App } from '../../app';
-import type { Sweep } from '../../core/sweeps';
 import type { DeviceCommand } from '../../ports';
 import { lockVehicles } from '../vehicles/queries';
 import { settleStaffUnlock } from './acknowledgements';
 import { announceResults, failedWith } from './queries';
 
-const sweepEveryMs = 500;
 const retryAfterMs = 1000;
 /** Longer than a try can take, so only the commands of a server that died are taken over. */
 const takeOverAfterMs = 7000;
 
 export const takeOverFrom = (now: Date) => addMilliseconds(now, takeOverAfterMs);
 
-/** Tries and deadlines live in the database and every server sweeps them, so a crash loses none. */
-export const sweepCommands: Sweep = {
-  name: 'commands',
-  run: ({ courier }) => courier.sweep().then(() => sweepEveryMs),
-};
-
-/** Carries commands to the IoT platform, and fails those that nobody has answered in time. */
+/** Carries commands to the IoT platform. */
 export class CommandCourier {
   private readonly errands = new Set<Promise<void>>();
 
   constructor(private readonly app: Pick<App, 'db' | 'log' | 'clock' | 'deviceGateway'>) {}
-
-  async sweep(): Promise<void> {
-    await this.failOverdue();
-    await this.tryAgain();
-  }
 
   async close(): Promise<void> {
     await Promise.all(this.errands);
@@ -61,7 +48,7 @@ export class CommandCourier {
       .catch((err: unknown) => this.warn(err, 'Could not record the try of a command'));
   }
 
-  private async tryAgain(): Promise<void> {
+  async tryAgain(): Promise<void> {
     const { db, clock } = this.app;
     const now = clock.now();
     const due = db
@@ -74,15 +61,21 @@ export class CommandCourier {
       .$asTuple('commandId', 'vehicleId');
     const taken = await db
       .updateTable('commandResults')
-      .from('commands')
+      .from(['commands', 'vehicleStates'])
       .set({ nextTryAt: takeOverFrom(now) })
       .whereRef('commands.id', '=', 'commandId')
-      .where((eb) => eb(eb.refTuple('commandId', 'vehicleId'), 'in', due))
+      .whereRef('vehicleStates.vehicleId', '=', 'commandResults.vehicleId')
+      .where((eb) => eb(eb.refTuple('commandId', 'commandResults.vehicleId'), 'in', due))
       .where('expiresAt', '>', now.toISOString())
-      .returning(['vehicleId', 'commandId', 'deviceId', 'kind', 'expiresAt'])
+      .returning(['commandResults.vehicleId', 'commandId', 'deviceId', 'kind', 'expiresAt'])
+      .returning(['inRide', 'lastMovingAt', 'lastTelemetryAt'])
       .$narrowType<{ deviceId: string; kind: DeviceCommandKind }>()
       .execute();
-    for (const { vehicleId, ...command } of taken) this.track(this.tryOnce(vehicleId, command));
+    for (const { vehicleId, commandId, deviceId, kind, expiresAt, ...motion } of taken) {
+      // A ride may have begun while the platform was away.
+      if (endangersRider(kind, motion, now.getTime())) continue;
+      this.track(this.tryOnce(vehicleId, { commandId, deviceId, kind, expiresAt }));
+    }
   }
 
   private fail(vehicleId: string, { commandId, kind }: DeviceCommand, refusal: Refusal) {
@@ -95,32 +88,6 @@ export class CommandCourier {
         .returning('commandId')
         .execute();
       if (failed.length) await settleStaffUnlock(tx, vehicleId, kind, false);
-      await announceResults(tx, failed);
-    });
-  }
-
-  private async failOverdue(): Promise<void> {
-    const { db, clock } = this.app;
-    const overdue = db
-      .selectFrom('commandResults')
-      .innerJoin('commands', 'commands.id', 'commandId')
-      .select(['commandId', 'vehicleId'])
-      .where('state', '=', 'sent')
-      .where('expiresAt', '<', clock.now().toISOString());
-    if (!(await overdue.limit(1).executeTakeFirst())) return;
-
-    await db.transaction().execute(async (tx) => {
-      // A row that is being acknowledged is left to the next sweep, so the two cannot deadlock.
-      const free = overdue
-        .forUpdate('commandResults')
-        .skipLocked()
-        .$asTuple('commandId', 'vehicleId');
-      const failed = await tx
-        .updateTable('commandResults')
-        .set(failedWith(refuse('noResponse')))
-        .where((eb) => eb(eb.refTuple('commandId', 'vehicleId'), 'in', free))
-        .returning('commandId')
-        .execute();
       await announceResults(tx, failed);
     });
   }

@@ -1,4 +1,4 @@
-import { commandDeadlineMs, isBeingRidden, type CommandRequest } from '@fleet/domain/command';
+import { commandDeadlineMs, endangersRider, type CommandRequest } from '@fleet/domain/command';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { App } from '../../app';
@@ -83,9 +83,8 @@ async function prepareDevices(
       .where('vehicleId', '=', anyOf(targets.map(({ id }) => id)))
       .execute();
   }
-  const stopsRide = kind === 'lock' || kind === 'open_battery';
   return targets.map((target) => {
-    const isUnsafe = stopsRide && isBeingRidden(target, now.getTime());
+    const isUnsafe = endangersRider(kind, target, now.getTime());
     return { ...target, outcome: isUnsafe ? refuse('beingRidden') : 'sent' };
   });
 }
