@@ -202,6 +202,15 @@ describe('an open high-severity report', () => {
     ]);
   });
 
+  test('is named by its id in either case', async ({ server }) => {
+    const { omar, v1 } = await crewOf(server);
+    const actionId = '7F31B5DD-56C3-4C9F-9E8C-6402E0C5AD3B';
+    expect((await fileReport(server, omar, v1, { actionId })).id).toBe(actionId.toLowerCase());
+
+    await set(omar, v1, 'available', { resolveReportIds: [actionId] });
+    expect(await statusOf(omar, v1)).toBe('available');
+  });
+
   test('is not resolved by a repair from before it was reopened', async ({ server }) => {
     const { lead, omar, pia, v1 } = await crewOf(server);
     const { id } = await fileReport(server, pia, v1);

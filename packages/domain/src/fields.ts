@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 /** A malformed id gets the same answer as a missing or a forbidden one. */
 export const id = z.string().regex(/^[1-9]\d{0,17}$/, 'notFound');
-export const uuid = z.uuid('notFound');
+/** In lower case, as PostgreSQL gives it back. */
+export const uuid = z.uuid('notFound').toLowerCase();
 export const byId = z.object({ id });
 
 /** It comes out in UTC. ISO 8601 allows years and offsets that PostgreSQL does not. */
