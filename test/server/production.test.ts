@@ -60,3 +60,11 @@ test('answers carry security headers', async ({ server }) => {
   expect(headers.get('content-security-policy')).toContain("script-src 'self' 'wasm-unsafe-eval';");
   expect(headers.get('x-content-type-options')).toBe('nosniff');
 });
+
+test('no HTTP cache may keep an answer of the API', async ({ server }) => {
+  const { token } = await server.signedIn('admin');
+  const { status, headers } = await fetch(`${server.url}/trpc/vehicles.list`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  expect([status, headers.get('cache-control')]).toEqual([200, 'no-store']);
+});

@@ -38,6 +38,8 @@ export function trpcOverHttp(http: FastifyInstance, app: App, served: Served): v
         res,
         path: req.params.path,
         maxBatchSize: requestLimits.callsPerBatch,
+        // A browser's or a phone's HTTP cache would keep the fleet's data after a sign-out.
+        responseMeta: () => ({ headers: new Headers({ 'cache-control': 'no-store' }) }),
         createContext: (): Context => ({ app, token: bearerToken(req), ip: req.ip }),
       }),
     // A refused body never reaches tRPC, but its clients understand only its own form of error.
