@@ -11,12 +11,20 @@ const failedStart = (env) =>
   }).catch((failure) => failure);
 
 test('refuses to start, and names every missing or weak setting', async () => {
-  const { code, stderr } = await failedStart({ SESSION_SECRET: 'a'.repeat(40) });
+  const { code, stderr } = await failedStart({
+    SESSION_SECRET: 'a'.repeat(40),
+    S3_URL: 'https://s3.invalid/photos',
+    RIDER_WEBHOOK_URL: 'https://riders.invalid',
+    TRUSTED_PROXIES: '10.0.0.0/8, ::1, localhost',
+  });
   expect(code).toBe(1);
   for (const name of ['DATABASE_URL', 'PUBLIC_URL', 'TELEMETRY_SECRET', 'SMTP_URL']) {
     expect(stderr).toContain(`${name} is missing`);
   }
   expect(stderr).toContain('SESSION_SECRET is weak');
+  expect(stderr).toContain('S3_SECRET_ACCESS_KEY is missing: S3_URL needs it');
+  expect(stderr).toContain('RIDER_WEBHOOK_SECRET is missing');
+  expect(stderr.match(/TRUSTED_PROXIES must be IP addresses/g)).toHaveLength(1);
 });
 
 test('says in one line what to do without PostgreSQL', async () => {

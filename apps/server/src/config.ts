@@ -26,6 +26,11 @@ const fingerprint = z
   .toUpperCase()
   .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be SHA-256 fingerprints, as in 14:6D:…:E5');
 
+const proxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'must be IP addresses or CIDR ranges, such as 127.0.0.1 or 10.0.0.0/8',
+);
+
 /** Every setting, by the name of its environment variable. */
 export const settings = z.object({
   DATABASE_URL: z.string(required),
@@ -61,13 +66,30 @@ export const settings = z.object({
     .pipe(z.array(z.string().includes('{code}', 'must hold {code} in each pattern')))
     .default([]),
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For is believed. */
-  TRUSTED_PROXIES: list.default([]),
+  TRUSTED_PROXIES: list.pipe(z.array(proxyAddress)).default([]),
   METRICS_TOKEN: z.string().min(16, 'is weak: use at least 16 random characters').optional(),
   IOS_APP_ID: z.string().optional(),
   ANDROID_PACKAGE: z.string().optional(),
   ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint)).default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+
+const neededWith = [
+  ['RIDER_WEBHOOK_URL', 'RIDER_WEBHOOK_SECRET'],
+  ['S3_URL', 'S3_ACCESS_KEY_ID'],
+  ['S3_URL', 'S3_SECRET_ACCESS_KEY'],
+] as const;
+
+/** What a server needs to start. `fleet` commands pick theirs from `settings`. */
+export const serverSettings = neededWith.reduce(
+  (schema, [given, needed]) =>
+    schema.refine((set) => !set[given] || set[needed], {
+      path: [needed],
+      error: `is missing: ${given} needs it`,
+      when: () => true,
+    }),
+  settings,
+);
 
 export interface Config extends z.infer<typeof settings> {
   /** The `iss` of session tokens. The dev entry point has its own, so production refuses its tokens. */

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { realPorts } from './adapters/index';
-import { readSettings, settings, type Config } from './config';
+import { readSettings, serverSettings, type Config } from './config';
 import { exitWithAdvice } from './core/advice';
 import { createServer } from './server';
 
@@ -10,7 +10,7 @@ const giveUpMs = 25_000;
 
 try {
   const config: Config = {
-    ...readSettings(settings, process.env),
+    ...readSettings(serverSettings, process.env),
     tokenIssuer: 'fleet',
     webRoot: fileURLToPath(new URL('../../mobile/dist/web', import.meta.url)),
   };
