@@ -96,6 +96,26 @@ describe('queued work reaches a vehicle for 24 hours after', () => {
     await expectGrace(server, operator, 'TOP');
   });
 
+  test('its unit is moved from under the lead', async ({ server }) => {
+    const top = await server.seed.unit();
+    const { unit, zone } = await server.seed.district(centre, { parentUnitId: top.id });
+    await server.seed.vehicle(zone, { qrCode: 'CHILD' });
+    const lead = await server.seed.staff('lead', [top]);
+    const { api } = await server.signedIn('admin');
+    await api.units.update.mutate({ id: unit.id, parentUnitId: null });
+    await expectGrace(server, lead, 'CHILD');
+  });
+
+  test.for(['lead', 'admin'])('the %s becomes an operator', async (role, { server }) => {
+    const top = await server.seed.unit();
+    const { zone } = await server.seed.district(centre, { parentUnitId: top.id });
+    await server.seed.vehicle(zone, { qrCode: 'CHILD' });
+    const person = await server.seed.staff(role, [top]);
+    const { api } = await server.signedIn('admin');
+    await api.staff.update.mutate({ id: person.id, role: 'operator' });
+    await expectGrace(server, person, 'CHILD');
+  });
+
   test('the person hands it over', async ({ server }) => {
     const { vehicles } = await city(server);
     const operator = await server.seed.staff('operator');

@@ -1,5 +1,5 @@
 import type { Job } from './core/jobs';
-import { forgetScopeExits } from './core/scope-exits-job';
+import { forgetScopeExits } from './core/scope-exits';
 import type { Sweep } from './core/sweeps';
 import { forgetExpiredSignIns } from './features/auth/expiry-job';
 import { sweepCommands } from './features/commands/sweep';

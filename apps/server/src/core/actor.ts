@@ -2,7 +2,7 @@ import { refuse, type Refusal } from '@fleet/domain/refusal';
 import type { Role } from '@fleet/domain/staff';
 import { sql } from 'kysely';
 import type { App } from '../app';
-import { assignedVehicleIds, reachedUnitIds } from './scope';
+import { assignedVehicleIds, unitIdsReachedByStaff } from './scope';
 
 /** Who is asking, and how far their access reaches. Read the sets only through `scope.ts`. */
 export interface Actor {
@@ -21,7 +21,6 @@ export async function loadActor(
   { db, clock }: Pick<App, 'db' | 'clock'>,
   sessionId: string,
 ): Promise<Actor | Refusal> {
-  const ownUnits = sql`select unit_id from staff_units where staff_id = staff.id`;
   const row = await db
     .selectFrom('sessions')
     .innerJoin('staff', 'staff.id', 'sessions.staffId')
@@ -32,7 +31,7 @@ export async function loadActor(
       'staff.role',
       'staff.active',
       'sessions.expiresAt as sessionExpiresAt',
-      reachedUnitIds(ownUnits, sql.ref('staff.role')).as('unitIds'),
+      unitIdsReachedByStaff.as('unitIds'),
       assignedVehicleIds(sql.ref('staff.id')).as('assignedVehicleIds'),
     ])
     .where('sessions.id', '=', sessionId)

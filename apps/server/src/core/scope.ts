@@ -19,6 +19,12 @@ export function reachedUnitIds(ownUnits: Expression<unknown>, role: Expression<R
   )`;
 }
 
+/** The same for each row of a query on `staff`. */
+export const unitIdsReachedByStaff = reachedUnitIds(
+  sql`select unit_id from staff_units where staff_id = staff.id`,
+  sql.ref('staff.role'),
+);
+
 /** Each pending item of an active batch has a task, so this covers batches too. */
 export function assignedVehicleIds(staffId: Expression<string>) {
   return sql<string[]>`array(

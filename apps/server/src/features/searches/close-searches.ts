@@ -5,7 +5,7 @@ import type { Vehicle } from '@fleet/domain/vehicle';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { App } from '../../app';
 import { announce } from '../../core/changes';
-import { reachedUnitIds } from '../../core/scope';
+import { unitIdsReachedByStaff } from '../../core/scope';
 import type { Sweep } from '../../core/sweeps';
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
@@ -71,10 +71,9 @@ export function closeOutdated(tx: Database, vehicleId: string, now: Date) {
 /** Where the units have no lead, the admins. */
 async function leadsOf(tx: Database, unitIds: (string | null)[]) {
   const staff = tx.selectFrom('staff').select('id').where('active', '=', true);
-  const ownUnits = sql`select unit_id from staff_units where staff_id = staff.id`;
   const leads = await staff
     .where('role', '=', 'lead')
-    .where(reachedUnitIds(ownUnits, sql.ref('staff.role')), '&&', sql<string[]>`${unitIds}`)
+    .where(unitIdsReachedByStaff, '&&', sql<string[]>`${unitIds}`)
     .execute();
   return leads.length > 0 ? leads : staff.where('role', '=', 'admin').execute();
 }

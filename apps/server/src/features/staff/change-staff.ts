@@ -1,4 +1,5 @@
 import { refuse } from '@fleet/domain/refusal';
+import { recordReach } from '../../core/scope-exits';
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
 import { unlessViolated } from '../../db/violations';
@@ -18,6 +19,7 @@ export async function changeStaff(tx: Database, author: Author, before: Standing
   const unitNames = await holdUnits(tx, unitIds);
   if (!after.unitIds.every((unitId) => unitNames.has(unitId))) return refuse('notFound');
 
+  if (role !== before.role) await recordReach(tx, { staffId: id });
   const update = tx.updateTable('staff').set({ email, displayName, role, active });
   if (!(await unlessViolated(update.where('id', '=', id).execute()))) return refuse('emailTaken');
   if (before.role === 'admin' && !(await hasActiveAdmin(tx))) return refuse('lastAdmin');

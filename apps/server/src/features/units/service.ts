@@ -7,6 +7,7 @@ import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { announce } from '../../core/changes';
 import { seesUnit, unitInScope, type Reach } from '../../core/scope';
+import { recordReach } from '../../core/scope-exits';
 import type { Database } from '../../db/connect';
 import { unlessViolated } from '../../db/violations';
 import { audit, auditEvent, authorOf } from '../audit/record';
@@ -50,6 +51,7 @@ export function updateUnit(actor: Actor, app: App, change: UnitChange) {
     if (parentUnitId !== before.parentUnitId) {
       const refusal = checkMove(actor, [...units.values()], before, parentUnitId);
       if (refusal) return refusal;
+      await recordReach(tx, { unitId: id });
       await announceScopeChange(tx);
     }
 
