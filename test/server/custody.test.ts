@@ -92,3 +92,17 @@ test('a lead still sees a load that is crossing another unit, and no other lead 
   expect(await stillOut()).toEqual([['Omar', false, 'V1,V2,V3']]);
   expect(await stranger.api.vehicles.stillOut.query()).toEqual([]);
 });
+
+test('a load that crossed into another unit before the phone had a signal is still held', async ({
+  server,
+}) => {
+  const { lead, omar, v1, v2 } = await crewOf(server);
+  const elsewhere = { zoneId: null, unitId: (await server.seed.unit()).id };
+  await server.seed.changeVehicle(v1, elsewhere);
+  await server.seed.changeVehicle(v2, { ...elsewhere, status: 'collected' });
+
+  await lead.api.vehicles.setStatus.mutate({ ...action(), vehicleId: v1.id, status: 'collected' });
+  await move(omar, v2, 'van');
+  expect((await lead.api.vehicles.get.query(v1)).holderId).toBe(lead.id);
+  expect((await omar.api.vehicles.get.query(v2)).holderId).toBe(omar.id);
+});

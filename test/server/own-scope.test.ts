@@ -31,6 +31,24 @@ test('someone who has left a unit delivers late work, and gains nothing by it', 
   expect((await omar.api.vehicles.list.query()).items).toEqual([]);
 });
 
+test('someone who has left a unit holds none of its vehicles by late work', async ({ server }) => {
+  const { lead, omar, v1, v2 } = await crewOf(server);
+  const { api } = await server.signedIn('admin');
+  await server.seed.changeVehicle(v2, { status: 'collected', holderId: omar.id });
+  await api.staff.update.mutate({ id: lead.id, unitIds: [] });
+
+  await lead.api.vehicles.setStatus.mutate({ ...action(), vehicleId: v1.id, status: 'collected' });
+  await expect(
+    lead.api.vehicles.move.mutate({ ...action(), vehicleId: v2.id, to: 'van' }),
+  ).rejects.toMatchObject(notFound);
+
+  expect((await lead.api.vehicles.list.query()).items).toEqual([]);
+  expect((await omar.api.vehicles.list.query()).items.slice(0, 2)).toMatchObject([
+    { status: 'collected', holderId: null },
+    { status: 'collected', holderId: omar.id },
+  ]);
+});
+
 test("a lead who helps with another unit's task cannot batch its vehicle", async ({ server }) => {
   const [ours, theirs] = [await crewOf(server, { vehicleCount: 0 }), await crewOf(server)];
   const { api } = await server.signedIn('admin');

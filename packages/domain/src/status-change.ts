@@ -53,11 +53,11 @@ export function checkStatusChange(choice: StatusChoice, facts: StatusFacts): Ref
 export function statusByHand(
   { batteryPct }: Pick<Vehicle, 'batteryPct'>,
   status: VehicleStatus,
-  staffId: string,
+  collectorId: string | null,
 ): Pick<Vehicle, 'status' | 'holderId'> {
   return {
     status: status === 'available' ? statusForBattery(status, batteryPct) : status,
-    holderId: status === 'collected' ? staffId : null,
+    holderId: status === 'collected' ? collectorId : null,
   };
 }
 

@@ -116,3 +116,22 @@ export function vehicleLatelyInScope(actor: Actor, now: Date, since?: string): E
     )
   )`;
 }
+
+/**
+ * A holder sees a vehicle wherever it is, so late work makes one only of someone whose unit the
+ * vehicle has left, as it does in their van, or who could take a task for it. Access that was
+ * taken from a person never comes back this way.
+ */
+export function vehicleHoldable(actor: Actor, now: Date): Expression<SqlBool> {
+  const ofVehicle = sql`vehicle_id = vehicle_states.vehicle_id`;
+  return sql`(
+    ${vehicleInScope(actor)}
+    or exists (
+      select from scope_exits where ${ofVehicle}
+        and at > ${subHours(now, scopeGraceHours)} and ${unitInScope(actor, 'scopeExits.unitId')}
+    )
+    or exists (
+      select from tasks where ${ofVehicle} and closed_at is null and ${workInScope(actor, 'tasks')}
+    )
+  )`;
+}

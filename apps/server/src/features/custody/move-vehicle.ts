@@ -2,7 +2,6 @@ import type { ActionEnvelope } from '@fleet/domain/action';
 import { at } from '@fleet/domain/at';
 import { checkMove, stateAfterMove, type Move } from '@fleet/domain/custody';
 import { isRefusal, refuse } from '@fleet/domain/refusal';
-import { losesTo } from '@fleet/domain/status-change';
 import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import type { App } from '../../app';
@@ -11,7 +10,7 @@ import { seesVehicle } from '../../core/scope';
 import type { Database } from '../../db/connect';
 import { performNotifying, type Notify } from '../notifications/notifying';
 import { changeStatusOf } from '../status/change-status';
-import { readFacts, type Facts } from '../status/facts';
+import { laterChange, mayHold, readFacts, type Facts } from '../status/facts';
 import { vehicleAfter, writeStatuses, type StatusWrite } from '../status/write-status';
 import { checkAssignee } from '../tasks/assignee';
 import { lockActedOn, toVehicle } from '../vehicles/queries';
@@ -43,12 +42,6 @@ export function moveVehicle(actor: Actor, app: App, move: Move & ActionEnvelope)
   });
 }
 
-function laterChange(facts: Facts) {
-  const { standing } = facts;
-  if (!standing || !losesTo(facts, standing)) return null;
-  return { status: standing.to, staffName: standing.staffName, at: standing.at };
-}
-
 async function changeHolder(actor: Actor, tx: Database, move: Move, facts: Facts, now: Date) {
   const { vehicle } = facts;
   const state = stateAfterMove(vehicle, move, actor.id);
@@ -56,6 +49,9 @@ async function changeHolder(actor: Actor, tx: Database, move: Move, facts: Facts
   if (refusal) return refusal;
 
   const supersededBy = laterChange(facts);
+  const loadsVan = move.to === 'van' && !supersededBy;
+  if (loadsVan && !(await mayHold(actor, tx, vehicle.id, now))) return refuse('notFound');
+
   const write: StatusWrite = {
     vehicle,
     history: [

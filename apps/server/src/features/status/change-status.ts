@@ -9,11 +9,11 @@ import { recordStep } from '../reports/steps';
 import { markFound } from '../searches/close-searches';
 import { completeCollectTasks } from '../tasks/close-tasks';
 import { lockVehicles, toVehicle } from '../vehicles/queries';
-import { readFacts, type Author } from './facts';
-import { planChange, type Plan } from './plan-change';
+import { mayHold, readFacts, type Author } from './facts';
+import { planChange, type Choice, type Plan } from './plan-change';
 import { vehicleAfter, writeStatuses } from './write-status';
 
-interface StatusRequest extends Omit<SetStatus, 'vehicleId'> {
+interface StatusRequest extends Choice {
   vehicleIds: string[];
   /** When the person did the work. */
   doneAt: Date;
@@ -63,7 +63,10 @@ export async function changeStatusOf(
   tx: Database,
   { vehicleId, notify, ...request }: SetStatus & { doneAt: Date; notify: Notify },
 ) {
-  const outcomes = await changeStatus(actor, app, tx, { ...request, vehicleIds: [vehicleId] });
+  const withoutHolder =
+    request.status === 'collected' && !(await mayHold(actor, tx, vehicleId, app.clock.now()));
+  const change = { ...request, vehicleIds: [vehicleId], withoutHolder };
+  const outcomes = await changeStatus(actor, app, tx, change);
   const outcome = outcomes.get(vehicleId) ?? refuse('notFound');
   if (isRefusal(outcome) || !outcome.overruled) return outcome;
 

@@ -1,6 +1,8 @@
+import { losesTo } from '@fleet/domain/status-change';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/actor';
+import { vehicleHoldable } from '../../core/scope';
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
 
@@ -51,6 +53,22 @@ export async function readFacts(actor: Author, tx: Database, vehicles: Vehicle[]
 }
 
 export type Facts = Awaited<ReturnType<typeof readFacts>>[number];
+
+/** A change by hand that was done later. It stands, and the new one only joins the history. */
+export function laterChange({ at, standing }: Facts) {
+  if (!standing || !losesTo({ at }, standing)) return null;
+  return { status: standing.to, staffName: standing.staffName, at: standing.at };
+}
+
+export async function mayHold(actor: Actor, tx: Database, vehicleId: string, now: Date) {
+  const holdable = await tx
+    .selectFrom('vehicleStates')
+    .select('vehicleId')
+    .where('vehicleId', '=', vehicleId)
+    .where(vehicleHoldable(actor, now))
+    .executeTakeFirst();
+  return holdable !== undefined;
+}
 
 function lastStaffChanges(tx: Database, vehicleIds: string[]) {
   return tx
