@@ -148,6 +148,18 @@ describe('the last work done wins', () => {
     ]);
   });
 
+  test('the author of a collection by Done is told when it loses', async ({ server }) => {
+    const { lead, omar, v1, newBatch } = await crewOf(server);
+    const [{ id }] = (await newBatch([v1], { type: 'collection' })).batch.items;
+    await set(lead, v1, 'available');
+    await omar.api.batchItems.update.mutate({ ...action(minutes(10)), id, state: 'done' });
+
+    expect(await statusOf(omar, v1)).toBe('available');
+    expect((await omar.api.notifications.list.query()).items).toMatchObject([
+      { notice: { byName: 'Leyla', qrCode: 'V1', status: 'collected', laterStatus: 'available' } },
+    ]);
+  });
+
   test('a clock that jumps cannot reorder one session', async ({ server }) => {
     const { omar, v1 } = await crewOf(server);
     await set(omar, v1, 'to_collect', { ageMs: minutes(5) });

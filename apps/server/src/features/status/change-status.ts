@@ -1,6 +1,7 @@
+import type { Notice } from '@fleet/domain/notification';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import type { SetStatus } from '@fleet/domain/status-change';
-import type { Vehicle } from '@fleet/domain/vehicle';
+import type { Vehicle, VehicleStatus } from '@fleet/domain/vehicle';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import type { Database } from '../../db/connect';
@@ -72,14 +73,16 @@ export async function changeStatusOf(
 
   const { id, staffId, to } = outcome.overruled;
   await tx.updateTable('statusChanges').set({ superseded: true }).where('id', '=', id).execute();
-  const notice = {
-    kind: 'statusSuperseded' as const,
-    byName: actor.displayName,
-    vehicleId,
-    qrCode: outcome.vehicle.qrCode,
-    status: to,
-    laterStatus: request.status,
-  };
-  await notify(tx, [{ staffId, notice }]);
+  const later = { status: request.status, staffName: actor.displayName };
+  await notify(tx, [{ staffId, notice: supersededNotice(outcome.vehicle, to, later) }]);
   return outcome;
+}
+
+export function supersededNotice(
+  { id: vehicleId, qrCode }: Vehicle,
+  status: VehicleStatus,
+  later: { status: VehicleStatus; staffName: string },
+): Notice {
+  const { status: laterStatus, staffName: byName } = later;
+  return { kind: 'statusSuperseded', byName, vehicleId, qrCode, status, laterStatus };
 }

@@ -19,7 +19,7 @@ import { selectBatches, selectItems } from '../batches/queries';
 import { performNotifying, type Notify } from '../notifications/notifying';
 import { markFound } from '../searches/close-searches';
 import { reopenIfSelfClosed } from '../rules/reopen';
-import { changeStatusOf } from '../status/change-status';
+import { changeStatusOf, supersededNotice } from '../status/change-status';
 import { recordSwap } from '../swaps/verify';
 import { closeTasks } from './close-tasks';
 import { lockTask } from './lock-task';
@@ -102,7 +102,13 @@ async function collect(actor: Actor, app: App, tx: Database, task: Task, doing: 
   const change = { vehicleId: task.vehicleId, status: 'collected' as const, ...doing };
   const outcome = await changeStatusOf(actor, app, tx, change);
   if (isRefusal(outcome)) return outcome;
-  return seesVehicle(actor, outcome.vehicle) ? outcome.vehicle : null;
+
+  const { vehicle, supersededBy } = outcome;
+  if (supersededBy && supersededBy.status !== 'collected') {
+    const notice = supersededNotice(vehicle, 'collected', supersededBy);
+    await doing.notify(tx, [{ staffId: actor.id, notice }]);
+  }
+  return seesVehicle(actor, vehicle) ? vehicle : null;
 }
 
 async function readChange(
