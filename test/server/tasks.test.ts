@@ -1,4 +1,5 @@
 import { startSession } from '@fleet/server/core/sessions';
+import { moveTasksWithVehicles } from '@fleet/server/features/tasks/follow-vehicles-job';
 import { expect } from 'vitest';
 import { crewOf } from '../support/crew';
 import { action, refusal, test } from '../support/server-test';
@@ -81,6 +82,26 @@ test('work done offline still counts for 24 hours after the task is taken away',
   await expect(step(await backOnline(), tasks[1], 'done', 26 * 3_600_000)).rejects.toMatchObject(
     refusal('notFound'),
   );
+});
+
+test('a task that nobody has goes with its vehicle into another unit', async ({ server }) => {
+  const { omar, vehicles, v1, v2, v3, v4, newTask, newBatch } = await crewOf(server, {
+    vehicleCount: 4,
+  });
+  const theirs = await crewOf(server, { vehicleCount: 0 });
+  const free = await newTask(v1);
+  await newTask(v2, { assigneeId: omar.id });
+  await newBatch([v3]);
+  await newTask(v4);
+  const there = { unitId: theirs.unit.id, zoneId: theirs.zone.id };
+  await server.seed.changeVehicle(v4, { status: 'in_use' });
+  for (const vehicle of vehicles) await server.seed.changeVehicle(vehicle, there);
+
+  await moveTasksWithVehicles.run(server.app);
+  await expect.poll(() => listed(theirs.omar, { zoneId: theirs.zone.id })).toEqual(['V1']);
+  expect(await theirs.lead.api.shift.work.query()).toMatchObject([{ count: 1 }]);
+  expect(await listed(omar, {})).toEqual(['V2', 'V3', 'V4']);
+  expect((await step(omar, free, 'done', 60_000)).task.status).toBe('done');
 });
 
 test('unit tasks come most urgent first, by vehicle, zone or unit', async ({ server }) => {

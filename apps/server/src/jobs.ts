@@ -11,6 +11,7 @@ import { forgetRoutes } from './features/routes/forget-routes-job';
 import { applyWorkRules } from './features/rules/rules-job';
 import { watchSoughtVehicles } from './features/searches/close-searches';
 import { verifySwaps } from './features/swaps/verify';
+import { moveTasksWithVehicles } from './features/tasks/follow-vehicles-job';
 import { cleanUpTelemetry } from './features/telemetry/cleanup-job';
 
 export const jobs: Job[] = [
@@ -22,6 +23,7 @@ export const jobs: Job[] = [
   forgetScopeExits,
   reviewRecording,
   applyWorkRules,
+  moveTasksWithVehicles,
 ];
 
 export const sweeps: Sweep[] = [
