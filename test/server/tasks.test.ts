@@ -1,5 +1,7 @@
+import { maxListedTasks } from '@fleet/domain/task';
 import { startSession } from '@fleet/server/core/sessions';
 import { moveTasksWithVehicles } from '@fleet/server/features/tasks/follow-vehicles-job';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { crewOf } from '../support/crew';
 import { action, refusal, test } from '../support/server-test';
@@ -118,6 +120,24 @@ test('unit tasks come most urgent first, by vehicle, zone or unit', async ({ ser
   expect(await listed(lead, { vehicleId: vehicles[0].id })).toEqual(['V1']);
   expect(await listed(omar, {})).toEqual(['V2', 'V1']);
   expect(await listed(omar, { unitId: child.unit.id })).toEqual([]);
+});
+
+test('a list that is cut short still shows what a colleague has begun', async ({ server }) => {
+  const { unit, omar, pia, v1, v2, newTask } = await crewOf(server);
+  await sql`
+    with added as (
+      insert into vehicles (qr_code, iot_device_id, type, model)
+      select n, n, 'scooter', ${v1.model} from generate_series(1, ${maxListedTasks}::integer) as n
+      returning id
+    )
+    insert into tasks (vehicle_id, type, unit_id) select id, 'charge', ${unit.id} from added
+  `.execute(server.app.db);
+  await newTask(v1);
+  await step(pia, await newTask(v2), 'accepted');
+
+  const { items, truncated } = await omar.api.tasks.list.query();
+  expect(truncated).toBe(true);
+  expect(items.slice(maxListedTasks)).toMatchObject([{ qrCode: 'V2', assigneeName: 'Pia' }]);
 });
 
 test('“done today” follows the unit’s time zone and the time of the work', async ({ server }) => {

@@ -31,10 +31,18 @@ export async function listTasks(
     ? selectTasks(db).where(isDoneToday(clock.now())).orderBy('tasks.closedAt', 'desc')
     : selectOpenTasks(db);
   if (unitId) tasks = tasks.where('tasks.unitId', '=', anyOf(await readBranchIds(db, unitId)));
-  const rows = await tasks
-    .where(workInScope(actor, 'tasks'))
-    .where((eb) => eb.and({ vehicleId, zoneId }))
-    .limit(maxListedTasks + 1)
+  tasks = tasks.where(workInScope(actor, 'tasks')).where((eb) => eb.and({ vehicleId, zoneId }));
+  const rows = await tasks.limit(maxListedTasks + 1).execute();
+  const items = rows.slice(0, maxListedTasks);
+  const truncated = rows.length > maxListedTasks;
+  if (!truncated || doneToday) return { items, truncated };
+
+  // The app learns from this list which vehicles a colleague has claimed.
+  const begun = await tasks
+    .where('tasks.assigneeId', 'is not', null)
+    .where('tasks.status', '<>', 'open')
+    .limit(maxListedTasks)
     .execute();
-  return { items: rows.slice(0, maxListedTasks), truncated: rows.length > maxListedTasks };
+  const listedIds = new Set(items.map(({ id }) => id));
+  return { items: [...items, ...begun.filter(({ id }) => !listedIds.has(id))], truncated };
 }
