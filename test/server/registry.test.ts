@@ -115,3 +115,18 @@ test("a model's full range reaches its vehicles live", async ({ server }) => {
   await expect.poll(() => seen.latest.vehicles).toMatchObject([{ rangeKm: 32.5 }]);
   expect(await api.vehicles.models.query()).toEqual([{ name: 'Glide 3', fullRangeKm: 65 }]);
 });
+
+test('a new range reaches all of a large fleet, also when its server stops', async ({ start }) => {
+  const first = await start();
+  const fleet = Array.from({ length: 2100 }, (_, n) => scooter(`V${n}`, `iot-${n}`));
+  await registerVehicles(first.app.db, fleet.with(7, { ...fleet[7], model: 'Other' }));
+  const { api } = await first.signedIn('admin');
+  const second = await start({ env: first.env });
+
+  await api.vehicles.setModelRange.mutate({ name: 'Glide 3', fullRangeKm: 65 });
+  expect(await api.vehicles.get.query({ id: '2100' })).toMatchObject({ fullRangeKm: 65 });
+  await first.stop();
+  const unchanged = () => [...second.app.fleet.vehicles()].filter((each) => each.fullRangeKm < 65);
+  await expect.poll(() => unchanged().length).toBe(1);
+  expect(unchanged()).toMatchObject([{ model: 'Other', version: 1 }]);
+});

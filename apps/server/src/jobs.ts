@@ -5,6 +5,7 @@ import { forgetExpiredSignIns } from './features/auth/expiry-job';
 import { sweepCommands } from './features/commands/sweep';
 import { forgetOldNotifications } from './features/notifications/cleanup-job';
 import { removeOrphanPhotos } from './features/photos/orphans-job';
+import { spreadModelRanges } from './features/registry/range-sweep';
 import { deliverStatusEvents } from './features/rider-platform/delivery-sweep';
 import { reviewRecording } from './features/rider-platform/recording';
 import { forgetRoutes } from './features/routes/forget-routes-job';
@@ -31,4 +32,5 @@ export const sweeps: Sweep[] = [
   deliverStatusEvents,
   verifySwaps,
   watchSoughtVehicles,
+  spreadModelRanges,
 ];

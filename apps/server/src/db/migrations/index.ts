@@ -12,6 +12,7 @@ import { fieldWork } from './11-field-work';
 import { shift } from './12-shift';
 import { commandTries } from './13-command-tries';
 import { taskPlaces } from './14-task-places';
+import { largeFleets } from './16-large-fleets';
 
 /** Run in order of name. A released migration is never edited: add a new one. */
 export const migrations = {
@@ -29,4 +30,5 @@ export const migrations = {
   '12-shift': shift,
   '13-command-tries': commandTries,
   '14-task-places': taskPlaces,
+  '16-large-fleets': largeFleets,
 };

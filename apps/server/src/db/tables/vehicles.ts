@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
 export interface VehiclesTables {
-  vehicleModels: { name: string; fullRangeKm: Generated<number> };
+  vehicleModels: { name: string; fullRangeKm: Generated<number>; rangeSpreadTo: string | null };
   vehicles: {
     id: Generated<string>;
     qrCode: string;

@@ -8,6 +8,9 @@ const swapVerified = sql<boolean | null>`(
   select verified_at is not null from battery_swaps where task_id = tasks.id
 )`;
 
+const zoneUnlessDeleted = sql<string | null>`
+  case when tasks.zone_id in (select id from zones) then tasks.zone_id end`;
+
 /** With no scope applied. */
 export function selectTasks(db: Database) {
   return db
@@ -17,7 +20,7 @@ export function selectTasks(db: Database) {
       'tasks.vehicleId',
       'tasks.type',
       'tasks.unitId',
-      'tasks.zoneId',
+      zoneUnlessDeleted.as('zoneId'),
       'tasks.assigneeId',
       'tasks.status',
       'tasks.dueAt',
@@ -39,12 +42,15 @@ const longestDayHours = 27;
 
 /** A condition on `tasks`. Each task's day follows the time zone of its own unit. */
 export function isDoneToday(now: Date): Expression<SqlBool> {
+  // With `offset 0`, the start of the day is worked out for each unit rather than for each task.
   return sql`(
     tasks.status = 'done'
     and tasks.closed_at > ${subHours(now, longestDayHours)}
-    and tasks.closed_at >= (
-      select date_trunc('day', ${now}::timestamptz, time_zone)
-      from units where units.id = tasks.unit_id
+    and exists (
+      select from (
+        select id, date_trunc('day', ${now}::timestamptz, time_zone) as start from units offset 0
+      ) as today
+      where today.id = tasks.unit_id and tasks.closed_at >= today.start
     )
   )`;
 }
