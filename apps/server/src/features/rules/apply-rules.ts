@@ -25,7 +25,7 @@ async function withVehiclesLocked(
   for (const part of inPartsOf(vehiclesPerTransaction, found)) {
     const ids = part.map(({ id }) => id);
     await transaction(db, async (tx) => {
-      await lockVehicles(tx, ids).execute();
+      await lockVehicles(tx, ids).clearSelect().select('vehicles.id').execute();
       await work(tx, ids);
     });
   }
@@ -37,14 +37,16 @@ export async function makeTasks(db: Database, turn: Turn, pulse: Pulse): Promise
   function selectWanting(from: Database) {
     const { vehicles, matches } = underRule(from, turn);
     return vehicles
-      .select(['vehicles.id', 'vehicleStates.zoneId', 'vehicleStates.unitId'])
+      .select(['vehicleStates.vehicleId as id', 'vehicleStates.zoneId', 'vehicleStates.unitId'])
       .where('workRules.enabled', '=', true)
       .where(matches)
       .where(lacksTask(turn))
       .$narrowType<{ unitId: NotNull }>();
   }
   await withVehiclesLocked(db, await selectWanting(db).execute(), async (tx, ids) => {
-    const vehicles = await selectWanting(tx).where('vehicles.id', '=', anyOf(ids)).execute();
+    const vehicles = await selectWanting(tx)
+      .where('vehicleStates.vehicleId', '=', anyOf(ids))
+      .execute();
     await openTasks(tx, vehicles, { type: turn.type, origin: 'rule', createdAt: turn.now });
   });
 }
@@ -69,8 +71,8 @@ export function withdrawTasks(db: Database, turn: Turn): Promise<void> {
 async function closeUntouched(db: Database, turn: Turn, why: RawBuilder<SelfCloseReason | null>) {
   const selectNeedless = (from: Database) =>
     underRule(from, turn)
-      .vehicles.innerJoin('tasks', 'tasks.vehicleId', 'vehicles.id')
-      .select(['vehicles.id', 'tasks.id as taskId', why.as('reason')])
+      .vehicles.innerJoin('tasks', 'tasks.vehicleId', 'vehicleStates.vehicleId')
+      .select(['vehicleStates.vehicleId as id', 'tasks.id as taskId', why.as('reason')])
       .where('tasks.type', '=', turn.type)
       .where('tasks.origin', '=', 'rule')
       .where('tasks.closedAt', 'is', null)
@@ -79,7 +81,9 @@ async function closeUntouched(db: Database, turn: Turn, why: RawBuilder<SelfClos
       .where(why, 'is not', null);
 
   await withVehiclesLocked(db, await selectNeedless(db).execute(), async (tx, ids) => {
-    const needless = await selectNeedless(tx).where('vehicles.id', '=', anyOf(ids)).execute();
+    const needless = await selectNeedless(tx)
+      .where('vehicleStates.vehicleId', '=', anyOf(ids))
+      .execute();
     for (const [reason, rows] of grouped(needless, (row) => row.reason)) {
       const which = withIds(rows.map(({ taskId }) => taskId));
       await closeTasks(tx, which, 'cancelled', { at: turn.now, staffId: null, reason });
@@ -91,7 +95,7 @@ async function closeUntouched(db: Database, turn: Turn, why: RawBuilder<SelfClos
 export async function noteEndedCauses(db: Database, turn: Turn): Promise<void> {
   const { vehicles, lasts } = underRule(db, turn);
   const ended = vehicles
-    .innerJoin('tasks', 'tasks.vehicleId', 'vehicles.id')
+    .innerJoin('tasks', 'tasks.vehicleId', 'vehicleStates.vehicleId')
     .select('tasks.id')
     .where(restsItsRule(turn))
     .where((eb) => eb.not(lasts))

@@ -42,12 +42,15 @@ const causes: Record<TaskType, (threshold: Expression<unknown>, now: Date) => Ca
   },
 };
 
-/** Neither condition is ever null. `matches` adds that somebody can be sent to the vehicle. */
+/** Rules pass over a vehicle that nobody can be sent to. */
+export const isWorkable = sql<boolean>`(last_telemetry_at is not null and ${isUnhindered})`;
+
+/** Neither condition is ever null. `matches` adds that the vehicle is workable. */
 export function causeOf(type: TaskType, threshold: Expression<number | null>, now: Date) {
   const { arises, lasts } = causes[type](sql`(${threshold})::integer`, now);
   return {
     arises: sql<boolean>`(${arises}) is true`,
     lasts: sql<boolean>`(${lasts}) is true`,
-    matches: sql<boolean>`(${arises} and last_telemetry_at is not null and ${isUnhindered})`,
+    matches: sql<boolean>`(${arises} and ${isWorkable})`,
   };
 }

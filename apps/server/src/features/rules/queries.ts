@@ -12,11 +12,13 @@ export interface Turn {
   unitId?: string;
 }
 
+/** It rules out the few that are retired, because a join would read the whole registry. */
 export function vehiclesInService(db: Database) {
-  return db
-    .selectFrom('vehicleStates')
-    .innerJoin('vehicles', 'vehicles.id', 'vehicleStates.vehicleId')
-    .where('vehicles.retiredAt', 'is', null);
+  return db.selectFrom('vehicleStates').where(
+    sql<boolean>`not exists (
+      select from vehicles where id = vehicle_states.vehicle_id and retired_at is not null
+    )`,
+  );
 }
 
 /** The vehicles, each with the rule of the unit that it is now in, and that rule's cause. */

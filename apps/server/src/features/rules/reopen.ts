@@ -19,7 +19,7 @@ export async function reopenIfSelfClosed(tx: Database, task: Task): Promise<Task
     .set({ status: 'open', closedAt: null, closeReason: null })
     .where((eb) => eb.and({ id: task.id, origin: 'rule' }))
     .where('closedBy', 'is', null)
-    .where('vehicleId', 'in', vehiclesInService(tx).select('vehicles.id'))
+    .where('vehicleId', 'in', vehiclesInService(tx).select('vehicleStates.vehicleId'))
     .where((eb) => eb.not(eb.exists(successor)))
     .execute();
   return readTask(tx, task.id);

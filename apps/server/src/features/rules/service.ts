@@ -9,14 +9,14 @@ import { transaction } from '../../db/transaction';
 import { leadsUnit } from '../units/queries';
 import { codeOf } from '../vehicles/queries';
 import { closeNeedlessTasks, makeTasks, withdrawTasks } from './apply-rules';
-import { causeOf } from './causes';
+import { causeOf, isWorkable } from './causes';
 import { takePulse } from './pulse';
 import { lacksTask, vehiclesInService } from './queries';
 
 const maxListedClosings = 30;
 
-const matches = ({ type, threshold }: WorkRule, now: Date) =>
-  causeOf(type, sql.val(threshold), now).matches;
+const causeUnder = ({ type, threshold }: WorkRule, now: Date) =>
+  causeOf(type, sql.val(threshold), now);
 
 export async function listRules(actor: Actor, { db, clock }: App, { unitId }: { unitId: string }) {
   if (!(await leadsUnit(actor, db, unitId))) return refuse('notFound');
@@ -25,10 +25,13 @@ export async function listRules(actor: Actor, { db, clock }: App, { unitId }: { 
     (type) => saved.find((rule) => rule.type === type) ?? unsetRule(unitId, type),
   );
 
-  const each = rules.map((rule) => sql`count(*) filter (where ${matches(rule, clock.now())})`);
+  const each = rules.map(
+    (rule) => sql`count(*) filter (where ${causeUnder(rule, clock.now()).arises})`,
+  );
   const { counts } = await vehiclesInService(db)
     .select(sql<number[]>`array[${sql.join(each)}]::integer[]`.as('counts'))
     .where('vehicleStates.unitId', '=', unitId)
+    .where(isWorkable)
     .executeTakeFirstOrThrow();
   return rules.map((rule, index) => ({ ...rule, matchCount: counts[index] ?? 0 }));
 }
@@ -43,7 +46,7 @@ export async function previewRule(actor: Actor, { db, clock }: App, rule: WorkRu
       sql<number>`(count(*) filter (where ${isNew}))::integer`.as('newCount'),
     ])
     .where('vehicleStates.unitId', '=', rule.unitId)
-    .where(matches(rule, now))
+    .where(causeUnder(rule, now).matches)
     .executeTakeFirstOrThrow();
 }
 
@@ -64,8 +67,8 @@ export async function setRule(actor: Actor, app: App, rule: WorkRule) {
       .execute();
     await announce(tx, { topic: 'rules', unitIds: [unitId] });
   });
-  await withdrawTasks(db, turn);
-  await makeTasks(db, turn, await takePulse(app));
+  const [pulse] = await Promise.all([rule.enabled && takePulse(app), withdrawTasks(db, turn)]);
+  if (pulse) await makeTasks(db, turn, pulse);
   return rule;
 }
 
