@@ -25,7 +25,7 @@ export async function openBatch(
 
 /**
  * Appends the vehicles to a locked batch, in the order given, and returns the ids of those that it
- * took. The unique indexes decide: they turn away a vehicle that is in an active batch already.
+ * took. A draft passes over those that it has, and an active batch over those in any active one.
  */
 export async function fillBatch(
   tx: Database,
@@ -33,25 +33,35 @@ export async function fillBatch(
   vehicles: LockedVehicle[],
   now: Date,
 ): Promise<Set<string>> {
-  const { rows } = await sql<{ vehicleId: string }>`
-    insert into batch_items (batch_id, batch_status, vehicle_id, "order")
-    select ${batch.id}, ${batch.status}, added.id,
-      added.place + (select coalesce(max("order"), 0) from batch_items where batch_id = ${batch.id})
-    from unnest(${vehicles.map(({ id }) => id)}::bigint[]) with ordinality as added (id, place)
-    on conflict do nothing
-    returning vehicle_id`.execute(tx);
-  const addedIds = new Set(rows.map(({ vehicleId }) => vehicleId));
+  const takenIds = await readTakenIds(tx, batch, vehicles);
+  const added = vehicles.filter(({ id }) => !takenIds.has(id));
+  const addedIds = added.map(({ id }) => id);
 
-  if (batch.status === 'active') {
-    await giveTasks(
-      tx,
-      batch,
-      vehicles.filter(({ id }) => addedIds.has(id)),
-      now,
-    );
-  }
+  // The tasks come first, so that each item is written once.
+  const isActive = batch.status === 'active';
+  if (isActive) await giveTasks(tx, batch, added, now);
+  const itsTask = sql`(
+    select id from tasks
+    where vehicle_id = added.id and type = ${taskTypeOfBatch[batch.type]} and closed_at is null
+  )`;
+  await sql`
+    insert into batch_items (batch_id, batch_status, vehicle_id, task_id, "order")
+    select ${batch.id}, ${batch.status}, added.id, ${isActive ? itsTask : null},
+      added.place + (select coalesce(max("order"), 0) from batch_items where batch_id = ${batch.id})
+    from unnest(${addedIds}::bigint[]) with ordinality as added (id, place)`.execute(tx);
   await announceWork(tx, 'batches', [batch]);
-  return addedIds;
+  return new Set(addedIds);
+}
+
+/** Whoever adds an item has locked its vehicle, so none of the others can be taken meanwhile. */
+async function readTakenIds(tx: Database, batch: BatchRow, vehicles: LockedVehicle[]) {
+  const items = tx.selectFrom('batchItems').select('vehicleId');
+  const own = items.where('batchId', '=', batch.id);
+  const inActive = items
+    .where('vehicleId', '=', anyOf(vehicles.map(({ id }) => id)))
+    .where('batchStatus', '=', 'active');
+  const taken = await (batch.status === 'active' ? inActive : own).execute();
+  return new Set(taken.map(({ vehicleId }) => vehicleId));
 }
 
 /** Each item makes a task, or adopts the open one that its vehicle has. */
@@ -59,22 +69,14 @@ async function giveTasks(tx: Database, batch: BatchRow, vehicles: LockedVehicle[
   const { id: batchId, unitId, assigneeId, dueAt } = batch;
   const type = taskTypeOfBatch[batch.type];
   const vehicleIds = vehicles.map(({ id }) => id);
-  const inUnit = vehicles.map((vehicle) => ({ ...vehicle, unitId }));
+  const inUnit = vehicles.map(({ id, zoneId }) => ({ id, zoneId, unitId }));
 
-  const adoptedIds = await changeTasks(tx, onVehicles(vehicleIds, type), {
+  await changeTasks(tx, onVehicles(vehicleIds, type), {
     batchId,
     unitId,
     dueAt: sql`least(due_at, ${dueAt})`,
     ...(assigneeId !== null && handedTo(assigneeId)),
   });
   const fields = { type, batchId, assigneeId, dueAt, createdAt: now };
-  const madeIds = await openTasks(tx, inUnit, { ...fields, origin: 'batch' });
-  await tx
-    .updateTable('batchItems')
-    .from('tasks')
-    .set((eb) => ({ taskId: eb.ref('tasks.id') }))
-    .where('tasks.id', '=', anyOf([...adoptedIds, ...madeIds]))
-    .where('batchItems.batchId', '=', batchId)
-    .whereRef('batchItems.vehicleId', '=', 'tasks.vehicleId')
-    .execute();
+  await openTasks(tx, inUnit, { ...fields, origin: 'batch' });
 }

@@ -37,6 +37,11 @@ export function selectItems(db: Database) {
     .orderBy('order');
 }
 
+export async function readVehicleIds(db: Database, batchId: string): Promise<string[]> {
+  const items = selectItems(db).clearSelect().select('vehicleId').where('batchId', '=', batchId);
+  return (await items.execute()).map(({ vehicleId }) => vehicleId);
+}
+
 export async function withItems(db: Database, batch: Batch): Promise<BatchWithItems> {
   return { ...batch, items: await selectItems(db).where('batchId', '=', batch.id).execute() };
 }

@@ -13,6 +13,8 @@ import { lockVehicles } from '../vehicles/queries';
 export async function lockSelection(actor: Actor, tx: Database, vehicleIds: string[]) {
   const ids = [...new Set(vehicleIds)];
   const rows = await lockVehicles(tx, ids)
+    .clearSelect()
+    .select(['vehicles.id', 'vehicleStates.zoneId'])
     .where(unitInScope(actor, 'vehicleStates.unitId'))
     .execute();
   const byId = new Map(rows.map((row) => [row.id, row]));

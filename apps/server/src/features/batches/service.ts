@@ -20,7 +20,7 @@ import { announceWork, changeTasks, handedTo } from '../tasks/write-tasks';
 import { leadsUnit } from '../units/queries';
 import { fillBatch, openBatch, type BatchRow } from './fill';
 import { batchNotices } from './notices';
-import { readBatch, selectItems, withItems } from './queries';
+import { readBatch, readVehicleIds, withItems } from './queries';
 import { dropTasksOf } from './release';
 import { lockSelection, readConflicts } from './selection';
 import { lockBatches } from './settle';
@@ -76,16 +76,12 @@ export function removeVehicle(actor: Actor, { db }: App, { id, vehicleId }: Batc
 /** A draft reserves nothing, so its conflicts show only now. Vehicles that have gone are dropped. */
 export function activateBatch(actor: Actor, app: App, { id }: { id: string }) {
   return notifyingTransaction(app, async (tx, notify) => {
-    const items = await selectItems(tx).where('batchId', '=', id).execute();
-    const { vehicles } = await lockSelection(
-      actor,
-      tx,
-      items.map(({ vehicleId }) => vehicleId),
-    );
+    const vehicleIds = await readVehicleIds(tx, id);
+    const { vehicles } = await lockSelection(actor, tx, vehicleIds);
     const draft = await lockDraft(actor, tx, id);
     if (isRefusal(draft)) return draft;
     // Vehicles are locked before their batch, so the items had to be read before it was safe.
-    if (!isDeepStrictEqual((await reread(tx, draft)).items, items)) return refuse('batchChanged');
+    if (!isDeepStrictEqual(await readVehicleIds(tx, id), vehicleIds)) return refuse('batchChanged');
 
     await tx.deleteFrom('batchItems').where('batchId', '=', id).execute();
     const batch = await updateBatch(tx, draft, { status: 'active' });
