@@ -28,23 +28,25 @@ test('the line leaves out strays and reports with no fix, but their battery coun
 
   const question = { id: vehicle.id, from: secondsAgo(3600), to: secondsAgo(0) };
   const { points, battery } = await omar.api.vehicles.history.query(question);
+  const named = ({ ts }) => ({ id: `${vehicle.id}-${Date.parse(ts)}`, vehicleId: vehicle.id, ts });
   expect(points).toEqual([
-    { ts: reports[1].ts, ...centre, batteryPct: 50, speedKmh: 0, locked: true },
-    { ts: reports[4].ts, ...offset({ east: 20 }), batteryPct: 47, speedKmh: 0, locked: true },
+    { ...named(reports[1]), ...centre, batteryPct: 50, speedKmh: 0, locked: true },
+    { ...named(reports[4]), ...offset({ east: 20 }), batteryPct: 47, speedKmh: 0, locked: true },
   ]);
   expect(battery.map(({ batteryPct }) => batteryPct)).toEqual([50, 49, 48, 47]);
 });
 
 test('a long history comes in pages that miss nothing, or in brief', async ({ server }) => {
   const { omar, vehicles } = await crewOf(server, { vehicleCount: 1 });
-  const pace = { startMs: Date.now() - 86_400_000, everyMs: 1000, count: 20_003 };
+  const pace = { startMs: Date.now() - 86_400_000, everyMs: 1001, count: 20_003 };
   await seedHistory(server, vehicles[0], pace, () => centre);
 
   const question = { id: vehicles[0].id, ...allTime };
   const first = await omar.api.vehicles.history.query(question);
   const rest = await omar.api.vehicles.history.query({ ...question, from: first.nextFrom });
   expect([first.points.length, rest.points.length, rest.nextFrom]).toEqual([20_000, 3, null]);
-  expect(Date.parse(rest.points[0].ts) - Date.parse(first.points.at(-1).ts)).toBe(1000);
+  const timeOf = (n) => new Date(pace.startMs + n * pace.everyMs).toISOString();
+  expect([...first.points, ...rest.points].filter(({ ts }, n) => ts !== timeOf(n))).toEqual([]);
 
   const brief = await omar.api.vehicles.history.query({ ...question, brief: true });
   expect(brief.points).toEqual([first.points[0], first.points.at(-1)]);

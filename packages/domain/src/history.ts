@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id } from './fields';
-import { distanceM, type Position } from './geo';
+import { distanceM, metresPerDegree, type Position } from './geo';
 
 /** Of any year, because a span is cut to the days that are kept. */
 const spanEnd = z.iso.datetime({ offset: true });
@@ -15,6 +15,8 @@ export const historySchema = z.object({
 export type HistoryQuestion = z.infer<typeof historySchema>;
 
 export interface TelemetryPoint extends Position {
+  id: string;
+  vehicleId: string;
   ts: string;
   batteryPct: number | null;
   speedKmh: number | null;
@@ -34,6 +36,12 @@ const topSpeedMps = 45;
 const fixErrorM = 200;
 /** A receiver that has lost its way finds it again within so many reports. */
 const longestStray = 5;
+
+/** Most reports lie so close to the one before that it takes no trigonometry to tell. */
+function isNearer(thanM: number, from: Position, to: Position): boolean {
+  const atMostM = (Math.abs(from.lat - to.lat) + Math.abs(from.lon - to.lon)) * metresPerDegree;
+  return atMostM < thanM || distanceM(from, to) < thanM;
+}
 
 function isReachable(from: Sighting, to: Sighting): boolean {
   const seconds = (Date.parse(to.ts) - Date.parse(from.ts)) / 1000;
@@ -60,7 +68,7 @@ export function withoutStrays<Point extends Sighting>(points: Point[]): Point[] 
   for (const [at, point] of points.entries()) {
     if (at < resumeAt) continue;
     const before = kept.at(-1);
-    if (before && distanceM(before, point) > fixErrorM) {
+    if (before && !isNearer(fixErrorM, before, point)) {
       const ahead = points.slice(at, at + longestStray + 1);
       const strays = ahead.findIndex(
         (after, length) => length > 0 && isStray(before, ahead.slice(0, length), after),
@@ -91,22 +99,27 @@ export interface Waypoint extends TelemetryPoint {
 /** A parked vehicle's GPS wanders by less. */
 const sameSpotM = 15;
 
-export function waypointsOf(points: TelemetryPoint[]): Waypoint[] {
-  const waypoints: Waypoint[] = [];
+function spotsOf(points: TelemetryPoint[]) {
+  const spots: Record<'first' | 'last', TelemetryPoint>[] = [];
   for (const point of points) {
-    const last = waypoints.at(-1);
-    if (last && distanceM(last, point) < sameSpotM) {
-      last.until = point.ts;
-      last.locked = point.locked;
-    } else waypoints.push({ ...point, until: point.ts });
+    const spot = spots.at(-1);
+    if (spot && isNearer(sameSpotM, spot.first, point)) spot.last = point;
+    else spots.push({ first: point, last: point });
   }
-  return waypoints;
+  return spots;
+}
+
+export function waypointsOf(points: TelemetryPoint[]): Waypoint[] {
+  return spotsOf(points).map(({ first, last }) => ({
+    ...first,
+    until: last.ts,
+    locked: last.locked,
+  }));
 }
 
 /** The points that give the same waypoints. A vehicle stands most of the day, so they are few. */
 export function withoutRepeats(points: TelemetryPoint[]): TelemetryPoint[] {
-  const ends = new Set(waypointsOf(points).flatMap(({ ts, until }) => [ts, until]));
-  return points.filter(({ ts }) => ends.has(ts));
+  return spotsOf(points).flatMap(({ first, last }) => (first === last ? first : [first, last]));
 }
 
 /** Longer than a red light. */

@@ -12,8 +12,8 @@ import { clamp } from 'date-fns/clamp';
 import { subDays } from 'date-fns/subDays';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
-import { selectPoints } from '../telemetry/points';
 import { getVehicle } from '../vehicles/service';
+import { readReports } from './queries';
 
 /** More than a day of one report every 5 s. */
 const pageSize = 20_000;
@@ -27,9 +27,11 @@ export async function vehicleHistory(actor: Actor, app: App, question: HistoryQu
   const now = app.clock.now();
   const stored = { start: subDays(now, telemetryKeptDays + 1), end: addHours(now, 1) };
   const within = (instant: string) => clamp(instant, stored).toISOString();
-  const rows = await selectPoints(app.db, id, within(from), within(to))
-    .limit(pageSize + 1)
-    .execute();
+  const rows = await readReports(app.db, id, {
+    from: within(from),
+    to: within(to),
+    limit: pageSize + 1,
+  });
 
   const reports = rows.slice(0, pageSize);
   const points = withoutStrays(reports.filter(hasPosition));
