@@ -46,6 +46,8 @@ test('a shape that is missing, no area, projected or crosses itself is refused',
   for (const [shape, code] of [
     [{}, 'shapeMissing'],
     [{ polygon: [a, b] }, 'shapeTooFewCorners'],
+    [{ polygon: [a, b, [29, '41']] }, 'invalidInput'],
+    [{ polygon: [a, b, null] }, 'invalidInput'],
     [{ polygon: [a, b, [500_000, 4_500_000]] }, 'shapeProjected'],
     [{ geometry: { type: 'Point', coordinates: a } }, 'shapeNotAnArea'],
     [{ polygon: [a, c, b, d, a] }, 'zoneCrossesItself'],
@@ -82,4 +84,30 @@ test("a lead draws up to another unit's border, but not over it", async ({ serve
 
   const laidByAdmin = await server.seed.zone(own, { geometry: square(centre, 500) });
   await zones.update.mutate({ id: laidByAdmin.id, name: 'Smaller', geometry: square(centre, 400) });
+});
+
+test("a deleted zone's tasks stay, and name no zone", async ({ server }) => {
+  const { api } = await server.signedIn('admin');
+  const { zone } = await server.seed.district();
+  const { id: vehicleId } = await server.seed.vehicle(zone);
+  const task = await api.tasks.create.mutate({ vehicleId, type: 'repair' });
+  expect(task.zoneId).toBe(zone.id);
+
+  await api.zones.delete.mutate(zone);
+  expect((await api.tasks.list.query()).items).toEqual([{ ...task, zoneId: null }]);
+});
+
+test('a shape that was listed before is not listed once it has been changed elsewhere', async ({
+  server,
+}) => {
+  const { api } = await server.signedIn('admin');
+  const { zone } = await server.seed.district();
+  expect(await api.zones.list.query()).toEqual([zone]);
+
+  const geometry = square(centre, 300);
+  await server.app.db
+    .updateTable('zones')
+    .set({ geometry: JSON.stringify(geometry) })
+    .execute();
+  expect(await api.zones.list.query()).toEqual([{ ...zone, geometry }]);
 });

@@ -6,6 +6,7 @@ import type { Database } from './db/connect';
 import type { CommandCourier } from './features/commands/courier';
 import type { LiveFleet } from './features/fleet/live-fleet';
 import type { Census } from './features/stats/census';
+import type { ZoneReader } from './features/zones/zone-reader';
 import type { Ports } from './ports';
 
 /** One running server, as its services see it. */
@@ -18,4 +19,5 @@ export interface App extends Ports {
   fleet: LiveFleet;
   census: Census;
   courier: CommandCourier;
+  zoneReader: ZoneReader;
 }

@@ -25,6 +25,7 @@ import { photoRoutes } from './features/photos/routes';
 import { startRecording } from './features/rider-platform/recording';
 import { Census } from './features/stats/census';
 import { telemetryRoutes } from './features/telemetry/routes';
+import { ZoneReader } from './features/zones/zone-reader';
 import { jobs, sweeps } from './jobs';
 import type { Ports } from './ports';
 import { appRouter } from './router';
@@ -48,7 +49,18 @@ export async function createServer(
   const courier = new CommandCourier({ ...ports, db, log });
   const census = new Census({ db, changes, fleet, clock: ports.clock });
   const allowances = new Allowances();
-  const app: App = { ...ports, config, db, log, allowances, changes, fleet, census, courier };
+  const app: App = {
+    ...ports,
+    config,
+    db,
+    log,
+    allowances,
+    changes,
+    fleet,
+    census,
+    courier,
+    zoneReader: new ZoneReader(),
+  };
 
   // With pino's own type, the result would be no plain FastifyInstance.
   const loggerInstance: FastifyBaseLogger = log;

@@ -38,16 +38,19 @@ export function ownStretches(shape: ZoneGeometry, other?: ZoneGeometry) {
   return polygonsOf(shape).flatMap((rings, part) =>
     rings.flatMap((ring, n) => {
       const twin = otherParts[part]?.[n] ?? [];
-      const start = commonLength(ring, twin);
+      const shorter = Math.min(ring.length, twin.length);
+      let [start, end] = [0, 0];
+      while (start < shorter && isSame(ring[start], twin[start])) start++;
       if (start === ring.length && start === twin.length) return [];
 
-      const end = commonLength(ring.slice(start).reverse(), twin.slice(start).reverse());
+      while (start + end < shorter && isSame(ring.at(-1 - end), twin.at(-1 - end))) end++;
       return { ring, stretch: ring.slice(Math.max(0, start - 1), ring.length - end + 1) };
     }),
   );
 }
 
-function commonLength(a: Vertex[], b: Vertex[]): number {
-  const differs = a.findIndex(([lon, lat], n) => lon !== b[n]?.[0] || lat !== b[n]?.[1]);
-  return differs < 0 ? a.length : differs;
+const isSame = (a?: Vertex, b?: Vertex) => a?.[0] === b?.[0] && a?.[1] === b?.[1];
+
+export function isSameShape(a: ZoneGeometry, b: ZoneGeometry): boolean {
+  return a === b || (ownStretches(a, b).length === 0 && ownStretches(b, a).length === 0);
 }

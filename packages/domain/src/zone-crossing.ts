@@ -1,9 +1,8 @@
-import type { Position as Vertex } from 'geojson';
 import { at } from './at';
 import type { Position } from './geo';
 import type { ZoneGeometry } from './zone';
 import { ownStretches } from './zone-change';
-import { boundsOfEdge, edgesOf, indexOf, type Edge } from './zone-edges';
+import { boundsOfEdge, boundsOfLines, edgesNear, edgesOf, indexOf, type Edge } from './zone-edges';
 
 /**
  * A place where a ring crosses itself. Touching is not crossing. What `before` already had is let
@@ -14,16 +13,15 @@ export function findCrossing(geometry: ZoneGeometry, before?: ZoneGeometry): Pos
   const oldEdges = new Set(replaced.flatMap(({ stretch }) => edgesOf(stretch)).map(String));
   for (const { ring, stretch } of ownStretches(geometry, before)) {
     const newEdges = edgesOf(stretch).filter((edge) => !oldEdges.has(String(edge)));
-    const crossing = crossingOf(ring, newEdges);
+    const crossing = crossingOf(edgesNear(boundsOfLines([stretch]), ring), newEdges);
     if (crossing) return crossing;
   }
   return undefined;
 }
 
 /** Turf's `kinks` tries every pair of edges, which takes seconds for a city's boundary. */
-function crossingOf(ring: Vertex[], newEdges: Edge[]): Position | undefined {
-  const edges = edgesOf(ring);
-  if (edges.length < 4) return undefined;
+function crossingOf(edges: Edge[], newEdges: Edge[]): Position | undefined {
+  if (newEdges.length === 0) return undefined;
   const index = indexOf(edges.map(boundsOfEdge));
   for (const edge of newEdges) {
     for (const near of index.search(...boundsOfEdge(edge))) {

@@ -5,8 +5,23 @@ import type { Bounds } from './geo';
 
 export type Edge = [lon1: number, lat1: number, lon2: number, lat2: number];
 
+type Corner = [lon: number, lat: number];
+
 export function edgesOf(ring: Vertex[]): Edge[] {
   return ring.slice(1).map((to, n) => [ring[n]?.[0], ring[n]?.[1], to[0], to[1]] as Edge);
+}
+
+/** The edges whose own box touches this one. It makes none of the others, which may be very many. */
+export function edgesNear(box: Bounds, ring: Vertex[]): Edge[] {
+  const [west, south, east, north] = box;
+  const edges: Edge[] = [];
+  for (let n = 1; n < ring.length; n++) {
+    const [from, to] = [ring[n - 1], ring[n]] as [Corner, Corner];
+    if (Math.max(from[1], to[1]) < south || Math.min(from[1], to[1]) > north) continue;
+    if (Math.max(from[0], to[0]) < west || Math.min(from[0], to[0]) > east) continue;
+    edges.push([from[0], from[1], to[0], to[1]]);
+  }
+  return edges;
 }
 
 export function boundsOfEdge([lon1, lat1, lon2, lat2]: Edge): Bounds {
@@ -31,12 +46,21 @@ export function indexOf(boxes: Bounds[]): Flatbush {
   return index;
 }
 
-/** How many pairs of the edges share some latitude. */
-export function sideBySidePairs(edges: Edge[]): number {
-  const souths = Float64Array.from(edges, (edge) => Math.min(edge[1], edge[3])).sort();
-  const norths = Float64Array.from(edges, (edge) => Math.max(edge[1], edge[3])).sort();
+/** How many pairs of these rings' edges share some latitude. */
+export function sideBySidePairs(rings: Vertex[][]): number {
+  const count = rings.reduce((sum, ring) => sum + ring.length - 1, 0);
+  const [souths, norths] = [new Float64Array(count), new Float64Array(count)];
+  let edge = 0;
+  for (const ring of rings) {
+    for (let n = 1; n < ring.length; n++, edge++) {
+      const [from, to] = [ring[n - 1], ring[n]] as [Corner, Corner];
+      souths[edge] = Math.min(from[1], to[1]);
+      norths[edge] = Math.max(from[1], to[1]);
+    }
+  }
+  norths.sort();
   let ended = 0;
-  return souths.reduce((pairs, south, begun) => {
+  return souths.sort().reduce((pairs, south, begun) => {
     while ((norths[ended] ?? Infinity) < south) ended++;
     return pairs + begun - ended;
   }, 0);

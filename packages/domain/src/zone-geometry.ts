@@ -1,7 +1,7 @@
 import type { Position as Vertex } from 'geojson';
 import { z } from 'zod';
 import type { ZoneGeometry } from './zone';
-import { edgesOf, sideBySidePairs } from './zone-edges';
+import { sideBySidePairs } from './zone-edges';
 
 export const maxZoneVertices = 100_000;
 /** Checking a shape takes a step for each such pair. A zigzag has billions. */
@@ -12,11 +12,24 @@ export function polygonsOf(geometry: ZoneGeometry): Vertex[][][] {
   return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
 }
 
-/** Whatever follows longitude and latitude, such as a height, is dropped. */
-const vertex = z
-  .tuple([z.number(), z.number()], z.unknown())
-  .refine(([lon, lat]) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90, 'shapeProjected')
-  .transform(([lon, lat]): Vertex => [lon, lat]);
+/**
+ * Whatever follows longitude and latitude, such as a height, is dropped. A schema for each corner
+ * would take longer than all the rest of saving a city's boundary.
+ */
+function readCorners(values: unknown[], context: z.RefinementCtx): Vertex[] {
+  const corners: Vertex[] = [];
+  for (const value of values) {
+    const isPair = Array.isArray(value) && Number.isFinite(value[0]) && Number.isFinite(value[1]);
+    const corner = value as [lon: number, lat: number, ...others: number[]];
+    if (!isPair || Math.abs(corner[0]) > 180 || Math.abs(corner[1]) > 90) {
+      const message = isPair ? 'shapeProjected' : 'Invalid input: expected [longitude, latitude]';
+      context.addIssue({ code: 'custom', path: [corners.length], message });
+      break;
+    }
+    corners.push(corner.length > 2 ? corner.slice(0, 2) : corner);
+  }
+  return corners;
+}
 
 function closed(ring: Vertex[]): Vertex[] {
   const [first] = ring;
@@ -25,8 +38,9 @@ function closed(ring: Vertex[]): Vertex[] {
 
 /** An open ring is closed. Either winding is fine, and so is a ring that crosses itself. */
 const ring = z
-  .array(vertex)
+  .array(z.unknown())
   .min(1, 'shapeEmpty')
+  .transform(readCorners)
   .transform(closed)
   .refine((corners) => corners.length > 3, 'shapeTooFewCorners');
 
@@ -63,7 +77,7 @@ export const zoneGeometrySchema = z
     ],
     { error: ({ input }) => (input ? 'shapeNotAnArea' : 'shapeMissing') },
   )
-  .refine(
-    (shape) => sideBySidePairs(polygonsOf(shape).flat().flatMap(edgesOf)) <= maxSideBySidePairs,
-    { error: 'shapeTooIntricate', when: ({ issues }) => issues.length === 0 },
-  ) as z.ZodType<ZoneGeometry, ZoneGeometry>;
+  .refine((shape) => sideBySidePairs(polygonsOf(shape).flat()) <= maxSideBySidePairs, {
+    error: 'shapeTooIntricate',
+    when: ({ issues }) => issues.length === 0,
+  }) as z.ZodType<ZoneGeometry, ZoneGeometry>;

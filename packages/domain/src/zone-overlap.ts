@@ -2,7 +2,7 @@ import { area } from '@turf/area';
 import { isWithin, metresPerDegree, type Bounds } from './geo';
 import type { ZoneGeometry } from './zone';
 import { changedBounds } from './zone-change';
-import { boundsOfLines, byLatitude, edgesOf, lonAt, type Edge } from './zone-edges';
+import { boundsOfLines, byLatitude, edgesNear, lonAt } from './zone-edges';
 import { polygonsOf } from './zone-geometry';
 
 /** Neighbours that share a border overlap by rounding errors. */
@@ -58,10 +58,10 @@ function whereCoverMayGrow({ other, after, before }: Shapes): Bounds | undefined
 type Edges = ReturnType<typeof edgesLevelWith>;
 
 function edgesLevelWith([, south, , north]: Bounds, shapes: Shapes) {
-  const isLevel = ([, a, , b]: Edge) => Math.max(a, b) >= south && Math.min(a, b) <= north;
+  const belt: Bounds = [-Infinity, south, Infinity, north];
   return (['other', 'after', 'before'] as const).flatMap((shape) =>
     (shapes[shape] ? polygonsOf(shapes[shape]) : []).flatMap((rings, part) =>
-      rings.flatMap((ring) => edgesOf(ring).filter(isLevel)).map((edge) => ({ shape, part, edge })),
+      rings.flatMap((ring) => edgesNear(belt, ring)).map((edge) => ({ shape, part, edge })),
     ),
   );
 }
@@ -80,10 +80,10 @@ function stripEnds(edges: Edges, box: Bounds): number[] {
 
 /** For a latitude: the degrees of longitude that are in `other` and `after`, and not in `before`. */
 function newCoverAlongParallels(edges: Edges) {
-  const edgesNear = byLatitude(edges, ({ edge }) => edge);
+  const edgesAt = byLatitude(edges, ({ edge }) => edge);
 
   return (lat: number) => {
-    const borders = edgesNear(lat).flatMap(({ shape, part, edge }) => {
+    const borders = edgesAt(lat).flatMap(({ shape, part, edge }) => {
       const lon = lonAt(edge, lat);
       return lon === undefined ? [] : { shape, part, lon };
     });

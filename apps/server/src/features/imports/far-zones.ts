@@ -3,7 +3,7 @@ import type { ImportReport } from '@fleet/domain/files';
 import { distanceM, type Bounds, type Position } from '@fleet/domain/geo';
 import { refuse } from '@fleet/domain/refusal';
 import type { Zone } from '@fleet/domain/zone';
-import { zoneBounds } from '@fleet/domain/zone-bounds';
+import { boundsAround } from '@fleet/domain/zone-bounds';
 import { sql } from 'kysely';
 import { unitInScope, type Reach } from '../../core/scope';
 import type { Database } from '../../db/connect';
@@ -16,8 +16,6 @@ type Shape = Pick<Zone, 'geometry'>;
 /** Farther than a city is wide. */
 export const farKm = 100;
 
-const boundsOfZone = (zone: Shape) => zoneBounds([zone]) as Bounds;
-
 function kmFrom([west, south, east, north]: Bounds, { lat, lon }: Position): number {
   const nearest = {
     lat: Math.min(Math.max(lat, south), north),
@@ -27,11 +25,11 @@ function kmFrom([west, south, east, north]: Bounds, { lat, lon }: Position): num
 }
 
 function middleOf(zone: Shape): Position {
-  const [west, south, east, north] = boundsOfZone(zone);
+  const [west, south, east, north] = boundsAround([zone]);
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
-export const kmBetween = (one: Shape, other: Shape) => kmFrom(boundsOfZone(one), middleOf(other));
+export const kmBetween = (one: Shape, other: Shape) => kmFrom(boundsAround([one]), middleOf(other));
 
 /** Where vehicles stand, to about 10 km. Until the first of them reports, the zones say where. */
 export async function fleetPlaces(tx: Database, reach: Reach, zones: Shape[]): Promise<Position[]> {
@@ -55,7 +53,7 @@ export async function warnOfFarZones(
 ): Promise<Pick<ImportReport, 'warnings' | 'fleetAt'>> {
   if (places.length === 0) return { warnings: [] };
   const findings = await mapInTurns(zones, (zone) => {
-    const bounds = boundsOfZone(zone);
+    const bounds = boundsAround([zone]);
     if (places.some((place) => kmFrom(bounds, place) <= farKm)) return [];
     const distances = places.map((place) => kmFrom(bounds, place));
     const km = Math.min(...distances);

@@ -1,12 +1,12 @@
 import type { ImportReport } from '@fleet/domain/files';
 import { isRefusal, refuse, type Refusal } from '@fleet/domain/refusal';
 import type { Zone } from '@fleet/domain/zone';
+import { boundsAround } from '@fleet/domain/zone-bounds';
 import type { NewZone } from '@fleet/domain/zone-input';
-import type { Database } from '../../db/connect';
-import type { Author } from '../audit/record';
-import { boundsAround, overlapCheck } from '../zones/overlap-check';
-import { listZones } from '../zones/service';
-import { addZones, changeZones } from '../zones/write-zones';
+import { overlapCheck } from '../zones/overlap-check';
+import { zonesInScope } from '../zones/service';
+import { addZones, changeZones, type ZoneWriting } from '../zones/write-zones';
+import { ZoneReader } from '../zones/zone-reader';
 import { farKm, fleetPlaces, kmBetween, warnOfFarZones } from './far-zones';
 import { mapInTurns } from '../../core/in-turns';
 import { inDestination, type Destination, type ImportJob } from './job';
@@ -27,8 +27,10 @@ export async function importZones(job: ImportJob): Promise<ImportReport | Refusa
     const rows = reading.rows.flatMap((row) => withUnit(row, destination) ?? []);
     if (rows.length < reading.rows.length) return refuse('zonesNeedUnit');
 
-    const stored = await listZones(job.reach, { db: tx });
-    const checkOverlap = await overlapCheck(job.reach, tx, boundsAround(rows));
+    const zoneReader = new ZoneReader();
+    const everyZone = await zoneReader.all(tx);
+    const stored = zonesInScope(job.reach, everyZone);
+    const checkOverlap = await overlapCheck(job.reach, tx, everyZone, boundsAround(rows));
     const plans = await mapInTurns(await pairZones(rows, stored), (zone): Plan => {
       const { before, isUnchanged } = zone;
       if (isUnchanged) return { ...zone, outcome: 'unchanged' };
@@ -42,7 +44,7 @@ export async function importZones(job: ImportJob): Promise<ImportReport | Refusa
       await fleetPlaces(tx, job.reach, stored),
     );
     // Last of all, because telemetry waits from the first write to a zone until the commit.
-    if (!job.dryRun) await carryOut(tx, job.author, plans);
+    if (!job.dryRun) await carryOut({ tx, zoneReader, author: job.author }, plans);
     const zones = plans.map(({ name, geometry }) => ({ name, geometry }));
     return { ...reportOf(reading.refused, plans), ...doubts, ...(job.dryRun && { zones }) };
   });
@@ -55,11 +57,11 @@ function withUnit(row: Numbered<ZoneRow>, { units, home }: Destination) {
   return unit && { ...row, unitId: unit.id, facts: [unit.name] };
 }
 
-async function carryOut(tx: Database, author: Author, plans: Plan[]): Promise<void> {
+async function carryOut(writing: ZoneWriting, plans: Plan[]): Promise<void> {
   const edits = plans.flatMap(({ outcome, before, geometry }) =>
     before && outcome === 'changed' ? { before, after: { ...before, geometry } } : [],
   );
   const added = plans.filter(({ outcome }) => outcome === 'added');
-  if (edits.length > 0) await changeZones(tx, author, edits);
-  if (added.length > 0) await addZones(tx, author, added);
+  if (edits.length > 0) await changeZones(writing, edits);
+  if (added.length > 0) await addZones(writing, added);
 }

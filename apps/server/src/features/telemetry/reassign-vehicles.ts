@@ -1,11 +1,12 @@
 import { hasPosition, type Bounds } from '@fleet/domain/geo';
+import { boundsAround, boundsMeet } from '@fleet/domain/zone-bounds';
 import { reachOfEdits, type ZoneEdit } from '@fleet/domain/zone-change';
 import { zoneLocator } from '@fleet/domain/zone-locator';
 import { sql } from 'kysely';
 import { columnOf } from '../../db/column-of';
 import type { Database } from '../../db/connect';
 import { announceVehicles, lockVehicles } from '../vehicles/queries';
-import { loadZones } from './zone-index';
+import { ZoneReader } from '../zones/zone-reader';
 
 const everywhere: Bounds = [-180, -90, 180, 90];
 
@@ -18,11 +19,15 @@ async function lockZones(tx: Database): Promise<void> {
 }
 
 /** Follows every write to `zones`, inside its transaction. Without the edits it reads the whole fleet. */
-export async function reassignVehicles(tx: Database, edits: ZoneEdit[] = []) {
+export async function reassignVehicles(
+  tx: Database,
+  edits: ZoneEdit[] = [],
+  zoneReader = new ZoneReader(),
+) {
   await lockZones(tx);
-  const zones = await loadZones(tx);
-  const locate = zoneLocator(zones);
-  const [west, south, east, north] = reachOfEdits(edits, zones) ?? everywhere;
+  const zones = await zoneReader.all(tx);
+  const reach = reachOfEdits(edits, zones) ?? everywhere;
+  const [west, south, east, north] = reach;
   const vehicles = await tx
     .selectFrom('vehicleStates')
     .select(['vehicleId as id', 'lat', 'lon', 'zoneId', 'unitId'])
@@ -33,7 +38,9 @@ export async function reassignVehicles(tx: Database, edits: ZoneEdit[] = []) {
       ]),
     )
     .execute();
+  if (vehicles.length === 0) return;
 
+  const locate = zoneLocator(zones.filter((zone) => boundsMeet(boundsAround([zone]), reach)));
   const moves = vehicles.flatMap((before) => {
     const zone = hasPosition(before) ? locate(before) : undefined;
     const after = {

@@ -13,60 +13,70 @@ import { authorOf } from '../audit/record';
 import { changeOrganisation } from '../units/change-organisation';
 import { holdUnits } from '../units/queries';
 import { overlapCheck } from './overlap-check';
-import { addZones, changeZones, removeZone, zoneColumns } from './write-zones';
+import { addZones, changeZones, removeZone, type ZoneWriting } from './write-zones';
+import { zoneStamp } from './zone-reader';
 
-function selectZones(actor: Reach, db: Database) {
-  return db.selectFrom('zones').select(zoneColumns).where(unitInScope(actor, 'unitId'));
+export const zonesInScope = (reach: Reach, zones: Zone[]) =>
+  zones.filter(({ unitId }) => seesUnit(reach, unitId));
+
+export async function listZones(actor: Actor, { db, zoneReader }: App): Promise<Zone[]> {
+  return zonesInScope(actor, await zoneReader.all(db));
 }
 
-export function listZones(actor: Reach, { db }: Pick<App, 'db'>): Promise<Zone[]> {
-  return selectZones(actor, db).orderBy('id').execute();
-}
-
-/** Changes whenever the person's list would. `xmin` is the transaction that last wrote a row. */
-export async function stampZones(actor: Actor, { db }: Pick<App, 'db'>): Promise<string> {
-  const { stamp } = await selectZones(actor, db)
-    .clearSelect()
-    .select(
-      sql<string>`md5(coalesce(string_agg(id || ':' || xmin, ',' order by id), ''))`.as('stamp'),
-    )
+/** Changes whenever the person's list would. */
+export async function stampZones(actor: Actor, { db }: App): Promise<string> {
+  const { stamp } = await db
+    .selectFrom('zones')
+    .select(sql<string>`md5(coalesce(string_agg(${zoneStamp}, ',' order by id), ''))`.as('stamp'))
+    .where(unitInScope(actor, 'unitId'))
     .executeTakeFirstOrThrow();
   return stamp;
 }
 
 export function createZone(actor: Actor, app: App, zone: NewZone) {
-  return changeOrganisation(app.db, async (tx) => {
-    if (findCrossing(zone.geometry)) return refuse('zoneCrossesItself');
-    const refusal = await checkZoneScope(actor, tx, zone);
-    return refusal ?? at(await addZones(tx, authorOf(actor, app), [zone]), 0);
+  return writeZones(actor, app, async (writing, zones) => {
+    const refusal = await checkZone(actor, writing.tx, zones, zone);
+    return refusal ?? at(await addZones(writing, [zone]), 0);
   });
 }
 
 export function updateZone(actor: Actor, app: App, change: ZoneChange) {
-  return changeOrganisation(app.db, async (tx) => {
-    const before = await selectZones(actor, tx).where('id', '=', change.id).executeTakeFirst();
+  return writeZones(actor, app, async (writing, zones) => {
+    const before = zonesInScope(actor, zones).find(({ id }) => id === change.id);
     if (!before) return refuse('notFound');
     const after = { ...before, ...change };
-    if (findCrossing(after.geometry, before.geometry)) return refuse('zoneCrossesItself');
-    const refusal = await checkZoneScope(actor, tx, after, before);
+    const refusal = await checkZone(actor, writing.tx, zones, after, before);
     if (refusal) return refusal;
 
-    await changeZones(tx, authorOf(actor, app), [{ before, after }]);
+    await changeZones(writing, [{ before, after }]);
     return after;
   });
 }
 
 export function deleteZone(actor: Actor, app: App, { id }: { id: string }) {
-  return changeOrganisation(app.db, async (tx) => {
-    const zone = await selectZones(actor, tx).where('id', '=', id).executeTakeFirst();
-    return zone ? removeZone(tx, authorOf(actor, app), zone) : refuse('notFound');
+  return writeZones(actor, app, async (writing, zones) => {
+    const zone = zonesInScope(actor, zones).find((each) => each.id === id);
+    return zone ? removeZone(writing, zone) : refuse('notFound');
   });
 }
 
-async function checkZoneScope(actor: Actor, tx: Database, after: NewZone, before?: Zone) {
+/** The work gets every zone, and nobody else can change one until it ends. */
+function writeZones<Result>(
+  actor: Actor,
+  app: App,
+  work: (writing: ZoneWriting, zones: Zone[]) => Promise<Result>,
+) {
+  const { db, zoneReader } = app;
+  return changeOrganisation(db, async (tx) =>
+    work({ tx, zoneReader, author: authorOf(actor, app) }, await zoneReader.all(tx)),
+  );
+}
+
+async function checkZone(actor: Actor, tx: Database, zones: Zone[], after: NewZone, before?: Zone) {
+  if (findCrossing(after.geometry, before?.geometry)) return refuse('zoneCrossesItself');
   const units = await holdUnits(tx, [after.unitId]);
   if (!units.has(after.unitId) || !seesUnit(actor, after.unitId)) return refuse('notFound');
   if (after.geometry === before?.geometry) return undefined;
-  const check = await overlapCheck(actor, tx, changedBounds(after.geometry, before?.geometry));
-  return check(after, before);
+  const changed = changedBounds(after.geometry, before?.geometry);
+  return (await overlapCheck(actor, tx, zones, changed))(after, before);
 }

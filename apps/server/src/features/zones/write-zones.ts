@@ -1,6 +1,7 @@
 /** These check no scope and take any valid shape, so that an import can use them. */
+import { at } from '@fleet/domain/at';
 import type { Zone } from '@fleet/domain/zone';
-import { sidesOf, type ZoneEdit } from '@fleet/domain/zone-change';
+import { isSameShape, sidesOf, type ZoneEdit } from '@fleet/domain/zone-change';
 import type { NewZone } from '@fleet/domain/zone-input';
 import { sql } from 'kysely';
 import { announce } from '../../core/changes';
@@ -8,47 +9,58 @@ import type { Database } from '../../db/connect';
 import { audit, auditEvent, type Author } from '../audit/record';
 import { reassignVehicles } from '../telemetry/reassign-vehicles';
 import { holdUnits } from '../units/queries';
+import { zoneStamp, type ZoneReader } from './zone-reader';
 
-export const zoneColumns = ['id', 'name', 'unitId', 'geometry', 'createdBy'] as const;
+export interface ZoneWriting {
+  tx: Database;
+  author: Author;
+  zoneReader: ZoneReader;
+}
 
-export async function addZones(tx: Database, author: Author, zones: NewZone[]): Promise<Zone[]> {
-  const added = await tx
-    .insertInto('zones')
-    .columns(['name', 'unitId', 'geometry', 'createdBy'])
-    .expression(
-      sql`select *, ${author.staffId}::bigint from json_to_recordset(${JSON.stringify(zones)})
-        as zone (name text, "unitId" bigint, geometry json)`,
+export async function addZones(writing: ZoneWriting, zones: NewZone[]): Promise<Zone[]> {
+  const createdBy = writing.author.staffId;
+  const { rows } = await sql<{ id: string; stamp: string }>`
+    with added as (
+      insert into zones (name, unit_id, geometry, created_by)
+      select *, ${createdBy}::bigint from json_to_recordset(${JSON.stringify(zones)})
+        as zone (name text, "unitId" bigint, geometry json)
+      returning id, ${zoneStamp} as stamp
     )
-    .returning(zoneColumns)
-    .execute();
+    select * from added order by id`.execute(writing.tx);
+  const added = rows.map(({ id, stamp }, n): Zone => {
+    const { name, unitId, geometry } = at(zones, n);
+    writing.zoneReader.keep(stamp, geometry);
+    return { id, name, unitId, geometry, createdBy };
+  });
   const edits = added.map((after) => ({ after }));
-  await followUp(tx, author, edits);
+  await followUp(writing, edits);
   return added;
 }
 
 export async function changeZones(
-  tx: Database,
-  author: Author,
+  writing: ZoneWriting,
   edits: { before: Zone; after: Zone }[],
 ): Promise<void> {
-  await sql`
+  const zones = edits.map(({ after }, n) => ({ ...after, n }));
+  const { rows } = await sql<{ n: number; stamp: string }>`
     update zones set name = zone.name, unit_id = zone."unitId", geometry = zone.geometry
-    from json_to_recordset(${JSON.stringify(edits.map(({ after }) => after))})
-      as zone (id bigint, name text, "unitId" bigint, geometry json)
+    from json_to_recordset(${JSON.stringify(zones)})
+      as zone (n integer, id bigint, name text, "unitId" bigint, geometry json)
     where zones.id = zone.id
-  `.execute(tx);
-  await followUp(tx, author, edits);
+    returning n, ${zoneStamp} as stamp`.execute(writing.tx);
+  for (const { n, stamp } of rows) writing.zoneReader.keep(stamp, at(zones, n).geometry);
+  await followUp(writing, edits);
 }
 
-export async function removeZone(tx: Database, author: Author, before: Zone): Promise<void> {
-  await tx.deleteFrom('zones').where('id', '=', before.id).execute();
-  await followUp(tx, author, [{ before }]);
+export async function removeZone(writing: ZoneWriting, before: Zone): Promise<void> {
+  await writing.tx.deleteFrom('zones').where('id', '=', before.id).execute();
+  await followUp(writing, [{ before }]);
 }
 
-async function followUp(tx: Database, author: Author, edits: ZoneEdit[]): Promise<void> {
+async function followUp({ tx, author, zoneReader }: ZoneWriting, edits: ZoneEdit[]) {
   if (!edits.length) return;
   const unitIds = edits.flatMap(sidesOf).map(({ unitId }) => unitId);
-  await reassignVehicles(tx, edits);
+  await reassignVehicles(tx, edits, zoneReader);
   await announce(tx, { topic: 'zones', unitIds });
 
   const unitNames = await holdUnits(tx, unitIds);
@@ -57,7 +69,7 @@ async function followUp(tx: Database, author: Author, edits: ZoneEdit[]): Promis
     const { before, after } = edit;
     const { name } = edit.after ?? edit.before;
     const event = auditEvent('zone', name, { before: facts(before), after: facts(after) });
-    if (before && after && JSON.stringify(before.geometry) !== JSON.stringify(after.geometry)) {
+    if (before && after && !isSameShape(before.geometry, after.geometry)) {
       event.changes.push({ field: 'shape', from: null, to: null });
     }
     return event;
