@@ -92,6 +92,24 @@ test('a stuck report holds the queue until its author sets it aside', async ({ s
   expect(phone.photoFiles.files.size).toBe(0);
 });
 
+test('a try that hangs until the link is back is not followed by a long wait', async ({
+  server,
+}) => {
+  const { phone, vehicle, statusOnServer } = await atTheKerb(server);
+  const { queue, connection } = phone.client;
+  let [tries, timeOut] = [0, undefined];
+  phone.fetch = () => new Promise((_, reject) => (++tries < 10 ? reject() : (timeOut = reject)));
+  phone.setStatus(vehicle, 'to_collect');
+  await expect.poll(() => timeOut ?? queue.sendNow(), { interval: 10 }).toBeDefined();
+
+  phone.networkChanged(false);
+  phone.networkChanged(true);
+  await expect.poll(() => connection.state.getState().status).toBe('online');
+  phone.regainHttp();
+  timeOut(new Error('Timed out'));
+  await expect.poll(() => statusOnServer(vehicle)).toBe('to_collect');
+});
+
 test('at expiry the cache is wiped, and the work waits for its author', async ({ server }) => {
   const { phone, omar, pia, vehicle } = await atTheKerb(server);
   const changes = () => server.app.db.selectFrom('statusChanges').selectAll().execute();

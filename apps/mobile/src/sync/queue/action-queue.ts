@@ -24,6 +24,8 @@ export class ActionQueue {
   private readonly store: QueueStore;
   private isOpen = false;
   private isSending = false;
+  /** Since the try in flight began, as when the link has come back while it hung. */
+  private wasHurried = false;
   private retry?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly context: ActionContext) {
@@ -73,6 +75,7 @@ export class ActionQueue {
   sendNow(): void {
     clearTimeout(this.retry);
     this.retry = undefined;
+    this.wasHurried = true;
     void this.drain();
   }
 
@@ -106,12 +109,13 @@ export class ActionQueue {
     this.isSending = true;
     try {
       while (this.isOpen && this.state.getState().unsent.length) {
+        this.wasHurried = false;
         await this.context.ports.queueStorage.exclusively(() => this.sendOldest());
         this.changed();
       }
     } catch {
       this.changed();
-      const failures = this.state.getState().unsent[0]?.attempts ?? 0;
+      const failures = this.wasHurried ? 0 : (this.state.getState().unsent[0]?.attempts ?? 0);
       if (this.isOpen)
         this.retry = setTimeout(() => this.sendNow(), backoffMs(failures, retryLimitMs));
     } finally {
