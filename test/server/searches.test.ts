@@ -1,4 +1,4 @@
-import { watchSoughtVehicles } from '@fleet/server/features/searches/close-searches';
+import { watchSoughtVehicles } from '@fleet/server/features/searches/sweep';
 import { expect } from 'vitest';
 import { crewOf } from '../support/crew';
 import { iotPlatform } from '../support/iot-platform';
@@ -70,6 +70,18 @@ test('a vehicle is found by saying so, by finishing a task on it or by collectin
   await lead.api.vehicles.setStatus.mutate({ ...action(), vehicleId: v3.id, status: 'collected' });
   await search(omar, v3);
   expect(await sought(lead)).toEqual([]);
+});
+
+test('searches that arrive after a task was done on the vehicle do not count', async ({
+  server,
+}) => {
+  const { lead, omar, pia, v1, newTask } = await crewOf(server);
+  await pia.api.tasks.update.mutate({ ...action(), id: (await newTask(v1)).id, status: 'done' });
+  for (const ageMs of [120_000, 60_000]) await search(omar, v1, { ageMs });
+  expect(await sought(lead)).toEqual([]);
+
+  await search(omar, v1);
+  expect(await sought(lead)).toMatchObject([{ missing: false }]);
 });
 
 test('searches stay within their scope', async ({ server }) => {

@@ -10,7 +10,7 @@ import { deliverStatusEvents } from './features/rider-platform/delivery-sweep';
 import { reviewRecording } from './features/rider-platform/recording';
 import { forgetRoutes } from './features/routes/forget-routes-job';
 import { applyWorkRules } from './features/rules/rules-job';
-import { watchSoughtVehicles } from './features/searches/close-searches';
+import { watchSoughtVehicles } from './features/searches/sweep';
 import { verifySwaps } from './features/swaps/verify';
 import { moveTasksWithVehicles } from './features/tasks/follow-vehicles-job';
 import { cleanUpTelemetry } from './features/telemetry/cleanup-job';

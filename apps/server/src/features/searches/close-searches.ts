@@ -6,16 +6,12 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { App } from '../../app';
 import { announce } from '../../core/changes';
 import { unitIdsReachedByStaff } from '../../core/scope';
-import type { Sweep } from '../../core/sweeps';
 import { anyOf } from '../../db/any-of';
 import type { Database } from '../../db/connect';
-import { notifyingTransaction, type Notify } from '../notifications/notifying';
-import { lockVehicles } from '../vehicles/queries';
-
-const sweepEveryMs = 1000;
+import type { Notify } from '../notifications/notifying';
 
 /** A condition on `failedSearches`. Over a few streets, the earth is flat enough. */
-const isReportedElsewhere = sql<boolean>`(
+export const isReportedElsewhere = sql<boolean>`(
   select state.lat is not null and (shown_lat is null or ${sql.lit(newPlaceFromM / metresPerDegree)} < sqrt(
     (state.lat - shown_lat) ^ 2 + ((state.lon - shown_lon) * cosd(shown_lat)) ^ 2
   ))
@@ -77,25 +73,3 @@ async function leadsOf(tx: Database, unitIds: (string | null)[]) {
     .execute();
   return leads.length > 0 ? leads : staff.where('role', '=', 'admin').execute();
 }
-
-/** It watches from beside telemetry, which therefore pays nothing for missing vehicles. */
-export const watchSoughtVehicles: Sweep = {
-  name: 'watch-sought-vehicles',
-  async run(app) {
-    const moved = await app.db
-      .selectFrom('failedSearches')
-      .select('vehicleId')
-      .distinct()
-      .where('closedAt', 'is', null)
-      .where(isReportedElsewhere)
-      .execute();
-    for (const { vehicleId } of moved) {
-      await notifyingTransaction(app, async (tx, notify) => {
-        const vehicle = await lockVehicles(tx, [vehicleId]).executeTakeFirst();
-        if (vehicle) await followSignal(app, tx, vehicle, notify);
-        else await closeOutdated(tx, vehicleId, app.clock.now());
-      });
-    }
-    return sweepEveryMs;
-  },
-};

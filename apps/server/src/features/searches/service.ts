@@ -7,6 +7,7 @@ import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { announce } from '../../core/changes';
 import { vehicleInScope } from '../../core/scope';
+import type { Database } from '../../db/connect';
 import { streetAddressAt } from '../geocoder/service';
 import { performNotifying } from '../notifications/notifying';
 import { lockActedOn, selectVehicles } from '../vehicles/queries';
@@ -32,8 +33,8 @@ export async function logSearch(actor: Actor, app: App, search: Search & ActionE
     await followSignal(app, tx, vehicle, notify);
     const { unitId } = vehicle;
     const { lat: shownLat, lon: shownLon } = shownAt ?? vehicle;
-    // No wonder that it was gone, if a colleague has it.
-    const closedAt = vehicle.status === 'collected' ? now : null;
+    const hasTurnedUp = vehicle.status === 'collected' || (await isServedSince(tx, vehicleId, at));
+    const closedAt = hasTurnedUp ? now : null;
     const where = { unitId, ...position, address, shownLat, shownLon };
     await tx
       .insertInto('failedSearches')
@@ -43,6 +44,16 @@ export async function logSearch(actor: Actor, app: App, search: Search & ActionE
     await announce(tx, { topic: 'searches', unitIds: [unitId], staffIds: [actor.id] });
     return null;
   });
+}
+
+async function isServedSince(tx: Database, vehicleId: string, at: Date): Promise<boolean> {
+  const task = await tx
+    .selectFrom('tasks')
+    .select('id')
+    .where((eb) => eb.and({ vehicleId, status: 'done' }))
+    .where('closedAt', '>', at.toISOString())
+    .executeTakeFirst();
+  return task !== undefined;
 }
 
 /** The vehicles in scope that somebody has failed to find, the latest search first. */
