@@ -1,5 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { commandReceiver } from '../support/iot-platform';
+import { riderPlatform } from '../support/rider-platform';
+import { action } from '../support/server-test';
 import { tcpProxy } from '../support/tcp-proxy';
 import { newCluster, statusOf } from './cluster';
 import { startLoad } from './load';
@@ -61,4 +63,34 @@ test('commands that wait for the IoT platform outlive their server', async () =>
   await load.expectNothingLost();
   await expect.poll(outcomes).toEqual(['confirmed', 'no response']);
   expect(receiver.received).toHaveLength(2);
+});
+
+test('a status event outlives the server that was sending it, and keeps its place', async () => {
+  const riders = await riderPlatform();
+  onTestFinished(riders.close);
+  const cluster = await newCluster(riders.env);
+  const servers = await Promise.all(
+    [0, 1].map((n) => cluster.start({ RIDER_WEBHOOK_URL: `${riders.env.RIDER_WEBHOOK_URL}/${n}` })),
+  );
+  const { unit, zone } = await cluster.seed.district();
+  const { id: vehicleId } = await cluster.seed.vehicle(zone);
+  const operator = await cluster.signedIn('operator', [unit]);
+  const setStatus = (server, status) =>
+    server.apiFor(operator).vehicles.setStatus.mutate({ ...action(), vehicleId, status });
+
+  riders.isSilent = true;
+  await setStatus(servers[0], 'to_collect');
+  await expect.poll(() => riders.unanswered).toHaveLength(1);
+  const [{ path, webhookId }] = riders.unanswered;
+  const [sender, survivor] = path.endsWith('/0') ? servers : servers.toReversed();
+  await sender.kill('SIGKILL');
+  riders.isSilent = false;
+  await setStatus(survivor, 'available');
+
+  await expect
+    .poll(() => riders.received)
+    .toMatchObject([
+      { sequence: 1, rentable: false, webhookId },
+      { sequence: 2, rentable: true },
+    ]);
 });

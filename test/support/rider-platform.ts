@@ -10,6 +10,7 @@ export async function riderPlatform() {
   const http = createServer(async (request, response) => {
     const body = new Webhook(secret).verify(await text(request), request.headers);
     const event = { ...body, webhookId: request.headers['webhook-id'] };
+    if (platform.isSilent) return platform.unanswered.push({ ...event, path: request.url });
     const isTaken = !platform.isDown && !platform.unknownCodes.has(event.qrCode);
     (isTaken ? platform.received : platform.turnedAway).push(event);
     response.writeHead(isTaken ? 204 : platform.isDown ? 503 : 404).end();
@@ -22,11 +23,14 @@ export async function riderPlatform() {
       RIDER_WEBHOOK_SECRET: secret,
     },
     isDown: false,
+    /** It reads each request, and never answers. */
+    isSilent: false,
     /** Vehicles whose events it answers with 404. */
     unknownCodes: new Set(),
     /** What it has accepted, in order. The Standard Webhooks library has verified each. */
     received: [],
     turnedAway: [],
+    unanswered: [],
     close: () => http.close().closeAllConnections(),
   };
   return platform;
