@@ -1,6 +1,13 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run, type Runner, type WorkerEvents } from 'graphile-worker';
+import {
+  Logger,
+  makeWorkerUtils,
+  parseCronItems,
+  run,
+  type Runner,
+  type WorkerEvents,
+} from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { App } from '../app';
 import { openPool } from '../db/connect';
@@ -23,7 +30,7 @@ export async function startJobs(app: App, jobs: Job[]) {
   let worker: Runner | undefined;
 
   async function start() {
-    worker = await startWorker(app, jobs, pool);
+    worker = await startWorker(app, [...jobs, forgetFailedTurns(pool)], pool);
     worker.events.once('stop', () => (worker = undefined));
   }
 
@@ -48,6 +55,28 @@ export async function startJobs(app: App, jobs: Job[]) {
   };
 }
 
+/** The worker keeps every turn that has used up its tries, though the log has told of it. */
+function forgetFailedTurns(pgPool: Pool): Job {
+  return {
+    name: 'forget-failed-turns',
+    schedule: '55 3 * * *',
+    async run(app) {
+      const utils = await makeWorkerUtils({ pgPool, logger: workerLogger(app) });
+      try {
+        await utils.cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS'] });
+      } finally {
+        await utils.release();
+      }
+    },
+  };
+}
+
+function workerLogger({ log }: App) {
+  return new Logger(() => (level: string, message) => {
+    log[level === 'error' ? 'error' : 'debug'](message);
+  });
+}
+
 function startWorker(app: App, jobs: Job[], pgPool: Pool) {
   const events: WorkerEvents = new EventEmitter();
   // The worker hears of that connection's end by itself.
@@ -59,9 +88,7 @@ function startWorker(app: App, jobs: Job[], pgPool: Pool) {
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     concurrency: 2,
     noHandleSignals: true,
-    logger: new Logger(() => (level: string, message) => {
-      app.log[level === 'error' ? 'error' : 'debug'](message);
-    }),
+    logger: workerLogger(app),
     taskList: Object.fromEntries(
       jobs.map((job) => [job.name, () => job.run(app).then(() => undefined)]),
     ),
