@@ -6,6 +6,7 @@ import { crewOf } from '../support/crew';
 import { iotPlatform } from '../support/iot-platform';
 import { fileReport } from '../support/photos';
 import { riderPlatform } from '../support/rider-platform';
+import { offset } from '../support/seeder';
 import { action, test as base } from '../support/server-test';
 
 const test = base.extend({
@@ -23,6 +24,8 @@ const toldOf = ({ received }, { id }) =>
     .map(({ sequence, status, rentable }) => [sequence, status, rentable]);
 const setStatus = ({ api }, { id }, status, ageMs = 0) =>
   api.vehicles.setStatus.mutate({ ...action(ageMs), vehicleId: id, status });
+const search = ({ api }, { id }, fields = {}) =>
+  api.searches.log.mutate({ ...action(), vehicleId: id, found: false, ...fields });
 const storedEvents = ({ app }) => app.db.selectFrom('statusEvents').selectAll().execute();
 
 test('every path that changes a status tells the platform, and nothing else does', async ({
@@ -58,6 +61,55 @@ test('every path that changes a status tells the platform, and nothing else does
   await expect.poll(() => toldOf(riders, v2)).toEqual([[1, 'available', false]]);
   expect(riders.received[0]).toMatchObject({ qrCode: 'V1', deviceId: v1.iotDeviceId });
   await expect.poll(() => storedEvents(server)).toHaveLength(2);
+});
+
+test('a missing vehicle is not rentable until it turns up', async ({ start, riders }) => {
+  const server = await start({ env: riders.env });
+  const { omar, pia, v1 } = await crewOf(server);
+  const platform = iotPlatform(server);
+  await search(omar, v1);
+  await search(pia, v1, { shownAt: offset({ east: 900 }) });
+  expect(await storedEvents(server)).toEqual([]);
+
+  for (const each of [pia, omar]) await search(each, v1);
+  await platform.report(v1, { battery: 9 });
+  await expect
+    .poll(() => omar.api.vehicles.riderPlatform.query(v1))
+    .toMatchObject({ confirmed: { status: 'low_battery', missing: true } });
+  await platform.report(v1, { battery: 9, ...offset({ north: 300 }) });
+  await expect
+    .poll(() => toldOf(riders, v1))
+    .toEqual([
+      [1, 'available', false],
+      [2, 'low_battery', false],
+      [3, 'low_battery', true],
+    ]);
+});
+
+test('a new platform is told what is missing', async ({ server, start, riders }) => {
+  const { omar, pia, v1 } = await crewOf(server);
+  for (const each of [omar, pia]) await search(each, v1);
+
+  await start({ env: { ...server.env, ...riders.env } });
+  await expect
+    .poll(() => riders.received)
+    .toMatchObject([{ qrCode: 'V1', missing: true, rentable: false }]);
+});
+
+test('a change that waited behind a retirement leaves the vehicle retired', async ({
+  start,
+  riders,
+}) => {
+  const server = await start({ env: riders.env });
+  const { id } = await server.seed.vehicle(undefined, { status: 'in_use' });
+  await (await server.signedIn('admin')).api.vehicles.retire.mutate({ id });
+  const rideEnd = { vehicleId: id, from: 'in_use', to: 'available', cause: 'telemetry' };
+  await server.app.db
+    .insertInto('statusChanges')
+    .values({ ...rideEnd, at: new Date() })
+    .execute();
+
+  await expect.poll(() => riders.received[1]).toMatchObject({ retired: true, rentable: false });
 });
 
 test('changes that telemetry commits together each go out', async ({ start, riders }) => {

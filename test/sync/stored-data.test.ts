@@ -33,9 +33,10 @@ async function query(databaseUrl, text) {
 }
 
 /** The admin signs in with a stored passkey's answer to a stored challenge. */
-async function openStored(start) {
+async function openStored(start, furtherRows = '') {
   const DATABASE_URL = await newDatabase({ migrated: false });
   await query(DATABASE_URL, await readFile(join(fixture, 'database.sql'), 'utf8'));
+  await query(DATABASE_URL, furtherRows);
   const env = { DATABASE_URL, SESSION_SECRET: 'the-secret-of-the-stored-data-fixture' };
   const server = await start({ env });
   await cp(join(fixture, 'photos'), join(server.env.DATA_DIR, 'photos'), { recursive: true });
@@ -70,6 +71,16 @@ test('a stored database migrates to the very schema of a new one', async ({ star
   expect(await query(server.env.DATABASE_URL, schema)).toEqual(
     await query(await newDatabase(), schema),
   );
+});
+
+test('the rider platform is told of a vehicle that was stored as missing', async ({ start }) => {
+  const { server } = await openStored(
+    start,
+    `insert into failed_searches (vehicle_id, staff_id, at, shown_lat, shown_lon)
+     select vehicle_id, staff_id, at, shown_lat, shown_lon from failed_searches`,
+  );
+  const waiting = 'select vehicle_id from status_events where missing and delivered_at is null';
+  expect(await query(server.env.DATABASE_URL, waiting)).toEqual([{ vehicle_id: '5' }]);
 });
 
 test('a stored database and its photos read back through the API', async ({ start }) => {

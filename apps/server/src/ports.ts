@@ -77,6 +77,8 @@ export interface StatusEvent {
   sequence: number;
   status: VehicleStatus;
   retired: boolean;
+  /** Staff have twice failed to find it where it says that it is. */
+  missing: boolean;
   rentable: boolean;
   at: string;
 }

@@ -1,4 +1,4 @@
-/** Looking for a vehicle on the street. "Missing" stands beside its status, and changes none. */
+/** Looking for a vehicle on the street. "Missing" stands beside its status, and keeps riders off. */
 import { z } from 'zod';
 import { id } from './fields';
 import { positionSchema, type MaybePosition } from './geo';

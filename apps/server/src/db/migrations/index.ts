@@ -13,6 +13,7 @@ import { shift } from './12-shift';
 import { commandTries } from './13-command-tries';
 import { taskPlaces } from './14-task-places';
 import { largeFleets } from './16-large-fleets';
+import { missingAndReceipts } from './17-missing-and-receipts';
 
 /** Run in order of name. A released migration is never edited: add a new one. */
 export const migrations = {
@@ -31,4 +32,5 @@ export const migrations = {
   '13-command-tries': commandTries,
   '14-task-places': taskPlaces,
   '16-large-fleets': largeFleets,
+  '17-missing-and-receipts': missingAndReceipts,
 };

@@ -42,6 +42,7 @@ export interface FieldWorkTables {
     id: string;
     status: VehicleStatus;
     retired: boolean;
+    missing: boolean;
     at: Instant;
     /** No server sends it before this: it is on its way, or resting after a failure. */
     dueAt: Instant;

@@ -29,12 +29,12 @@ export async function claimEvents(db: Database, now: Date, limit: number): Promi
     from due join vehicles on vehicles.id = due.vehicle_id
     where (event.vehicle_id, event.sequence) = (due.vehicle_id, due.sequence)
     returning event.id, event.vehicle_id, qr_code, iot_device_id as device_id,
-      event.sequence, status, retired, at`.execute(db);
+      event.sequence, status, retired, missing, at`.execute(db);
 
   return rows.map((row) => ({
     type: 'vehicle.status',
     ...row,
-    rentable: isRentable(row.status) && !row.retired,
+    rentable: isRentable(row.status) && !row.retired && !row.missing,
   }));
 }
 

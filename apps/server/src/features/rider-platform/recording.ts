@@ -30,11 +30,12 @@ export async function startRecording({ db, clock, riderPlatform }: App): Promise
       from vehicle_states as state
       join vehicles on vehicles.id = state.vehicle_id
       left join lateral (
-        select status, retired from status_events
+        select status, retired, missing from status_events
         where vehicle_id = state.vehicle_id order by sequence desc limit 1
       ) as told on true
       where case
         when retired_at is null then state.status <> coalesce(told.status, 'available')
+          or (vehicle_id in (select vehicle_id from missing_vehicles)) <> (told.missing is true)
         else not told.retired
       end`.execute(tx);
   });

@@ -12,13 +12,13 @@ export async function getDelivery(actor: Actor, app: App, { id }: { id: string }
   const events = app.db.selectFrom('statusEvents').where('vehicleId', '=', id);
   const retried = events.select('id').where('deliveredAt', 'is', null).where('tries', '>', 1);
   const latest = await events
-    .select(['status', 'sequence', 'deliveredAt'])
+    .select(['status', 'missing', 'sequence', 'deliveredAt'])
     .select((eb) => eb.exists(retried).$castTo<boolean>().as('failing'))
     .orderBy('sequence', 'desc')
     .limit(1)
     .executeTakeFirst();
   if (!latest?.deliveredAt) return { confirmed: null, failing: latest?.failing ?? false };
 
-  const { status, sequence, deliveredAt: at } = latest;
-  return { confirmed: { status, sequence, at }, failing: false };
+  const { status, missing, sequence, deliveredAt: at } = latest;
+  return { confirmed: { status, missing, sequence, at }, failing: false };
 }
