@@ -1,4 +1,5 @@
 import type { Job } from './core/jobs';
+import { shortenOldReceipts } from './core/receipts-job';
 import { forgetScopeExits } from './core/scope-exits';
 import type { Sweep } from './core/sweeps';
 import { forgetExpiredSignIns } from './features/auth/expiry-job';
@@ -22,6 +23,7 @@ export const jobs: Job[] = [
   removeOrphanPhotos,
   forgetRoutes,
   forgetScopeExits,
+  shortenOldReceipts,
   reviewRecording,
   applyWorkRules,
   moveTasksWithVehicles,

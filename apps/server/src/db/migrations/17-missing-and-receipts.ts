@@ -41,4 +41,10 @@ const missingVehicles = sql`
   select record_missing(vehicle_id) from missing_vehicles;
 `;
 
-export const missingAndReceipts = missingVehicles;
+const receipts = sql`
+  alter table action_receipts add is_brief boolean not null default false;
+  create index on action_receipts (at) where not is_brief;
+`;
+
+/** Receipts come first, as they do in an action's transaction. */
+export const missingAndReceipts = sql`${receipts} ${missingVehicles}`;
