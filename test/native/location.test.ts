@@ -61,6 +61,13 @@ describe('the duty tracker', () => {
     });
   });
 
+  test('does not start when the duty has ended during the prompt', async () => {
+    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
+    const tracker = dutyTracker();
+    await Promise.all([tracker.start({ title: 'On duty', body: 'Sharing' }), tracker.stop()]);
+    expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
   test('delivers the newest position, and not every second', async () => {
     const deliver = jest.fn();
     dutyTracker().deliverTo(deliver);

@@ -8,6 +8,7 @@ const taskName = 'share-duty-position';
 
 export function dutyTracker(): DutyTracker {
   let deliveredAt = 0;
+  let stops = 0;
 
   return {
     worksInBackground: true,
@@ -27,11 +28,14 @@ export function dutyTracker(): DutyTracker {
     },
 
     async start(notification) {
+      const stopsBefore = stops;
       // iOS brings a closed app back only with "Always"; without it, sharing lasts until the app is
       // closed. Android's foreground service outlives the app with no further permission.
       if (Platform.OS === 'ios') await Location.requestBackgroundPermissionsAsync();
       // Sharing works without this, but Android would hide the notification that tells of it.
       else await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+      // The person may have gone off duty while the system was asking.
+      if (stops > stopsBefore) return;
       deliveredAt = 0;
       await Location.startLocationUpdatesAsync(taskName, {
         accuracy: Location.Accuracy.High,
@@ -50,6 +54,7 @@ export function dutyTracker(): DutyTracker {
     },
 
     async stop() {
+      stops++;
       if (await TaskManager.isTaskRegisteredAsync(taskName)) {
         await Location.stopLocationUpdatesAsync(taskName);
       }
