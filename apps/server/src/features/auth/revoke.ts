@@ -4,11 +4,11 @@ import { announce } from '../../core/changes';
 import type { Database } from '../../db/connect';
 import { transaction } from '../../db/transaction';
 
-/** Has every server check this person's open sockets. A duty ends with its session, so say that too. */
+/** Follows a change to a person's account, sessions or duty. Every server checks their sockets. */
 export async function announceAccess(tx: Database, who: { id: string; unitIds: Iterable<string> }) {
-  const unitIds = [null, ...who.unitIds];
-  await announce(tx, { topic: 'staff', staffIds: [who.id], unitIds });
-  await announce(tx, { topic: 'duty', unitIds });
+  const concerned = { staffIds: [who.id], unitIds: [null, ...who.unitIds] };
+  await announce(tx, { topic: 'staff', ...concerned });
+  await announce(tx, { topic: 'duty', ...concerned });
 }
 
 /** Deletes all that a person has of these, in the order given. */

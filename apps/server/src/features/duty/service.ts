@@ -3,9 +3,8 @@ import type { Position } from '@fleet/domain/geo';
 import { refuse } from '@fleet/domain/refusal';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
-import { announce } from '../../core/changes';
-import type { Database } from '../../db/connect';
 import { transaction } from '../../db/transaction';
+import { announceAccess } from '../auth/revoke';
 import { selectLiveDuties, selectStaff } from '../staff/queries';
 
 export async function getMyDuty(actor: Actor, app: App) {
@@ -28,7 +27,7 @@ export function setDuty(actor: Actor, { db }: App, { onDuty }: { onDuty: boolean
         .onConflict((conflict) => conflict.column('staffId').doUpdateSet({ sessionId }))
         .execute();
     }
-    await announceDuty(tx, staffId);
+    await announceAccess(tx, actor);
     return { onDuty, onThisDevice: onDuty };
   });
 }
@@ -52,16 +51,4 @@ export function listTeam(actor: Actor, app: App): Promise<TeamMember[]> {
     .where('id', '<>', actor.id)
     .orderBy('id')
     .execute();
-}
-
-/** `staff` is announced as well, because a Staff record says whether its person is on duty. */
-async function announceDuty(tx: Database, staffId: string): Promise<void> {
-  const memberships = await tx
-    .selectFrom('staffUnits')
-    .select('unitId')
-    .where('staffId', '=', staffId)
-    .execute();
-  const unitIds = [null, ...memberships.map(({ unitId }) => unitId)];
-  await announce(tx, { topic: 'duty', staffIds: [staffId], unitIds });
-  await announce(tx, { topic: 'staff', staffIds: [staffId], unitIds });
 }
