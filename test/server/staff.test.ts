@@ -1,3 +1,5 @@
+import { releaseWorkOf } from '@fleet/server/features/batches/release';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { crewOf } from '../support/crew';
 import { refusal, test } from '../support/server-test';
@@ -112,4 +114,22 @@ test('a change of units has that person read everything again', async ({ server 
   await expect
     .poll(() => seen.messages.slice(1).flat())
     .toEqual(expect.arrayContaining(['zones', 'units', 'tasks', 'staff']));
+});
+
+test('no work goes to someone whose deactivation is under way', async ({ server }) => {
+  const { db } = server.app;
+  const { lead, omar, v1, v2, newTask } = await crewOf(server);
+  await omar.api.duty.set.mutate({ onDuty: true });
+  const routes = [{ staffId: omar.id, tasks: [await newTask(v2)] }];
+  const waiting = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const attempts = await db.transaction().execute(async (tx) => {
+    await tx.updateTable('staff').set({ active: false }).where('id', '=', omar.id).execute();
+    await releaseWorkOf(tx, [omar.id]);
+    const calls = [newTask(v1, { assigneeId: omar.id }), lead.api.shift.publish.mutate({ routes })];
+    await expect.poll(async () => (await waiting.execute(db)).rows).toHaveLength(2);
+    return calls.map((call) => call.catch(({ data }) => data.refusal.code));
+  });
+  expect(await Promise.all(attempts)).toEqual(['assigneeUnavailable', 'assigneeUnavailable']);
 });

@@ -13,6 +13,7 @@ export async function musterCrews<Crew extends { staffId: string }>(
   const people = await selectStaff(actor, app)
     .where('staff.id', '=', anyOf(asked.map(({ staffId }) => staffId)))
     .where('staff.active', '=', true)
+    .forShare('staff')
     .execute();
 
   const crews = [];

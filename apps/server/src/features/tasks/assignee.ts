@@ -12,6 +12,8 @@ export async function checkAssignee(actor: Actor, tx: Database, assigneeId?: str
     .where('id', '=', assigneeId)
     .where('active', '=', true)
     .where(staffInScope(actor, 'staff.id'))
+    // A deactivation either comes first, or finds this work to hand back.
+    .forShare()
     .executeTakeFirst();
   return assignee ? undefined : refuse('assigneeUnavailable');
 }
