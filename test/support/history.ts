@@ -12,5 +12,5 @@ export async function seedHistory(server, vehicle, { startMs, everyMs, count }, 
     ...fieldsAt(at / (count - 1)),
   }));
   await ensurePartitions(server.app.db, startMs, points.at(-1).ts);
-  await insertPoints(server.app.db, points);
+  await insertPoints(points).execute(server.app.db);
 }

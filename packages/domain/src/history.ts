@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { id } from './fields';
 import { distanceM, metresPerDegree, type Position } from './geo';
 
+export const telemetryKeptDays = 7;
+
 /** Of any year, because a span is cut to the days that are kept. */
 const spanEnd = z.iso.datetime({ offset: true });
 

@@ -3,8 +3,8 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { requiredText } from './fields';
+import { telemetryKeptDays } from './history';
 
-export const telemetryKeptDays = 7;
 const maxAheadMinutes = 5;
 
 /** Null stands for whatever the device left out or could not measure. */
@@ -81,7 +81,7 @@ const instant = z.union(
   'must be an ISO 8601 time with its zone, or epoch seconds or milliseconds',
 );
 
-const readingSchema = z.object(
+const sentReading = z.object(
   {
     deviceId: identifier,
     ts: instant,
@@ -94,6 +94,9 @@ const readingSchema = z.object(
   },
   'must be an object',
 );
+
+/** Compiled to one function, as it runs for every message. */
+const readingSchema = z.compile(sentReading, { strict: true });
 
 const acknowledgementSchema = z.object({
   commandId: identifier,

@@ -1,4 +1,4 @@
-import { telemetryKeptDays } from '@fleet/domain/telemetry-message';
+import { telemetryKeptDays } from '@fleet/domain/history';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';

@@ -1,12 +1,12 @@
 import { hasPosition } from '@fleet/domain/geo';
 import {
   batteryCurve,
+  telemetryKeptDays,
   withoutRepeats,
   withoutStrays,
   type HistoryQuestion,
 } from '@fleet/domain/history';
 import { isRefusal } from '@fleet/domain/refusal';
-import { telemetryKeptDays } from '@fleet/domain/telemetry-message';
 import { addHours } from 'date-fns/addHours';
 import { clamp } from 'date-fns/clamp';
 import { subDays } from 'date-fns/subDays';

@@ -1,5 +1,5 @@
 import { countAlike, countVehicle, emptyStats, sumStats, type Stats } from '@fleet/domain/stats';
-import { offlineAfterMs } from '@fleet/domain/vehicle';
+import { offlineTest, type Vehicle } from '@fleet/domain/vehicle';
 import type { VehicleChange } from '../fleet/fleet-watch';
 
 export interface Place {
@@ -9,8 +9,8 @@ export interface Place {
 
 export type PlaceStats = Place & { stats: Stats };
 
-/** Going offline is no change to a vehicle, so each place keeps when its vehicles last reported. */
-type Tally = PlaceStats & { heardAt: Map<string, number> };
+/** Going offline is no change to a vehicle, so each place keeps its vehicles. */
+type Tally = PlaceStats & { vehicles: Map<string, Vehicle> };
 
 export const placeKey = ({ unitId, zoneId }: Place) => `${unitId ?? ''}/${zoneId ?? ''}`;
 
@@ -23,26 +23,25 @@ export class VehicleTally {
     for (const { id, before, after } of changes) {
       const isRoutine = before && after && countAlike(before, after);
       if (before && !isRoutine) {
-        const { stats, heardAt } = this.at(before);
+        const { stats, vehicles } = this.at(before);
         countVehicle(stats, before, -1);
-        heardAt.delete(id);
+        vehicles.delete(id);
       }
       if (after) {
-        const { stats, heardAt } = this.at(after);
-        const { zoneId, lastTelemetryAt } = after;
+        const { stats, vehicles } = this.at(after);
         if (!isRoutine) countVehicle(stats, after, 1);
-        if (zoneId) heardAt.set(id, lastTelemetryAt ? Date.parse(lastTelemetryAt) : 0);
+        if (after.zoneId) vehicles.set(id, after);
       }
     }
   }
 
   /** A copy, which later changes leave alone. */
   read(now: Date): PlaceStats[] {
-    const silentSince = now.getTime() - offlineAfterMs;
+    const isOffline = offlineTest(now.getTime());
     const tallies = [...this.byZoneAndUnit.values()].flatMap((byUnit) => [...byUnit.values()]);
-    return tallies.map(({ heardAt, ...place }) => {
+    return tallies.map(({ vehicles, ...place }) => {
       const stats = sumStats([place.stats]);
-      for (const at of heardAt.values()) if (at < silentSince) stats.offline += 1;
+      for (const vehicle of vehicles.values()) if (isOffline(vehicle)) stats.offline += 1;
       return { ...place, stats };
     });
   }
@@ -51,7 +50,7 @@ export class VehicleTally {
     const byUnit = this.byZoneAndUnit.get(zoneId);
     const known = byUnit?.get(unitId);
     if (known) return known;
-    const tally: Tally = { unitId, zoneId, stats: emptyStats(), heardAt: new Map() };
+    const tally: Tally = { unitId, zoneId, stats: emptyStats(), vehicles: new Map() };
     this.byZoneAndUnit.set(zoneId, new Map(byUnit).set(unitId, tally));
     return tally;
   }

@@ -1,4 +1,4 @@
-import { telemetryKeptDays } from '@fleet/domain/telemetry-message';
+import { telemetryKeptDays } from '@fleet/domain/history';
 import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
 import type { Job } from '../../core/jobs';

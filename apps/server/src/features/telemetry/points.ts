@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { columnOf, instantsOf } from '../../db/column-of';
+import { columnOf } from '../../db/column-of';
 import type { Database } from '../../db/connect';
 
 export interface NewPoint {
@@ -16,19 +16,19 @@ export interface NewPoint {
 const e6 = (degrees: number | null) => (degrees === null ? null : Math.round(degrees * 1e6));
 
 /** Of two points with the same vehicle and time, the first stays. Their partitions must exist. */
-export async function insertPoints(db: Database, points: readonly NewPoint[]): Promise<void> {
-  await sql`
+export function insertPoints(points: readonly NewPoint[]) {
+  return sql`
     insert into telemetry_points (vehicle_id, ts, lat_e6, lon_e6, speed_kmh, battery_pct, locked)
     select
       ${columnOf(points, 'bigint', (point) => point.vehicleId)},
-      ${instantsOf(points, (point) => point.ts)},
+      ${columnOf(points, 'timestamptz', (point) => point.ts)},
       ${columnOf(points, 'integer', (point) => e6(point.lat))},
       ${columnOf(points, 'integer', (point) => e6(point.lon))},
       ${columnOf(points, 'real', (point) => point.speedKmh)},
       ${columnOf(points, 'smallint', (point) => point.batteryPct)},
       ${columnOf(points, 'boolean', (point) => point.locked)}
     on conflict do nothing
-  `.execute(db);
+  `;
 }
 
 /**

@@ -13,15 +13,16 @@ import { telemetryWriter } from './service';
 const maxBodyBytes = 2 * 1024 * 1024;
 const maxMessages = 5000;
 const maxValues = 100 * maxMessages;
-/** About half a second of work. */
-const maxWaitingMessages = 25_000;
 
 type Queue = GroupCommit<TelemetryMessage, Rejection | undefined>;
 
 /** Register it in a scope of its own: it takes every body as raw bytes, which is what is signed. */
 export function telemetryRoutes(http: FastifyInstance, app: App): Promise<void> {
   const signer = new WebhookSigner(app.config.TELEMETRY_SECRET);
-  const queue: Queue = new GroupCommit(telemetryWriter(app), maxWaitingMessages);
+  const queue: Queue = new GroupCommit({
+    keyOf: ({ deviceId }) => deviceId,
+    write: telemetryWriter(app),
+  });
   http.addHook('onClose', () => queue.idle());
   http.removeAllContentTypeParsers();
   http.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
@@ -67,8 +68,7 @@ function listIn(text: string): unknown[] | undefined {
 /** Resolves after the commit, with the messages that were left out. */
 async function store(queue: Queue, sent: unknown[], now: Date) {
   const read = sent.map((raw) => readMessage(raw, now.getTime()));
-  const messages = read.filter((each) => 'deviceId' in each);
-  const outcomes = messages.length ? await queue.add(messages) : [];
+  const outcomes = await queue.add(read.filter((each) => 'deviceId' in each));
 
   const rejected: (Rejection & { index: number })[] = [];
   let next = 0;

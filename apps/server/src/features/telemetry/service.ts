@@ -1,5 +1,6 @@
 import { applyReading, type Locate } from '@fleet/domain/telemetry-fold';
 import type { Reading, Rejection, TelemetryMessage } from '@fleet/domain/telemetry-message';
+import { sql } from 'kysely';
 import type { App } from '../../app';
 import type { Database } from '../../db/connect';
 import { takeAcknowledgements } from '../commands/acknowledgements';
@@ -16,53 +17,25 @@ import {
 } from './tracked-vehicles';
 import { ZoneIndex } from './zone-index';
 
-/** A large group is written in parts, side by side, so that Node and PostgreSQL work at once. */
-const maxParts = 4;
-const messagesPerPart = 500;
-
 /** Makes the function that commits one group of messages. It says which of them were rejected. */
 export function telemetryWriter({ db, clock, fleet, log }: App) {
   const zones = new ZoneIndex();
   const partitions = new KnownPartitions(db);
 
-  async function commit(messages: TelemetryMessage[]) {
-    await partitions.cover(messages.filter((message) => 'ts' in message));
-    const { changed, rejected } = await db
-      .transaction()
-      .execute(async (tx) => write(tx, messages, await zones.hold(tx), clock.now()));
-    fleet.takeTelemetry(changed.map(toReportedState));
-    return rejected;
-  }
-
   return async (group: TelemetryMessage[]): Promise<(Rejection | undefined)[]> => {
-    const commits = partsOf(group).map(commit);
     try {
-      const rejected = new Set((await Promise.all(commits)).flat());
+      await partitions.cover(group.filter((message) => 'ts' in message));
+      const { changed, rejected } = await db
+        .transaction()
+        .execute(async (tx) => write(tx, group, await zones.hold(tx), clock.now()));
+      fleet.takeTelemetry(changed.map(toReportedState));
       return group.map((message) => (rejected.has(message) ? rejectionOf(message) : undefined));
     } catch (err) {
       log.error({ err }, 'Could not store telemetry');
-      // The next group must not overtake a part that is still running.
-      await Promise.allSettled(commits);
       partitions.forget();
       throw err;
     }
   };
-}
-
-/** A device's messages stay together, and in order. */
-function partsOf(group: TelemetryMessage[]): TelemetryMessage[][] {
-  if (group.length <= messagesPerPart) return [group];
-  const size = Math.max(messagesPerPart, group.length / maxParts);
-  const partOf = new Map<string, TelemetryMessage[]>();
-  let filling: TelemetryMessage[] = [];
-  const parts = [filling];
-  for (const message of group) {
-    const part = partOf.get(message.deviceId) ?? filling;
-    partOf.set(message.deviceId, part);
-    part.push(message);
-    if (filling.length >= size) parts.push((filling = []));
-  }
-  return parts.filter((part) => part.length > 0);
 }
 
 function rejectionOf(message: TelemetryMessage): Rejection {
@@ -75,16 +48,21 @@ async function write(tx: Database, messages: TelemetryMessage[], locate: Locate,
   const readings = messages.filter((message) => 'ts' in message);
   const acknowledgements = messages.filter((message) => 'commandId' in message);
 
-  const byDevice = await lockTracked(tx, new Set(messages.map(({ deviceId }) => deviceId)));
+  const byDevice = await lockTracked(
+    tx,
+    messages.map(({ deviceId }) => deviceId),
+  );
   const { points, changed, steps, unregistered } = fold(readings, byDevice, locate);
-  if (points.length) await insertPoints(tx, points);
-  if (changed.length) await updateTracked(tx, changed);
-  if (steps.length) await insertStatusChanges(tx, steps);
+  // One statement, because each round trip waits for a turn of a busy event loop.
+  await sql`
+    with points as (${insertPoints(points)}), states as (${updateTracked(changed)})
+    ${insertStatusChanges(steps)}
+  `.execute(tx);
   // After the vehicles are written, as an acknowledgement may change one again.
   const unasked = await takeAcknowledgements(tx, acknowledgements, now);
   if (unregistered.length) await noteUnregistered(tx, unregistered, now);
 
-  return { changed, rejected: [...unregistered, ...unasked] };
+  return { changed, rejected: new Set<TelemetryMessage>([...unregistered, ...unasked]) };
 }
 
 /** Every reading counts, in order of arrival: 4% and then 50% is not the same as 50%. */

@@ -2,7 +2,7 @@
 import type { TrackedState } from '@fleet/domain/telemetry-fold';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/any-of';
-import { columnOf, instantsOf } from '../../db/column-of';
+import { columnOf, type ColumnType } from '../../db/column-of';
 import type { Database } from '../../db/connect';
 import type { ReportedState } from '../vehicles/queries';
 
@@ -19,73 +19,84 @@ export interface StatusStep {
   after: TrackedState;
 }
 
-const epochMs = <Column extends string>(column: Column) =>
-  sql<number | null>`round(date_part('epoch', ${sql.ref(column)}) * 1000)`.as(column);
+const stateColumns = Object.entries({
+  status: 'vehicle_status',
+  batteryStatusByHand: 'boolean',
+  batteryPct: 'smallint',
+  lat: 'float8',
+  lon: 'float8',
+  zoneId: 'bigint',
+  unitId: 'bigint',
+  speedKmh: 'real',
+  locked: 'boolean',
+  inRide: 'boolean',
+  unlockedByStaff: 'boolean',
+  unlockExpiresAt: 'timestamptz',
+  lastTelemetryAt: 'timestamptz',
+  lastMovingAt: 'timestamptz',
+  parkedSince: 'timestamptz',
+} satisfies Record<keyof TrackedState, ColumnType>) as [keyof TrackedState, ColumnType][];
 
-/** The devices' vehicles, by device id. It locks in id order, as `lockVehicles` does. */
-export async function lockTracked(tx: Database, deviceIds: Set<string>) {
-  const rows = await tx
-    .selectFrom('vehicles')
-    .innerJoin('vehicleStates', 'vehicleStates.vehicleId', 'vehicles.id')
-    .select(['id', 'iotDeviceId', 'version', 'status', 'batteryStatusByHand', 'batteryPct'])
-    .select(['lat', 'lon', 'zoneId', 'unitId', 'speedKmh', 'locked', 'inRide', 'unlockedByStaff'])
-    .select([epochMs('unlockExpiresAt'), epochMs('lastTelemetryAt')])
-    .select([epochMs('lastMovingAt'), epochMs('parkedSince')])
-    .where('iotDeviceId', '=', anyOf(deviceIds))
-    .where('retiredAt', 'is', null)
-    .orderBy('vehicleId')
-    .forNoKeyUpdate('vehicleStates')
-    .execute();
-  return new Map<string, Tracked>(
-    rows.map((row) => [row.iotDeviceId, { id: row.id, version: row.version, state: row }]),
-  );
+/** Named in raw SQL, which keeps the camel case. */
+function asField([name, type]: [string, ColumnType]) {
+  const column = sql.ref(name);
+  const field = sql.raw(`"${name}"`);
+  if (type === 'timestamptz')
+    return sql`(date_part('epoch', ${column}) * 1000)::bigint as ${field}`;
+  return type === 'bigint' ? sql`${column}::text as ${field}` : sql`${column} as ${field}`;
 }
 
-export async function updateTracked(tx: Database, vehicles: Tracked[]): Promise<void> {
-  const states = vehicles.map(({ state }) => state);
-  const columns = Object.entries({
-    status: columnOf(states, 'vehicle_status', (state) => state.status),
-    batteryStatusByHand: columnOf(states, 'boolean', (state) => state.batteryStatusByHand),
-    batteryPct: columnOf(states, 'smallint', (state) => state.batteryPct),
-    lat: columnOf(states, 'float8', (state) => state.lat),
-    lon: columnOf(states, 'float8', (state) => state.lon),
-    zoneId: columnOf(states, 'bigint', (state) => state.zoneId),
-    unitId: columnOf(states, 'bigint', (state) => state.unitId),
-    speedKmh: columnOf(states, 'real', (state) => state.speedKmh),
-    locked: columnOf(states, 'boolean', (state) => state.locked),
-    inRide: columnOf(states, 'boolean', (state) => state.inRide),
-    unlockedByStaff: columnOf(states, 'boolean', (state) => state.unlockedByStaff),
-    unlockExpiresAt: instantsOf(states, (state) => state.unlockExpiresAt),
-    lastTelemetryAt: instantsOf(states, (state) => state.lastTelemetryAt),
-    lastMovingAt: instantsOf(states, (state) => state.lastMovingAt),
-    parkedSince: instantsOf(states, (state) => state.parkedSince),
-  } satisfies Record<keyof TrackedState, unknown>);
+const stateFields = sql.join(stateColumns.map(asField));
+const stateNames = sql.join(stateColumns.map(([name]) => sql.ref(name)));
+const reportedValues = sql.join(stateColumns.map(([name]) => sql.ref(`reported.${name}`)));
 
-  const names = sql.join(columns.map(([name]) => sql.ref(name)));
-  await sql`
-    update vehicle_states
-    set (version, ${names}) =
-      (version + 1, ${sql.join(columns.map(([name]) => sql.ref(`reported.${name}`)))})
-    from (
-      select ${columnOf(vehicles, 'bigint', ({ id }) => id)}, ${sql.join(columns.map(([, values]) => values))}
-    ) as reported (id, ${names})
-    where vehicle_id = reported.id
+type Row = TrackedState & { id: string; device: string; version: number };
+
+/**
+ * The devices' vehicles, by device id. It locks in id order, as `lockVehicles` does. The rows come
+ * as one JSON value, which costs Node's one thread far less than the driver's rows do.
+ */
+export async function lockTracked(tx: Database, deviceIds: string[]) {
+  const { rows } = await sql<{ vehicles: Row[] | null }>`
+    select json_agg(vehicle) as vehicles from (
+      select id::text, iot_device_id as device, version, ${stateFields}
+      from vehicles join vehicle_states on vehicle_id = id
+      where iot_device_id = ${anyOf(deviceIds)} and retired_at is null
+      order by vehicle_id for no key update of vehicle_states
+    ) as vehicle
   `.execute(tx);
+  const byDevice = new Map<string, Tracked>();
+  for (const row of rows[0]?.vehicles ?? []) {
+    byDevice.set(row.device, { id: row.id, version: row.version, state: row });
+  }
+  return byDevice;
 }
 
-export async function insertStatusChanges(tx: Database, steps: StatusStep[]): Promise<void> {
-  await sql`
+export function updateTracked(vehicles: Tracked[]) {
+  const ids = columnOf(vehicles, 'bigint', ({ id }) => id);
+  const values = stateColumns.map(([name, type]) =>
+    columnOf(vehicles, type, ({ state }) => state[name]),
+  );
+  return sql`
+    update vehicle_states set (version, ${stateNames}) = (version + 1, ${reportedValues})
+    from (select ${ids}, ${sql.join(values)}) as reported (id, ${stateNames})
+    where vehicle_id = reported.id
+  `;
+}
+
+export function insertStatusChanges(steps: StatusStep[]) {
+  return sql`
     insert into status_changes (cause, vehicle_id, "from", "to", at, lat, lon, battery_pct)
     select
       'telemetry',
       ${columnOf(steps, 'bigint', ({ vehicleId }) => vehicleId)},
       ${columnOf(steps, 'vehicle_status', ({ before }) => before.status)},
       ${columnOf(steps, 'vehicle_status', ({ after }) => after.status)},
-      ${instantsOf(steps, ({ after }) => after.lastTelemetryAt)},
+      ${columnOf(steps, 'timestamptz', ({ after }) => after.lastTelemetryAt)},
       ${columnOf(steps, 'float8', ({ after }) => after.lat)},
       ${columnOf(steps, 'float8', ({ after }) => after.lon)},
       ${columnOf(steps, 'smallint', ({ after }) => after.batteryPct)}
-  `.execute(tx);
+  `;
 }
 
 /** The vehicle as `updateTracked` has left it. */
