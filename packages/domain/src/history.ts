@@ -30,7 +30,7 @@ export interface BatteryReading {
   batteryPct: number;
 }
 
-type Sighting = Position & { ts: string };
+type Sighting = Position & { epochMs: number };
 
 /** A vehicle in a van on a motorway goes no faster. */
 const topSpeedMps = 45;
@@ -46,7 +46,7 @@ function isNearer(thanM: number, from: Position, to: Position): boolean {
 }
 
 function isReachable(from: Sighting, to: Sighting): boolean {
-  const seconds = (Date.parse(to.ts) - Date.parse(from.ts)) / 1000;
+  const seconds = (to.epochMs - from.epochMs) / 1000;
   return distanceM(from, to) <= fixErrorM + topSpeedMps * seconds;
 }
 
@@ -83,14 +83,13 @@ export function withoutStrays<Point extends Sighting>(points: Point[]): Point[] 
 }
 
 /** The first and the last reading at each level, which draw the same chart as all of them. */
-export function batteryCurve(points: Pick<TelemetryPoint, 'ts' | 'batteryPct'>[]) {
-  const readings = points.filter((point): point is BatteryReading => point.batteryPct !== null);
-  return readings
+export function batteryCurve<Point extends Pick<TelemetryPoint, 'batteryPct'>>(points: Point[]) {
+  return points
+    .filter((point): point is Point & { batteryPct: number } => point.batteryPct !== null)
     .filter(
-      ({ batteryPct }, at) =>
+      ({ batteryPct }, at, readings) =>
         batteryPct !== readings[at - 1]?.batteryPct || batteryPct !== readings[at + 1]?.batteryPct,
-    )
-    .map(({ ts, batteryPct }): BatteryReading => ({ ts, batteryPct }));
+    );
 }
 
 /** The first report from one spot, with the time and the lock of the last before the vehicle moved on. */
@@ -101,8 +100,8 @@ export interface Waypoint extends TelemetryPoint {
 /** A parked vehicle's GPS wanders by less. */
 const sameSpotM = 15;
 
-function spotsOf(points: TelemetryPoint[]) {
-  const spots: Record<'first' | 'last', TelemetryPoint>[] = [];
+function spotsOf<Point extends Position>(points: Point[]) {
+  const spots: Record<'first' | 'last', Point>[] = [];
   for (const point of points) {
     const spot = spots.at(-1);
     if (spot && isNearer(sameSpotM, spot.first, point)) spot.last = point;
@@ -120,7 +119,7 @@ export function waypointsOf(points: TelemetryPoint[]): Waypoint[] {
 }
 
 /** The points that give the same waypoints. A vehicle stands most of the day, so they are few. */
-export function withoutRepeats(points: TelemetryPoint[]): TelemetryPoint[] {
+export function withoutRepeats<Point extends Position>(points: Point[]): Point[] {
   return spotsOf(points).flatMap(({ first, last }) => (first === last ? first : [first, last]));
 }
 

@@ -4,7 +4,9 @@ import {
   telemetryKeptDays,
   withoutRepeats,
   withoutStrays,
+  type BatteryReading,
   type HistoryQuestion,
+  type TelemetryPoint,
 } from '@fleet/domain/history';
 import { isRefusal } from '@fleet/domain/refusal';
 import { addHours } from 'date-fns/addHours';
@@ -13,6 +15,7 @@ import { subDays } from 'date-fns/subDays';
 import type { App } from '../../app';
 import type { Actor } from '../../core/actor';
 import { getVehicle } from '../vehicles/service';
+import { isoWriter } from './iso-writer';
 import { readReports } from './queries';
 
 /** More than a day of one report every 5 s. */
@@ -34,10 +37,26 @@ export async function vehicleHistory(actor: Actor, app: App, question: HistoryQu
   });
 
   const reports = rows.slice(0, pageSize);
-  const points = withoutStrays(reports.filter(hasPosition));
+  const line = withoutStrays(reports.filter(hasPosition));
+  const next = rows[pageSize];
+  const iso = isoWriter();
   return {
-    points: brief ? withoutRepeats(points) : points,
-    battery: batteryCurve(reports),
-    nextFrom: rows[pageSize]?.ts ?? null,
+    points: (brief ? withoutRepeats(line) : line).map(
+      ({ epochMs, lat, lon, batteryPct, speedKmh, locked }): TelemetryPoint => ({
+        // A vehicle has one report for each instant, so no id need be stored.
+        id: `${id}-${epochMs}`,
+        vehicleId: id,
+        ts: iso(epochMs),
+        lat,
+        lon,
+        batteryPct,
+        speedKmh,
+        locked,
+      }),
+    ),
+    battery: batteryCurve(reports).map(
+      ({ epochMs, batteryPct }): BatteryReading => ({ ts: iso(epochMs), batteryPct }),
+    ),
+    nextFrom: next ? iso(next.epochMs) : null,
   };
 }
