@@ -39,17 +39,20 @@ export function ownStretches(shape: ZoneGeometry, other?: ZoneGeometry) {
     rings.flatMap((ring, n) => {
       const twin = otherParts[part]?.[n] ?? [];
       const shorter = Math.min(ring.length, twin.length);
-      let [start, end] = [0, 0];
-      while (start < shorter && isSame(ring[start], twin[start])) start++;
+      const start = commonStart(ring, twin, shorter);
       if (start === ring.length && start === twin.length) return [];
 
-      while (start + end < shorter && isSame(ring.at(-1 - end), twin.at(-1 - end))) end++;
+      const end = commonStart(ring.slice().reverse(), twin.slice().reverse(), shorter - start);
       return { ring, stretch: ring.slice(Math.max(0, start - 1), ring.length - end + 1) };
     }),
   );
 }
 
-const isSame = (a?: Vertex, b?: Vertex) => a?.[0] === b?.[0] && a?.[1] === b?.[1];
+function commonStart(a: Vertex[], b: Vertex[], most: number): number {
+  let n = 0;
+  while (n < most && a[n]?.[0] === b[n]?.[0] && a[n]?.[1] === b[n]?.[1]) n++;
+  return n;
+}
 
 export function isSameShape(a: ZoneGeometry, b: ZoneGeometry): boolean {
   return a === b || (ownStretches(a, b).length === 0 && ownStretches(b, a).length === 0);

@@ -30,5 +30,5 @@ test.each([
   ['a zone that shrinks until it wins the overlap', strip(3, 5), strip(3, 8), true],
   ['a twin that shrinks out of the tie', strip(0, 3), strip(0, 4), true],
 ])('%s', (_, after, before, expected) => {
-  expect(encroaches(strip(0, 4), after, before)).toBe(expected);
+  expect(encroaches([strip(20, 21), strip(0, 4)], after, before)).toBe(expected);
 });

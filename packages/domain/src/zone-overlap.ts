@@ -12,19 +12,26 @@ const leastStrips = 1000;
 type Shapes = Record<'other' | 'after', ZoneGeometry> & { before: ZoneGeometry | undefined };
 
 /**
- * Whether a zone that goes from `before` to `after` encroaches on `other`. It does so by covering
- * more of it, or by shrinking until it wins an overlap that it used to lose.
- *
+ * Whether a zone that goes from `before` to `after` encroaches on any of the others. It does so
+ * by covering more of one, or by shrinking until it wins an overlap that it used to lose.
+ */
+export function encroaches(others: ZoneGeometry[], after: ZoneGeometry, before?: ZoneGeometry) {
+  if (others.length === 0) return false;
+  const [afterM2, beforeM2] = [area(after), before ? area(before) : 0];
+  const changed = changedBounds(after, before);
+  return others.some((other) =>
+    afterM2 < beforeM2 && startsWinning(area(other), afterM2, beforeM2)
+      ? coversMore({ other, after, before: undefined }, changedBounds(after))
+      : coversMore({ other, after, before }, changed),
+  );
+}
+
+/**
  * The new cover is summed in thin strips by the even-odd rule, the one that places vehicles. Turf's
  * `intersect` takes seconds on city boundaries, and ignores a hole that reaches outside its ring.
  */
-export function encroaches(other: ZoneGeometry, after: ZoneGeometry, before?: ZoneGeometry) {
-  const shapes = {
-    other,
-    after,
-    before: before && startsWinning(other, after, before) ? undefined : before,
-  };
-  const box = whereCoverMayGrow(shapes);
+function coversMore(shapes: Shapes, changed: Bounds): boolean {
+  const box = commonPart(changed, boundsOfLines(polygonsOf(shapes.other).flat()));
   if (!box) return false;
   const edges = edgesLevelWith(box, shapes);
   const widthAt = newCoverAlongParallels(edges);
@@ -42,14 +49,11 @@ export function encroaches(other: ZoneGeometry, after: ZoneGeometry, before?: Zo
 }
 
 /** Zones of about one size tie, and their age decides. So shrinking into or out of a tie counts. */
-function startsWinning(other: ZoneGeometry, after: ZoneGeometry, before: ZoneGeometry): boolean {
-  const [otherM2, afterM2, beforeM2] = [area(other), area(after), area(before)];
-  return afterM2 < beforeM2 && beforeM2 > otherM2 - sliverM2 && afterM2 < otherM2 + sliverM2;
+function startsWinning(otherM2: number, afterM2: number, beforeM2: number): boolean {
+  return beforeM2 > otherM2 - sliverM2 && afterM2 < otherM2 + sliverM2;
 }
 
-function whereCoverMayGrow({ other, after, before }: Shapes): Bounds | undefined {
-  const a = changedBounds(after, before);
-  const b = boundsOfLines(polygonsOf(other).flat());
+function commonPart(a: Bounds, b: Bounds): Bounds | undefined {
   const [west, south] = [Math.max(a[0], b[0]), Math.max(a[1], b[1])];
   const [east, north] = [Math.min(a[2], b[2]), Math.min(a[3], b[3])];
   return west < east && south < north ? [west, south, east, north] : undefined;
@@ -81,15 +85,17 @@ function stripEnds(edges: Edges, box: Bounds): number[] {
 /** For a latitude: the degrees of longitude that are in `other` and `after`, and not in `before`. */
 function newCoverAlongParallels(edges: Edges) {
   const edgesAt = byLatitude(edges, ({ edge }) => edge);
+  // Every part that a parallel enters it also leaves, so these are empty again for the next.
+  const partsAround = { other: new Set(), after: new Set(), before: new Set() };
+  const { other, after, before } = partsAround;
 
   return (lat: number) => {
-    const borders = edgesAt(lat).flatMap(({ shape, part, edge }) => {
+    const borders = [];
+    for (const { shape, part, edge } of edgesAt(lat)) {
       const lon = lonAt(edge, lat);
-      return lon === undefined ? [] : { shape, part, lon };
-    });
+      if (lon !== undefined) borders.push({ shape, part, lon });
+    }
 
-    const partsAround = { other: new Set(), after: new Set(), before: new Set() };
-    const { other, after, before } = partsAround;
     let width = 0;
     let west = 0;
     for (const { shape, part, lon } of borders.sort((a, b) => a.lon - b.lon)) {

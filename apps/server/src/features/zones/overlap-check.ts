@@ -32,9 +32,9 @@ export async function overlapCheck(reach: Reach, tx: Database, zones: Zone[], ch
 
   return (after: Shape, before?: Zone) => {
     const bounds = boundsAround([after]);
-    const takesGround = others
-      .filter((other) => boundsMeet(other.bounds, bounds))
-      .some(({ geometry }) => encroaches(geometry, after.geometry, before?.geometry));
+    const near = others.filter((other) => boundsMeet(other.bounds, bounds));
+    const shapes = near.map(({ geometry }) => geometry);
+    const takesGround = encroaches(shapes, after.geometry, before?.geometry);
     return takesGround || coversVehicle(bounds, after, before)
       ? refuse('zoneOverlapsOthers')
       : undefined;
