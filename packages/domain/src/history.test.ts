@@ -5,7 +5,13 @@ const ts = (seconds) => new Date(seconds * 1000).toISOString();
 
 /** From kilometres north, by second. */
 const trail = (kmAt) =>
-  Object.entries(kmAt).map(([second, km]) => ({ ts: ts(second), epochMs: second * 1000, lat: 41 + km / 111, lon: 29, km }));
+  Object.entries(kmAt).map(([second, km]) => ({
+    ts: ts(second),
+    epochMs: second * 1000,
+    lat: 41 + km / 111,
+    lon: 29,
+    km,
+  }));
 
 test.each([
   ['6 km away and back within 20 s', { 0: 0, 10: 6, 20: 0 }, [0, 0]],

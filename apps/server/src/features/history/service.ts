@@ -54,9 +54,10 @@ export async function vehicleHistory(actor: Actor, app: App, question: HistoryQu
         locked,
       }),
     ),
-    battery: batteryCurve(reports).map(
-      ({ epochMs, batteryPct }): BatteryReading => ({ ts: iso(epochMs), batteryPct }),
-    ),
+    battery: batteryCurve(reports).map(({ epochMs, batteryPct }): BatteryReading => ({
+      ts: iso(epochMs),
+      batteryPct,
+    })),
     nextFrom: next ? iso(next.epochMs) : null,
   };
 }
