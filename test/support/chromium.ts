@@ -19,6 +19,8 @@ export function chromiumOptions(extraArgs: string[] = []) {
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--enable-unsafe-swiftshader',
       '--use-fake-device-for-media-stream',
+      // Each new window would spend a second on loading an address bar that nobody sees.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
       ...extraArgs,
     ],
   };
