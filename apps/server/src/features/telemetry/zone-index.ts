@@ -3,7 +3,7 @@ import { zoneLocator } from '@fleet/domain/zone-locator';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
 
-export function loadZones(db: Database) {
+function loadZones(db: Database) {
   return db.selectFrom('zones').select(['id', 'unitId', 'geometry']).execute();
 }
 
