@@ -1,3 +1,4 @@
+/** Each command loads its own code when it runs, because loading is most of a short one's time. */
 import { Command } from 'commander';
 import { adminCommand } from './cli/admin';
 import { importCommand } from './cli/import';

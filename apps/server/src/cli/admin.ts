@@ -1,6 +1,5 @@
 import { email, name } from '@fleet/domain/fields';
 import { Command } from 'commander';
-import { makeAdmin } from '../features/staff/make-admin';
 import { parsedBy } from './arguments';
 import { withDatabase } from './with-database';
 
@@ -12,6 +11,7 @@ adminCommand
   .argument('<email>', 'their work e-mail address', parsedBy(email))
   .requiredOption('--name <name>', 'their name, as colleagues see it', parsedBy(name))
   .action(async (address: string, options: { name: string }) => {
+    const { makeAdmin } = await import('../features/staff/make-admin');
     const person = { email: address, displayName: options.name };
     await withDatabase((db) => makeAdmin(db, { staffId: null, at: new Date() }, person));
     console.log(

@@ -13,7 +13,6 @@ import {
 import { isRefusal } from '@fleet/domain/refusal';
 import { InvalidArgumentError } from 'commander';
 import { readSettings, settings } from '../config';
-import { importers } from '../features/imports/service';
 import { parsedBy } from './arguments';
 import { fail, fileCommand, printCounts, type ImportFlags } from './file-command';
 import { withDatabase } from './with-database';
@@ -63,6 +62,7 @@ async function load(kind: ImportKind, file: string, { dryRun, unit, column }: Fl
   const { QR_PATTERNS } = readSettings(settings.pick({ QR_PATTERNS: true }), process.env);
   if ((await stat(file)).size > maxImportBytes) return importTooLarge;
   const bytes = await readFile(file);
+  const { importers } = await import('../features/imports/service');
   return withDatabase((db) =>
     importers[kind]({
       db,

@@ -2,9 +2,7 @@ import { isRefusal, type Refusal } from '@fleet/domain/refusal';
 import { SingleBar } from 'cli-progress';
 import { readSettings, settings } from '../config';
 import type { Database } from '../db/connect';
-import { importAddresses } from '../features/geocoder/import-addresses';
 import type { AddressCounts, ImportOptions } from '../features/geocoder/store-addresses';
-import { importArea } from '../features/routes/import-area';
 import { fail, fileCommand, printCounts, type ImportFlags } from './file-command';
 import { withDatabase } from './with-database';
 
@@ -14,6 +12,7 @@ export const importAddressesCommand = fileCommand(
 )
   .description('Add addresses for search, reports and route stops.')
   .action(async (file: string, flags: ImportFlags) => {
+    const { importAddresses } = await import('../features/geocoder/import-addresses');
     const counts = await watched(flags, (db, options) => importAddresses(db, file, options));
     if (counts) printAddresses(counts, flags);
   });
@@ -22,6 +21,7 @@ export const importAreaCommand = fileCommand('area', 'an OpenStreetMap extract, 
   .description("Replace the roads that routes follow, and add the area's addresses.")
   .action(async (file: string, flags: ImportFlags) => {
     const { DATA_DIR: dataDir } = readSettings(settings.pick({ DATA_DIR: true }), process.env);
+    const { importArea } = await import('../features/routes/import-area');
     const area = await watched(flags, (db, options) => importArea({ db, dataDir }, file, options));
     if (!area) return;
     if (area.roads === null)
