@@ -8,7 +8,8 @@ const beforeSign = `(?=['" ]*[=+\\-@＝＋－＠])`;
 const unguarded = new RegExp(cellStart + beforeSign, 'g');
 const guarded = new RegExp(`${cellStart}'${beforeSign}`, 'g');
 
-export const guardFormulas = (cell: string) => cell.replace(unguarded, "$1'");
+/** Both look first, because nearly every cell stays as it is and `replace` is slow to find that. */
+export const guardFormulas = (cell: string) => cell.search(unguarded) < 0 ? cell : cell.replace(unguarded, "$1'");
 
 /** Gives back exactly what was guarded. */
-export const unguardFormulas = (cell: string) => cell.replace(guarded, '$1');
+export const unguardFormulas = (cell: string) => cell.includes("'") ? cell.replace(guarded, '$1') : cell;

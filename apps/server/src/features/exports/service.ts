@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ExportKind } from '@fleet/domain/files';
 import { guardFormulas } from '@fleet/domain/formula-guard';
 import Papa from 'papaparse';
@@ -35,8 +36,13 @@ function csvOf<Row extends Keyed>({ columns, page }: Table<Row>): Writer {
     yield `\uFEFF${columns.join()}\r\n`;
     let rows = await page(actor, db, undefined);
     while (rows.length > 0) {
-      yield `${Papa.unparse(rows.map(cellsOf))}\r\n`;
-      rows = await page(actor, db, rows.at(-1)?.id);
+      // PostgreSQL reads the next page while this one is turned into text.
+      const [next, text] = await Promise.all([
+        page(actor, db, rows.at(-1)?.id),
+        nextTurn(rows).then((read) => Papa.unparse(read.map(cellsOf))),
+      ]);
+      yield `${text}\r\n`;
+      rows = next;
     }
   };
 }

@@ -74,13 +74,14 @@ export async function storeAddresses(
 
 async function insertNew(tx: Database, addresses: Address[]): Promise<number> {
   const records = addresses.map(({ geometry, properties }) => ({
-    ...properties,
     lon: geometry.coordinates[0],
     lat: geometry.coordinates[1],
     name_term: addressTerm(properties.name),
     street_term: addressTerm(properties.street),
     number_term: addressTerm(properties.housenumber),
     city_term: addressTerm(properties.city),
+    // Last, because V8 is many times slower to add fields to a copy.
+    ...properties,
   }));
   const { rows } = await sql<{ added: number }>`
     with added as (

@@ -78,16 +78,15 @@ async function plan({ tx, units, home }: Destination, rows: Numbered<VehicleRow>
 
   return mapInTurns(rows, (row): Plan => {
     const { number, qrCode, iotDeviceId, type, model } = row;
-    const entry = { number, name: qrCode };
     const rival = byCode.get(qrCode) ?? byDevice.get(iotDeviceId);
-    if (rival) return { ...entry, outcome: compare(rival, row) };
+    if (rival) return { number, name: qrCode, outcome: compare(rival, row) };
     const unit = row.unit ? units.find(row.unit) : home;
-    if (isRefusal(unit)) return { ...entry, outcome: unit };
+    if (isRefusal(unit)) return { number, name: qrCode, outcome: unit };
 
     const vehicle = { qrCode, iotDeviceId, type, model, unitId: unit?.id };
     byCode.set(qrCode, vehicle);
     byDevice.set(iotDeviceId, vehicle);
-    return { ...entry, outcome: 'added', facts: [model, iotDeviceId, unit?.name], vehicle };
+    return { number, name: qrCode, outcome: 'added', facts: [model, iotDeviceId, unit?.name], vehicle };
   });
 }
 

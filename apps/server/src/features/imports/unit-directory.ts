@@ -10,6 +10,7 @@ const keyOf = (label: string) => caseless(oneLine(label)).replace(/ ?\/ ?/g, '/'
 export class UnitDirectory {
   private readonly byId: Map<string | null, Unit>;
   private readonly byLabel = new Map<string, Unit[]>();
+  private readonly plainestLabels: Map<string | null, string>;
 
   constructor(units: Unit[]) {
     this.byId = new Map(units.map((unit) => [unit.id, unit]));
@@ -18,6 +19,10 @@ export class UnitDirectory {
         this.byLabel.set(key, [...(this.byLabel.get(key) ?? []), unit]);
       }
     }
+    const isUnique = (label: string) => this.byLabel.get(keyOf(label))?.length === 1;
+    this.plainestLabels = new Map(
+      units.map((unit) => [unit.id, this.labelsFor(unit).find(isUnique) ?? unit.id]),
+    );
   }
 
   find(label: string): Unit | Refusal {
@@ -31,9 +36,7 @@ export class UnitDirectory {
 
   /** The plainest label that finds this unit again. */
   labelOf(id: string | null): string | undefined {
-    const unit = this.byId.get(id);
-    const isUnique = (label: string) => this.byLabel.get(keyOf(label))?.length === 1;
-    return unit && (this.labelsFor(unit).find(isUnique) ?? unit.id);
+    return this.plainestLabels.get(id);
   }
 
   private labelsFor({ name, parentUnitId }: Unit): string[] {

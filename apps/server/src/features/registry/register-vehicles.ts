@@ -37,11 +37,11 @@ export async function registerVehicles(
     .execute();
 
   const unclaimed = new Map(inserted.map((vehicle) => [vehicle.qrCode, vehicle]));
-  const made = rows.map((row) => {
-    const vehicle = unclaimed.get(row.qrCode);
-    if (vehicle?.iotDeviceId !== row.iotDeviceId) return undefined;
-    unclaimed.delete(row.qrCode);
-    return { ...row, id: vehicle.id };
+  const made = rows.map(({ qrCode, iotDeviceId, type, model, unitId }) => {
+    const vehicle = unclaimed.get(qrCode);
+    if (vehicle?.iotDeviceId !== iotDeviceId) return undefined;
+    unclaimed.delete(qrCode);
+    return { id: vehicle.id, qrCode, iotDeviceId, type, model, unitId };
   });
 
   const registered = made.filter((vehicle) => vehicle !== undefined);

@@ -71,7 +71,7 @@ export async function readSheet<Row extends object>(
     } else if (error) {
       const column = hasHeader ? titleOf[String(error.issues[0]?.path[0])] : undefined;
       reading.refused.push({ number, name, column, refusal: refusalOfCell(error) });
-    } else reading.rows.push({ ...data, number });
+    } else reading.rows.push({ number, ...data });
   });
   return reading;
 }
