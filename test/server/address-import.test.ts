@@ -31,6 +31,7 @@ test('every format gives the same record, so each after the first changes nothin
   const files = {
     'addr tags': collection(json(osmTags), json({ highway: 'crossing' }), json(null)),
     'a building': collection(json(osmTags, square(centre, 10))),
+    'quoted coordinates': collection(json(osmTags, { coordinates: ['28.976', '41.012'] })),
     'a bare list': JSON.stringify([record], null, 2),
     'a sequence': `\u001e${json(osmTags)}\n`,
     'OpenAddresses lines': `\ufeff${json({ number: 12, street: 'Çeşme Sokağı', unit: '', city: 'Sampletown' })}\r\n\r\n`,
@@ -50,6 +51,11 @@ test('every format gives the same record, so each after the first changes nothin
       refused: 0,
     });
   }
+});
+
+test('a flaw in the first line of a sequence costs only that line', async ({ server }) => {
+  const lines = [json(osmTags).replace('28.976', 'NaN'), json(osmTags)];
+  expect(await load(server, lines.join('\r\n'))).toMatchObject({ added: 1, refused: 1 });
 });
 
 test('a file that cannot be read is refused whole', async ({ server }) => {

@@ -103,7 +103,7 @@ describe.runIf(await canBuildTiles())('on imported roads', () => {
   });
 
   test('fleet import area loads roads and addresses, but not on a dry run', async ({ server }) => {
-    const args = ['import', 'area', await fileOn(server, 'town.osm', riverTown())];
+    const args = ['import', 'area', await fileOn(server, 'TOWN.OSM', riverTown())];
     const { DATABASE_URL, DATA_DIR } = server.env;
     const find = async (q) => {
       const [lon, lat] = (await server.app.geocoder.search(q))[0].geometry.coordinates;

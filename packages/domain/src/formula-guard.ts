@@ -9,7 +9,9 @@ const unguarded = new RegExp(cellStart + beforeSign, 'g');
 const guarded = new RegExp(`${cellStart}'${beforeSign}`, 'g');
 
 /** Both look first, because nearly every cell stays as it is and `replace` is slow to find that. */
-export const guardFormulas = (cell: string) => cell.search(unguarded) < 0 ? cell : cell.replace(unguarded, "$1'");
+export const guardFormulas = (cell: string) =>
+  cell.search(unguarded) < 0 ? cell : cell.replace(unguarded, "$1'");
 
 /** Gives back exactly what was guarded. */
-export const unguardFormulas = (cell: string) => cell.includes("'") ? cell.replace(guarded, '$1') : cell;
+export const unguardFormulas = (cell: string) =>
+  cell.includes("'") ? cell.replace(guarded, '$1') : cell;

@@ -86,7 +86,13 @@ async function plan({ tx, units, home }: Destination, rows: Numbered<VehicleRow>
     const vehicle = { qrCode, iotDeviceId, type, model, unitId: unit?.id };
     byCode.set(qrCode, vehicle);
     byDevice.set(iotDeviceId, vehicle);
-    return { number, name: qrCode, outcome: 'added', facts: [model, iotDeviceId, unit?.name], vehicle };
+    return {
+      number,
+      name: qrCode,
+      outcome: 'added',
+      facts: [model, iotDeviceId, unit?.name],
+      vehicle,
+    };
   });
 }
 

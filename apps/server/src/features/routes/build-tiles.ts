@@ -1,7 +1,7 @@
 import { execFile, type ExecFileException } from 'node:child_process';
-import { writeFile } from 'node:fs/promises';
+import { rm, symlink, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { dirname, join, resolve } from 'node:path';
+import { basename, dirname, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { refuse, type Refusal } from '@fleet/domain/refusal';
 import type { Progress } from '../geocoder/progress';
@@ -34,14 +34,19 @@ export async function buildTiles(
   const builder = await builderProgram();
   const config = join(folder, 'valhalla.json');
   await writeFile(config, JSON.stringify(valhallaConfig(folder)));
+  // Valhalla tells the format by the name's ending, and knows that only in lower case.
+  const extract = resolve(folder, basename(osmFile).toLowerCase());
+  await symlink(resolve(osmFile), extract);
   try {
     for (const [index, { from, to }] of steps.entries()) {
       progress('Building roads', index / steps.length);
-      await execute(builder, ['--config', config, '--start', from, '--end', to, resolve(osmFile)]);
+      await execute(builder, ['--config', config, '--start', from, '--end', to, extract]);
     }
   } catch (error) {
     const { stderr, signal, message } = error as ExecFileException;
     return refuse('roadsNotBuilt', { reason: stderr?.trim() || (signal ?? message) });
+  } finally {
+    await rm(extract);
   }
   progress('Building roads', 1);
   return undefined;

@@ -23,7 +23,7 @@ export async function importArea(
   options: ImportOptions = {},
 ): Promise<AreaImport | Refusal> {
   const { dryRun, progress = unwatched } = options;
-  if (!/\.(osm|pbf)$/.test(file)) return refuse('notAnOsmFile');
+  if (!/\.(osm|pbf)$/i.test(file)) return refuse('notAnOsmFile');
 
   progress('Checking the file', 0);
   const survey = await surveyOsm(file).catch((error: unknown) =>

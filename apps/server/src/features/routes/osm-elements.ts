@@ -18,7 +18,7 @@ export interface OsmElement {
 
 /** Streams the nodes, ways and relations of a file, many at a time. Throws if it is damaged. */
 export function osmElements(file: string): AsyncIterable<OsmElement[]> {
-  return file.endsWith('.pbf') ? pbfElements(file) : xmlElements(file);
+  return /\.pbf$/i.test(file) ? pbfElements(file) : xmlElements(file);
 }
 
 /** The parser throws at damage. Inside a stream that would end the process, so it is passed on. */

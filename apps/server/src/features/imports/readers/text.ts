@@ -33,5 +33,9 @@ export const folded = (text: string) => plainSpelling(text).replace(/[^\p{L}\p{N
 export const unquoted = (value: unknown) =>
   typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value;
 
+/** For coordinates, at any depth. */
+export const withNumbers = (value: unknown): unknown =>
+  Array.isArray(value) ? value.map(withNumbers) : unquoted(value);
+
 export const damaged = (error: unknown) =>
   refuse('fileDamaged', { reason: oneLine((error as Error).message).slice(0, 200) });

@@ -8,7 +8,7 @@ import { isArchive, unpack } from './archive';
 import { readJson } from './json-file';
 import { readKml } from './kml';
 import { readEach, type Reading } from './reading';
-import { folded, readText, unquoted } from './text';
+import { folded, readText, withNumbers } from './text';
 import { featureGroups, featuresOf, type Feature } from './zone-features';
 
 const maxFileVertices = 500_000;
@@ -74,9 +74,6 @@ function readZone(zone: Feature): ZoneRow | Refusal {
   const parsed = zoneRow.safeParse({ ...zone, geometry: areaOf(zone.geometry) });
   return parsed.success ? parsed.data : refusalOfInput(parsed.error);
 }
-
-const withNumbers = (value: unknown): unknown =>
-  Array.isArray(value) ? value.map(withNumbers) : unquoted(value);
 
 /** A shape that a script or a person wrote may have its type in another case, and quoted numbers. */
 const looseShape = z.object({
