@@ -1,3 +1,4 @@
+import { auditSubjects } from '@fleet/domain/audit';
 import { rm } from 'node:fs/promises';
 import { distanceM } from '@fleet/domain/geo';
 import { isOffline, vehicleStatuses } from '@fleet/domain/vehicle';
@@ -86,6 +87,11 @@ test('a lead finds rules on, and can plan their work for three crews', async () 
     .map(({ id }) => ({ staffId: id, capacity: 10 }));
   const { routes } = await api.shift.plan.mutate({ types: ['charge'], crews });
   expect(routes.map(({ stops }) => stops.length)).toEqual([10, 10, 10]);
+});
+
+test('an admin finds every kind of change in the audit log', async () => {
+  const { items } = await admin.api.audit.list.query();
+  expect(new Set(items.map(({ subject }) => subject))).toEqual(new Set(auditSubjects));
 });
 
 test('both base maps are valid, and come wholly from the dev server', async () => {

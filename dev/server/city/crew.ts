@@ -1,3 +1,4 @@
+import { subMinutes } from 'date-fns/subMinutes';
 import { randomUUID } from 'node:crypto';
 import { distanceM, hasPosition } from '@fleet/domain/geo';
 import type { Random } from '@fleet/domain/random';
@@ -17,6 +18,16 @@ export async function signIn(app: App, { email }: Person) {
   const { token } = await startSession(app, account);
   const actor = unlessRefused(await authenticate(app, token));
   return { ...actor, api: appRouter.createCaller({ app, token, ip: '127.0.0.1' }) };
+}
+
+/** The vehicles whose status has changed in so many minutes, as it does with every ride. */
+export async function changedWithin({ db }: App, minutes: number): Promise<Set<string>> {
+  const changes = await db
+    .selectFrom('statusChanges')
+    .select('vehicleId')
+    .where('at', '>', subMinutes(new Date(), minutes).toISOString())
+    .execute();
+  return new Set(changes.map(({ vehicleId }) => vehicleId));
 }
 
 export interface Roster {

@@ -1,11 +1,11 @@
+import { at } from '@fleet/domain/at';
 import { randomUUID } from 'node:crypto';
 import type { Random } from '@fleet/domain/random';
 import type { ReportCategory, Severity } from '@fleet/domain/report';
 import type { App } from '@fleet/server/app';
 import { unlessRefused } from '@fleet/server/core/refused';
 import { uploadPhoto } from '@fleet/server/features/photos/service';
-import { subMinutes } from 'date-fns/subMinutes';
-import { minutesAgo, type Crew } from './crew';
+import { changedWithin, minutesAgo, type Crew } from './crew';
 import { scooterPhoto } from './scooter-photo';
 
 const findings: Record<Severity, [ReportCategory, string][]> = {
@@ -27,8 +27,8 @@ const findings: Record<Severity, [ReportCategory, string][]> = {
 const oldestMinutes = 330;
 const reportsOfACrew = [
   { severity: 'low', progress: 'resolved' },
-  { severity: 'high', progress: 'in the workshop' },
   { severity: 'medium', progress: 'filed' },
+  { severity: 'high', progress: 'in the workshop' },
   { severity: 'high', progress: 'assigned' },
   { severity: 'high', progress: 'filed' },
 ] as const;
@@ -47,12 +47,8 @@ async function photograph(
 export async function reportDamage(app: App, crew: Crew, random: Random): Promise<void> {
   const { lead, operator } = crew;
   // The reports are dated back, and a timeline must not show a ride after one.
-  const ridden = await app.db
-    .selectFrom('statusChanges')
-    .select('vehicleId')
-    .where('at', '>', subMinutes(new Date(), oldestMinutes).toISOString())
-    .execute();
-  const riddenIds = new Set(ridden.map(({ vehicleId }) => vehicleId));
+  const riddenIds = await changedWithin(app, oldestMinutes);
+  const firstFinding = random.integer(0, 5);
   for (const [index, { severity, progress }] of reportsOfACrew.entries()) {
     const [vehicle] = crew.take(
       1,
@@ -60,7 +56,10 @@ export async function reportDamage(app: App, crew: Crew, random: Random): Promis
     );
     if (!vehicle) return;
     const vehicleId = vehicle.id;
-    const [category, description] = random.pick(findings[severity]);
+    const [category, description] = at(
+      findings[severity],
+      (firstFinding + index) % findings[severity].length,
+    );
     const photoIds = await Promise.all([
       photograph(app, crew, category, 'closeUp'),
       photograph(app, crew, category, 'whole'),

@@ -6,6 +6,7 @@ import type { App } from '@fleet/server/app';
 import { importArea } from '@fleet/server/features/routes/import-area';
 import type { Town } from '../town/generate';
 import { osmXml } from '../town/osm-xml';
+import { administer } from './administration';
 import { scooterPhoto } from './scooter-photo';
 import { putCrewsOnDuty, switchOnRules } from './shift';
 import { startWork } from './work';
@@ -39,6 +40,7 @@ export async function furnishTown(app: App, town: Town, isFirstRun: boolean): Pr
   if (isFirstRun) {
     // Reports take their addresses from the import.
     await importRoads(app, town);
+    await administer(app);
     await startWork(app);
     await switchOnRules(app);
   } else if (!existsSync(osmFile(app))) {

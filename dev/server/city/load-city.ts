@@ -1,7 +1,10 @@
 import { isRefusal } from '@fleet/domain/refusal';
+import type { Unit } from '@fleet/domain/unit';
 import { SettingsError } from '@fleet/server/config';
 import type { Database } from '@fleet/server/db/connect';
 import { registerVehicles } from '@fleet/server/features/registry/register-vehicles';
+import { addUnit } from '@fleet/server/features/units/add-unit';
+import { addZones } from '@fleet/server/features/zones/write-zones';
 import { sql } from 'kysely';
 import type { City } from './city';
 import { people } from './people';
@@ -47,19 +50,17 @@ async function refuseOthersFleet(tx: Database): Promise<void> {
 }
 
 async function loadOrganisation(tx: Database, city: City): Promise<void> {
-  async function addUnit(name: string, parentUnitId: string | null) {
-    const unit = { name, parentUnitId, timeZone: city.timeZone };
-    return (await tx.insertInto('units').values(unit).returning('id').executeTakeFirstOrThrow()).id;
+  const author = { staffId: null, at: new Date() };
+  const top = await addUnit(tx, author, city);
+  const unitsByName = new Map<string, Unit>();
+  const unitNamed = (name: string) => unitsByName.get(name) ?? top;
+  const idOf = (name: string) => unitNamed(name).id;
+  for (const { name, parent } of city.units) {
+    unitsByName.set(name, await addUnit(tx, author, { name }, unitNamed(parent)));
   }
-  const topId = await addUnit(city.name, null);
-  const unitIds = new Map<string, string>();
-  const idOf = (unit: string) => unitIds.get(unit) ?? topId;
-  for (const { name, parent } of city.units) unitIds.set(name, await addUnit(name, idOf(parent)));
 
-  for (const { name, unit, geometry } of city.zones) {
-    const zone = { name, unitId: idOf(unit), geometry: JSON.stringify(geometry) };
-    await tx.insertInto('zones').values(zone).execute();
-  }
+  const zones = city.zones.map(({ unit, ...zone }) => ({ ...zone, unitId: idOf(unit) }));
+  await addZones(tx, author, zones);
 
   for (const { units, ...person } of Object.values(people)) {
     const { id: staffId } = await tx
@@ -72,7 +73,7 @@ async function loadOrganisation(tx: Database, city: City): Promise<void> {
     await tx.insertInto('staffUnits').values(memberships).execute();
   }
 
-  const vehicles = city.vehicles.map((vehicle) => ({ ...vehicle, unitId: topId }));
+  const vehicles = city.vehicles.map((vehicle) => ({ ...vehicle, unitId: top.id }));
   for (const refusal of (await registerVehicles(tx, vehicles)).filter(isRefusal)) {
     console.warn(`A vehicle is left out. ${refusal.message}`);
   }

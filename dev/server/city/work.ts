@@ -5,7 +5,7 @@ import { isOffline } from '@fleet/domain/vehicle';
 import type { App } from '@fleet/server/app';
 import { addMinutes } from 'date-fns/addMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
-import { assembleCrew, minutesAgo, type Crew, type Roster } from './crew';
+import { assembleCrew, changedWithin, minutesAgo, type Crew, type Roster } from './crew';
 import { reportDamage } from './damage';
 import { people } from './people';
 
@@ -21,8 +21,14 @@ function dueIn(minutes: number): string {
   return roundToNearestMinutes(addMinutes(new Date(), minutes), { nearestTo: 15 }).toISOString();
 }
 
-async function charge({ unitId, lead, operator, take }: Crew): Promise<void> {
-  const vehicles = take(14, (each) => isBatteryStatus(each.status) && !isOffline(each, Date.now()));
+async function charge(app: App, { unitId, lead, operator, take }: Crew): Promise<void> {
+  // Open battery is refused just after a ride, and that should be nobody's first sight of it.
+  const justParked = await changedWithin(app, 5);
+  const vehicles = take(
+    14,
+    (each) =>
+      isBatteryStatus(each.status) && !isOffline(each, Date.now()) && !justParked.has(each.id),
+  );
   const { batch } = await lead.api.batches.create({
     type: 'charging',
     unitId,
@@ -108,7 +114,7 @@ export async function startWork(app: App): Promise<void> {
     await searchInVain(crew);
     await handOutTasks(crew);
     await reportDamage(app, crew, random);
-    await charge(crew);
+    await charge(app, crew);
     await collect(crew);
     await maintain(crew);
   }
