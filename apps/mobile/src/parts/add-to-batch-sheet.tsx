@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useBatches } from '../data/use-batches';
-import { Banner } from '../ui/banner';
+import { ProblemBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Panel } from '../ui/panel';
 import { Sheet } from '../ui/sheet';
@@ -56,7 +56,7 @@ function OpenBatches({ vehicleIds, onClose, onAdded }: Props) {
     <QueryView query={query}>
       {(batches) => (
         <>
-          {problem !== undefined && <Banner tone="danger" message={problem} />}
+          <ProblemBanner problem={problem} />
           <Panel flush>
             {batches.map((batch) => (
               <BatchRow

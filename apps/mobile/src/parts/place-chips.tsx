@@ -1,4 +1,3 @@
-import { searchFor } from '@fleet/domain/spelling';
 import type { StatsFilter } from '@fleet/domain/stats';
 import { branchIds, inTreeOrder } from '@fleet/domain/unit-tree';
 import type { LucideIcon } from 'lucide-react-native';
@@ -8,9 +7,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits, useZones } from '../data/organisation';
 import { Chip, ChipRow } from '../ui/chip';
-import { ChoiceList, type Choice } from '../ui/choice-list';
-import { SearchField } from '../ui/search-field';
-import { Sheet } from '../ui/sheet';
+import type { Choice } from '../ui/choice-list';
+import { ChoiceSheet } from '../ui/choice-sheet';
 
 interface Props {
   filter: StatsFilter;
@@ -64,20 +62,10 @@ interface ChipProps {
   onChoose: (id: string | undefined) => void;
 }
 
-const searchableFrom = 12;
-
 function PlaceChip({ icon, title, everywhere, places, chosenId, onChoose }: ChipProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const [search, setSearch] = useState('');
   const chosenName = places.find(({ value }) => value === chosenId)?.label ?? title;
-  const isSought = searchFor(search);
-  const found = places.filter(({ label }) => isSought(label));
-
-  function close() {
-    setIsOpen(false);
-    setSearch('');
-  }
 
   return (
     <>
@@ -88,20 +76,15 @@ function PlaceChip({ icon, title, everywhere, places, chosenId, onChoose }: Chip
         selected={chosenId !== undefined}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet open={isOpen} title={title} onClose={close}>
-        {places.length >= searchableFrom && (
-          <SearchField label={t('stats.find')} value={search} onChangeText={setSearch} />
-        )}
-        <ChoiceList
-          label={title}
-          options={[{ value: null, label: everywhere }, ...found]}
+      {isOpen && (
+        <ChoiceSheet
+          title={title}
+          options={[{ value: null, label: everywhere }, ...places]}
           value={chosenId ?? null}
-          onChange={(id) => {
-            close();
-            onChoose(id ?? undefined);
-          }}
+          onChange={(id) => onChoose(id ?? undefined)}
+          onClose={() => setIsOpen(false)}
         />
-      </Sheet>
+      )}
     </>
   );
 }

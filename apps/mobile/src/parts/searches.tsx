@@ -2,6 +2,7 @@ import type { FailedSearch } from '@fleet/domain/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { useSought } from '../data/use-searches';
+import { dotted } from '../i18n/dotted';
 import { useFormat } from '../i18n/format';
 import { useNow } from '../i18n/use-now';
 import { Badge } from '../ui/badge';
@@ -18,7 +19,7 @@ export function useSearchText() {
     const fromPin =
       fromPinM !== null && t('followUp.search.fromPin', { distance: format.distance(fromPinM) });
     const who = t('followUp.search.byWhom', { name, ago: format.ago(at, nowMs) });
-    return [who, address, fromPin].filter(Boolean).join(' · ');
+    return dotted(who, address, fromPin);
   };
 }
 

@@ -1,19 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { Attempt } from '../data/use-attempt';
-import { Banner } from '../ui/banner';
+import { ProblemBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 
 interface Props {
   label: string;
-  attempt: Attempt;
+  icon?: LucideIcon;
+  disabled?: boolean;
+  attempt: Pick<Attempt, 'busy' | 'problem'>;
   onSubmit: () => unknown;
 }
 
 /** A form's main key, under whatever went wrong with its last try. */
-export function SubmitKey({ label, attempt: { busy, problem }, onSubmit }: Props) {
+export function SubmitKey({ attempt: { busy, problem }, onSubmit, ...key }: Props) {
   return (
     <>
-      {problem && <Banner tone="danger" message={problem} />}
-      <Button kind="trigger" label={label} busy={busy} onPress={onSubmit} />
+      <ProblemBanner problem={problem} />
+      <Button {...key} kind="trigger" busy={busy} onPress={onSubmit} />
     </>
   );
 }

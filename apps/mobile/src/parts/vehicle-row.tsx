@@ -1,5 +1,6 @@
 import { isOffline, type Vehicle } from '@fleet/domain/vehicle';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../i18n/dotted';
 import { useNow } from '../i18n/use-now';
 import { BatteryBadge } from '../ui/battery-badge';
 import { Row, type RowProps } from '../ui/row';
@@ -15,15 +16,15 @@ interface Props extends Pick<RowProps, 'trailing' | 'action' | 'onPress' | 'chil
 export function VehicleRow({ vehicle, detail, trailing, ...row }: Props) {
   const { t } = useTranslation();
   const offline = isOffline(vehicle, useNow());
-  const facts = [
+  const facts = dotted(
     t(`common.status.${vehicle.status}`),
     offline && t('common.offline'),
     detail ?? t(`common.vehicleType.${vehicle.type}`),
-  ];
+  );
   return (
     <Row
       title={vehicle.qrCode}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts}
       leading={<StatusMark status={vehicle.status} offline={offline} />}
       trailing={trailing ?? <BatteryBadge percent={vehicle.batteryPct} />}
       {...row}

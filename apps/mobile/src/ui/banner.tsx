@@ -46,6 +46,11 @@ export function Banner({ tone = 'accent', icon = icons[tone], title, message, ac
   );
 }
 
+/** Draws nothing until something has gone wrong. */
+export function ProblemBanner({ problem }: { problem: string | undefined }) {
+  return problem ? <Banner tone="danger" message={problem} /> : null;
+}
+
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',

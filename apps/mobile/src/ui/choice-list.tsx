@@ -6,7 +6,7 @@ import { Icon } from './icon';
 import { OptionRow, type OptionText } from './option-row';
 import { TickMark } from './tick-mark';
 
-type ChoiceValue = string | number | null;
+export type ChoiceValue = string | number | null;
 
 export interface Choice<Value> extends OptionText {
   value: Value;

@@ -1,6 +1,8 @@
+import type { Refusal } from '@fleet/domain/refusal';
 import { toast as show } from 'burnt';
 import { Toaster } from 'burnt/web';
 import { AccessibilityInfo, Alert, Platform } from 'react-native';
+import { refusalText } from '../i18n/refusal-text';
 import { radius, typography, useIsDesk, useTheme } from './theme';
 
 const haptics = { done: 'success', error: 'error', none: 'none' } as const;
@@ -17,10 +19,13 @@ const toastOf = (preset: keyof typeof haptics, seconds: number) => (title: strin
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
 };
 
+const error = toastOf('error', 6);
+
 export const toast = {
   done: toastOf('done', 3),
   info: toastOf('none', 3),
-  error: toastOf('error', 6),
+  error,
+  refused: (refusal: Refusal) => error(refusalText(refusal)),
 };
 
 /** Clear of a banner with the header under it, and of the main key. */

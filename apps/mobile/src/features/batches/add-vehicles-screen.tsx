@@ -1,8 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { SubmitKey } from '../../parts/submit-key';
 import { useAddVehicles } from '../../parts/work/use-add-vehicles';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { batchHref } from '../../parts/work/conflict-notice';
 import { PickerScreen } from './picker/picker-screen';
@@ -26,16 +25,12 @@ export function AddVehiclesScreen() {
       back={`/batches/${id}`}
       selection={selection}
       footer={
-        <>
-          {problem !== undefined && <Banner tone="danger" message={problem} />}
-          <Button
-            kind="trigger"
-            label={t('batches.add.save', { count: vehicleIds.length })}
-            disabled={!vehicleIds.length}
-            busy={busy}
-            onPress={() => add({ id, vehicleIds })}
-          />
-        </>
+        <SubmitKey
+          label={t('batches.add.save', { count: vehicleIds.length })}
+          disabled={!vehicleIds.length}
+          attempt={{ busy, problem }}
+          onSubmit={() => add({ id, vehicleIds })}
+        />
       }
     />
   );

@@ -9,9 +9,10 @@ import { useClient } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
 import { useBatch } from '../../data/use-batches';
 import { useUnitNames } from '../../data/use-unit-names';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { QueryView } from '../../parts/query-view';
-import { Banner } from '../../ui/banner';
+import { SubmitKey } from '../../parts/submit-key';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { BatchSummary } from './batch-summary';
@@ -41,10 +42,7 @@ export function BatchScreen() {
   return (
     <Screen
       title={batch ? t(`batches.name.${batch.type}`) : t('batches.field.batch')}
-      subtitle={
-        batch &&
-        [unitNames([batch.unitId]), format.dateTime(batch.createdAt)].filter(Boolean).join(' · ')
-      }
+      subtitle={batch && dotted(unitNames([batch.unitId]), format.dateTime(batch.createdAt))}
       back="/batches"
       scroll={false}
       width="wide"
@@ -78,15 +76,11 @@ function StartDraft({ batch: { id } }: { batch: Batch }) {
     router.setParams({ skipped: skippedParam(conflicts) });
   }
   return (
-    <>
-      {problem !== undefined && <Banner tone="danger" message={problem} />}
-      <Button
-        kind="trigger"
-        icon={Play}
-        label={t('batches.activate')}
-        busy={busy}
-        onPress={() => run(start)}
-      />
-    </>
+    <SubmitKey
+      icon={Play}
+      label={t('batches.activate')}
+      attempt={{ busy, problem }}
+      onSubmit={() => run(start)}
+    />
   );
 }

@@ -9,7 +9,6 @@ import { useMe } from '../../data/me';
 import { useClient } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
 import { useWorkActions } from '../../data/use-work-actions';
-import { refusalText } from '../../i18n/refusal-text';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import type { Tone } from '../../ui/theme';
@@ -41,7 +40,7 @@ export function ItemKeys({ batch, item, onSkip }: Props) {
 
   function complete() {
     const refusal = completeItem(item, batch.type);
-    if (refusal) toast.error(refusalText(refusal));
+    if (refusal) toast.refused(refusal);
   }
   return (
     <>

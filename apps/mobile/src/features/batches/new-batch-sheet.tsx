@@ -15,7 +15,7 @@ import {
   assignmentTitles,
   type AssignmentField,
 } from '../../parts/work/assignment';
-import { Banner } from '../../ui/banner';
+import { ProblemBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ChoiceList } from '../../ui/choice-list';
 import { FieldError } from '../../ui/field-error';
@@ -99,7 +99,7 @@ export function NewBatchSheet({ type, vehicles, onCreated, onClose }: Props) {
         </>
       }
     >
-      {problem !== undefined && <Banner tone="danger" message={problem} />}
+      <ProblemBanner problem={problem} />
       <ConflictNotice skipped={skipped} />
       <Panel flush title={t('batches.vehicles', { count: vehicles.length })}>
         <Row

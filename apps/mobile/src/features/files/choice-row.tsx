@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ChoiceList, type Choice } from '../../ui/choice-list';
+import type { Choice, ChoiceValue } from '../../ui/choice-list';
+import { ChoiceSheet } from '../../ui/choice-sheet';
 import { Row, type RowProps } from '../../ui/row';
-import { Sheet } from '../../ui/sheet';
 
 interface Props<Value> extends RowProps {
   question: string;
@@ -11,19 +11,21 @@ interface Props<Value> extends RowProps {
 }
 
 /** A row that shows a choice, and opens a sheet to change it. */
-export function ChoiceRow<Value extends string | number | null>(props: Props<Value>) {
+export function ChoiceRow<Value extends ChoiceValue>(props: Props<Value>) {
   const { question, options, value, onChange, ...row } = props;
   const [isOpen, setIsOpen] = useState(false);
-  function choose(chosen: Value) {
-    setIsOpen(false);
-    onChange(chosen);
-  }
   return (
     <>
       <Row {...row} onPress={() => setIsOpen(true)} />
-      <Sheet open={isOpen} title={question} onClose={() => setIsOpen(false)}>
-        <ChoiceList label={question} options={options} value={value} onChange={choose} />
-      </Sheet>
+      {isOpen && (
+        <ChoiceSheet
+          title={question}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

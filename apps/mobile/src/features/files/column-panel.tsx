@@ -1,5 +1,6 @@
 import { unreadColumns, type ColumnMatch, type SheetField } from '@fleet/domain/files';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../i18n/dotted';
 import { Badge } from '../../ui/badge';
 import { Panel } from '../../ui/panel';
 import { Text } from '../../ui/text';
@@ -25,9 +26,7 @@ export function ColumnPanel({ match, onChoose }: Props) {
         {match.fields.map(({ field, column, isOptional, isOpen }) => {
           const name = t(`files.field.${field}`);
           const chosen = columns.find(({ value }) => value === column);
-          const source = chosen
-            ? [chosen.label, chosen.hint].filter(Boolean).join(' · ')
-            : none.label;
+          const source = chosen ? dotted(chosen.label, chosen.hint) : none.label;
           return (
             <ChoiceRow<number | null>
               key={field}

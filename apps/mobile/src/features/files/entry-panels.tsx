@@ -1,13 +1,12 @@
 import type { ImportKind, ImportReport, Remark } from '@fleet/domain/files';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
 import { refusalText } from '../../i18n/refusal-text';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
-import { Panel } from '../../ui/panel';
+import { LongPanel } from '../../ui/long-panel';
 import { Row } from '../../ui/row';
 
 interface RemarkProps {
@@ -20,7 +19,7 @@ interface RemarkProps {
 export function RemarkPanel({ kind, title, tone, remarks }: RemarkProps) {
   const { t } = useTranslation();
   return (
-    <EntryPanel title={title} entries={remarks}>
+    <LongPanel title={title} items={remarks}>
       {({ number, name, column, refusal }) => {
         const place = t(kind === 'zones' ? 'files.shape' : 'files.row', { number });
         const message = refusalText(refusal);
@@ -33,7 +32,7 @@ export function RemarkPanel({ kind, title, tone, remarks }: RemarkProps) {
           />
         );
       }}
-    </EntryPanel>
+    </LongPanel>
   );
 }
 
@@ -45,7 +44,7 @@ export function SamplePanel({ sample, total }: Pick<ImportReport, 'sample'> & { 
       ? t('files.firstGoingIn', { shown: sample.length, total: format.number(total) })
       : t('files.goingIn');
   return (
-    <EntryPanel title={title} entries={sample}>
+    <LongPanel title={title} items={sample}>
       {({ number, name, facts, outcome }) => (
         <Row
           key={number}
@@ -59,33 +58,6 @@ export function SamplePanel({ sample, total }: Pick<ImportReport, 'sample'> & { 
           }
         />
       )}
-    </EntryPanel>
-  );
-}
-
-interface EntryProps<Entry> {
-  title: string;
-  entries: Entry[];
-  children: (entry: Entry) => ReactNode;
-}
-
-const shownAtFirst = 5;
-const shownPerPress = 50;
-
-function EntryPanel<Entry>({ title, entries, children }: EntryProps<Entry>) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [shown, setShown] = useState(shownAtFirst);
-  if (entries.length === 0) return null;
-  return (
-    <Panel title={title} flush>
-      {entries.slice(0, shown).map(children)}
-      {entries.length > shown && (
-        <Row
-          title={t('files.andMore', { total: format.number(entries.length - shown) })}
-          onPress={() => setShown(shown + shownPerPress)}
-        />
-      )}
-    </Panel>
+    </LongPanel>
   );
 }

@@ -2,7 +2,6 @@ import { importTooLarge, maxImportBytes } from '@fleet/domain/files';
 import { refuse } from '@fleet/domain/refusal';
 import { useState } from 'react';
 import { usePorts } from '../../data/root';
-import { refusalText } from '../../i18n/refusal-text';
 import { toast } from '../../ui/toast';
 
 export interface ChosenFile {
@@ -19,9 +18,9 @@ export function useChosenFile() {
   async function pick() {
     const picked = await files.pick();
     if (!picked) return;
-    if (picked.size > maxImportBytes) toast.error(refusalText(importTooLarge));
+    if (picked.size > maxImportBytes) toast.refused(importTooLarge);
     else setFile({ key: newId(), name: picked.name, bytes: await picked.read() });
   }
-  const complain = () => toast.error(refusalText(refuse('fileCannotBeOpened')));
+  const complain = () => toast.refused(refuse('fileCannotBeOpened'));
   return { file, choose: () => void pick().catch(complain) };
 }

@@ -5,6 +5,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTRPC } from '../../data/root';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { useNow } from '../../i18n/use-now';
 import { HandoverSheet } from '../../parts/handover-sheet';
@@ -75,9 +76,7 @@ export function StillOutList() {
       <Row
         icon={Truck}
         title={load.holderName}
-        subtitle={[t('van.count', { count: load.vehicles.length }), loadedAgo(load)]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={dotted(t('van.count', { count: load.vehicles.length }), loadedAgo(load))}
         trailing={duty(load)}
       />
       <Inline wrap style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>

@@ -8,11 +8,12 @@ import { StyleSheet } from 'react-native';
 import { useClient } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
 import { useMakePasskey } from '../../data/use-make-passkey';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { useNow } from '../../i18n/use-now';
 import { QueryView } from '../../parts/query-view';
 import type { Outputs } from '../../sync/api';
-import { Banner } from '../../ui/banner';
+import { ProblemBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { IconButton } from '../../ui/icon-button';
@@ -79,7 +80,7 @@ export function PasskeysPanel() {
           }
         </QueryView>
       </Panel>
-      {problem && <Banner tone="danger" message={problem} />}
+      <ProblemBanner problem={problem} />
     </>
   );
 }
@@ -88,15 +89,15 @@ function PasskeyRow({ name, createdAt, lastUsedAt, onRemove }: Passkey & { onRem
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const facts = [
+  const facts = dotted(
     t('profile.passkeys.addedOn', { date: format.date(createdAt) }),
     lastUsedAt && t('profile.passkeys.lastUsed', { ago: format.ago(lastUsedAt, now) }),
-  ];
+  );
   return (
     <Row
       icon={KeyRound}
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts}
       action={
         <IconButton
           kind="quiet"

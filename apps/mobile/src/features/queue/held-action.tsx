@@ -16,7 +16,7 @@ export function HeldAction({ action }: { action: QueuedAction }) {
 
   function resend() {
     const refusal = queue.resend(action);
-    if (refusal) toast.error(refusalText(refusal));
+    if (refusal) toast.refused(refusal);
   }
 
   async function dismiss() {

@@ -1,9 +1,8 @@
 import { totalsOf } from '@fleet/domain/route';
-import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useLegText } from '../../i18n/use-leg-text';
-import { Badge } from '../../ui/badge';
+import { EstimateBadge } from '../../ui/estimate-badge';
 import { Inline } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { makeStyles, space, useTheme } from '../../ui/theme';
@@ -16,24 +15,20 @@ export function RouteTotals({ drive: { stops, waiting, isPlanning } }: { drive: 
   const styles = useStyles();
   const legText = useLegText();
   const legs = stops.map(({ leg }) => leg);
-  const totals = totalsOf(legs);
   const toGo = t('route.stopsLeft', { count: stops.length });
-  const estimate = legs.every((leg) => leg.estimated) ? 'estimated' : 'partlyEstimated';
 
   return (
     <Inline role="status" wrap justify="space-between" style={styles.bar}>
       <View style={styles.figures}>
         <Text variant="title" tone={isPlanning ? 'inkMuted' : 'ink'}>
-          {legText(totals)}
+          {legText(totalsOf(legs))}
         </Text>
         <Text variant="small" tone="inkMuted">
           {waiting > 0 ? t('route.afterwards', { stops: toGo, more: waiting }) : toGo}
         </Text>
       </View>
       {isPlanning && <ActivityIndicator aria-label={t('common.updating')} color={colors.accent} />}
-      {!isPlanning && totals.estimated && (
-        <Badge tone="caution" icon={Ruler} label={t(`route.${estimate}`)} />
-      )}
+      {!isPlanning && <EstimateBadge legs={legs} />}
     </Inline>
   );
 }

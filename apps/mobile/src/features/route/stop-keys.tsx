@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useClient } from '../../data/root';
 import { useBatch } from '../../data/use-batches';
 import { useWorkActions } from '../../data/use-work-actions';
-import { refusalText } from '../../i18n/refusal-text';
 import { SkipSheet } from '../../parts/skip-sheet';
 import type { LiveStop } from '../../sync/route/active-route';
 import { Button } from '../../ui/button';
@@ -54,7 +53,7 @@ export function StopKeys({ stop, drive: { mode, position } }: { stop: LiveStop; 
       return;
     }
     const refusal = complete(job.task);
-    if (refusal) toast.error(refusalText(refusal));
+    if (refusal) toast.refused(refusal);
   }
 
   function skip() {

@@ -9,9 +9,8 @@ import { QueryView } from '../../parts/query-view';
 import { RoleGate } from '../../parts/role-gate';
 import { unitChoices } from '../../parts/unit-choices';
 import { Chip, ChipRow } from '../../ui/chip';
-import { ChoiceList } from '../../ui/choice-list';
+import { ChoiceSheet } from '../../ui/choice-sheet';
 import { Screen } from '../../ui/screen';
-import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
 import { UnitRules } from './unit-rules';
 
@@ -57,17 +56,15 @@ function UnitChip({ unit, units }: { unit: Unit; units: Unit[] }) {
   return (
     <ChipRow>
       <Chip opens icon={Network} label={unit.name} onPress={() => setIsOpen(true)} />
-      <Sheet open={isOpen} title={t('rules.unit')} onClose={() => setIsOpen(false)}>
-        <ChoiceList
-          label={t('rules.unit')}
+      {isOpen && (
+        <ChoiceSheet
+          title={t('rules.unit')}
           options={unitChoices(units)}
           value={unit.id}
-          onChange={(id) => {
-            setIsOpen(false);
-            router.setParams({ unit: id });
-          }}
+          onChange={(id) => router.setParams({ unit: id })}
+          onClose={() => setIsOpen(false)}
         />
-      </Sheet>
+      )}
     </ChipRow>
   );
 }

@@ -2,8 +2,10 @@ import { totalsOf } from '@fleet/domain/route';
 import type { ShiftStop } from '@fleet/domain/shift';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { dotted } from '../../i18n/dotted';
 import { useLegText } from '../../i18n/use-leg-text';
 import { Badge } from '../../ui/badge';
+import { EstimateBadge } from '../../ui/estimate-badge';
 import { Panel } from '../../ui/panel';
 import { Row } from '../../ui/row';
 import { Inline } from '../../ui/stack';
@@ -26,9 +28,7 @@ export function CrewCard({ route, crew, isOpen, onPress, onChoose }: Props) {
   const legText = useLegText();
   const look = { fill: useCrewColors()(crew), onFill: colors.onFill };
   const { name, capacity, stops, legs, awaitsRoads } = route;
-  const totals = totalsOf(legs);
-  const facts = [t('shift.stops', { count: stops.length }), legText(totals)].join(' · ');
-  const estimate = legs.every((leg) => leg.estimated) ? 'estimated' : 'partlyEstimated';
+  const facts = dotted(t('shift.stops', { count: stops.length }), legText(totalsOf(legs)));
   const excess = stops.length - capacity;
 
   return (
@@ -44,9 +44,7 @@ export function CrewCard({ route, crew, isOpen, onPress, onChoose }: Props) {
       >
         <Inline wrap gap="xs">
           {excess > 0 && <Badge tone="danger" label={t('shift.overCapacity', { count: excess })} />}
-          {totals.estimated && !awaitsRoads && (
-            <Badge tone="caution" label={t(`route.${estimate}`)} />
-          )}
+          {!awaitsRoads && <EstimateBadge legs={legs} />}
         </Inline>
       </Row>
       {isOpen &&

@@ -1,8 +1,6 @@
 import type { ShiftPlan, ShiftStop } from '@fleet/domain/shift';
-import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
-import { Panel } from '../../ui/panel';
+import { LongPanel } from '../../ui/long-panel';
 import { Text } from '../../ui/text';
 import { VisitRow } from './visit-row';
 
@@ -16,37 +14,21 @@ export function LeftOut({ plan: { waiting, hindered, unlistedCount }, onChoose }
   const { t } = useTranslation();
   return (
     <>
-      <LongList title={t('shift.waitingList')}>
-        {waiting.map((stop) => (
-          <VisitRow key={stop.vehicleId} visit={stop} onPress={() => onChoose(stop)} />
-        ))}
-      </LongList>
-      <LongList title={t('shift.hindered')}>
-        {hindered.map(({ hindrance, ...visit }) => (
+      <LongPanel title={t('shift.waitingList')} items={waiting}>
+        {(stop) => <VisitRow key={stop.vehicleId} visit={stop} onPress={() => onChoose(stop)} />}
+      </LongPanel>
+      <LongPanel title={t('shift.hindered')} items={hindered}>
+        {({ hindrance, ...visit }) => (
           <VisitRow
             key={visit.vehicleId}
             visit={visit}
             detail={t(`shift.hindrance.${hindrance}`)}
           />
-        ))}
-      </LongList>
+        )}
+      </LongPanel>
       {unlistedCount > 0 && (
         <Text tone="inkMuted">{t('shift.unlisted', { count: unlistedCount })}</Text>
       )}
     </>
-  );
-}
-
-function LongList({ title, children: rows }: { title: string; children: ReactElement[] }) {
-  const { t } = useTranslation();
-  const [shown, setShown] = useState(10);
-  if (rows.length === 0) return null;
-  return (
-    <Panel flush title={title}>
-      {rows.slice(0, shown)}
-      {rows.length > shown && (
-        <Button kind="quiet" label={t('shift.showMore')} onPress={() => setShown(shown + 50)} />
-      )}
-    </Panel>
   );
 }

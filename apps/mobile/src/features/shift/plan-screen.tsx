@@ -8,7 +8,7 @@ import { useClient } from '../../data/root';
 import { useSave } from '../../data/use-save';
 import { MapWithPane } from '../../map/map-with-pane';
 import type { Outputs } from '../../sync/api';
-import { Banner } from '../../ui/banner';
+import { Banner, ProblemBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Inline } from '../../ui/stack';
@@ -43,7 +43,7 @@ export function PlanScreen({ plan, onChange }: { plan: ShiftPlan; onChange: () =
 
   const keys = (
     <>
-      {attempt.problem && <Banner tone="danger" message={attempt.problem} />}
+      <ProblemBanner problem={attempt.problem} />
       <Inline align="stretch">
         <Button
           label={t('shift.change')}

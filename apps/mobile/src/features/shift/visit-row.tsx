@@ -1,6 +1,7 @@
 import type { Visit } from '@fleet/domain/shift';
 import { useTranslation } from 'react-i18next';
 import { useVehicle } from '../../data/fleet';
+import { dotted } from '../../i18n/dotted';
 import { BatteryBadge } from '../../ui/battery-badge';
 import { Row, type RowProps } from '../../ui/row';
 
@@ -16,7 +17,7 @@ export function VisitRow({ visit: { vehicleId, qrCode, tasks }, detail, ...row }
   return (
     <Row
       title={qrCode}
-      subtitle={[...work, detail].filter(Boolean).join(' · ')}
+      subtitle={dotted(...work, detail)}
       trailing={vehicle && <BatteryBadge percent={vehicle.batteryPct} />}
       {...row}
     />

@@ -8,8 +8,8 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
 import { useMakePasskey } from '../../data/use-make-passkey';
+import { SubmitKey } from '../../parts/submit-key';
 import type { PasskeyOffer } from '../../ports';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { schemaResolver } from '../../ui/schema-resolver';
@@ -55,13 +55,11 @@ export function CodeStep({ email }: { email: string }) {
         onSubmitEditing={submit}
         style={styles.code}
       />
-      {problem && <Banner tone="danger" message={problem} />}
-      <Button
-        kind="trigger"
+      <SubmitKey
         icon={KeyRound}
         label={t('auth.enrol.action')}
-        busy={busy}
-        onPress={submit}
+        attempt={{ busy, problem }}
+        onSubmit={submit}
       />
       <Button label={t('auth.enrol.sendAgain')} disabled={busy} onPress={() => run(sendAgain)} />
     </>

@@ -4,7 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
-import { Banner } from '../../ui/banner';
+import { SubmitKey } from '../../parts/submit-key';
 import { Button } from '../../ui/button';
 import { CodeStep } from './code-step';
 import { EmailField, useEmailForm } from './email-field';
@@ -53,13 +53,11 @@ function EmailStep({ onSent }: { onSent: (email: string) => void }) {
   return (
     <>
       <EmailField control={control} onSubmit={submit} />
-      {problem && <Banner tone="danger" message={problem} />}
-      <Button
-        kind="trigger"
+      <SubmitKey
         icon={Mail}
         label={t('auth.enrol.sendCode')}
-        busy={busy}
-        onPress={submit}
+        attempt={{ busy, problem }}
+        onSubmit={submit}
       />
     </>
   );

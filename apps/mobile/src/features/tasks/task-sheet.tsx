@@ -17,7 +17,8 @@ import {
 import { DueBadge } from '../../parts/work/due-badge';
 import { LeadKeys } from '../../parts/work/lead-keys';
 import { taskName } from '../../parts/work/looks';
-import { StepButton, TaskStatusBadge } from '../../parts/work/task-row';
+import { StepButton } from '../../parts/work/step-button';
+import { TaskStatusBadge } from '../../parts/work/task-row';
 import { useLeadActions } from '../../parts/work/use-lead-actions';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';

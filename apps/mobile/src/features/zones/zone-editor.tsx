@@ -7,7 +7,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../data/root';
 import { useSave } from '../../data/use-save';
-import { Banner } from '../../ui/banner';
+import { ProblemBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { goBack } from '../../ui/go-back';
@@ -75,7 +75,7 @@ export function ZoneEditor({ zone, zones, units }: Props) {
       }
       footer={
         <>
-          {!isNaming && attempt.problem && <Banner tone="danger" message={attempt.problem} />}
+          {!isNaming && <ProblemBanner problem={attempt.problem} />}
           <EditorKeys editor={editor} onDone={() => setIsNaming(true)} />
         </>
       }

@@ -5,6 +5,7 @@ export const common = {
   appName: 'Fleet Ops',
 
   all: 'All',
+  andMore: 'And {{total}} more',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
@@ -12,6 +13,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  findByName: 'Find by name',
   lower: 'Lower: {{label}}',
   none: 'None',
   openSettings: 'Open settings',

@@ -86,7 +86,6 @@ export const files = {
   leftOut: 'Left out',
   farAway: 'Far from your fleet',
   goingIn: 'Going in',
-  andMore: 'And {{total}} more',
   firstGoingIn: 'Going in: the first {{shown}} of {{total}}',
   map: 'Zones in the file',
   yourFleet: 'Your fleet',

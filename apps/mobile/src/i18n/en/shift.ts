@@ -45,7 +45,6 @@ export const shift = {
   } satisfies Record<Hindrance, string>,
   unlisted_one: '{{count}} less urgent task is not listed.',
   unlisted_other: '{{count}} less urgent tasks are not listed.',
-  showMore: 'Show more',
   move: 'Who goes to {{code}}?',
   filled: 'Stops: {{taken}} of {{capacity}}',
   leaveOut: 'Leave for later',

@@ -6,7 +6,6 @@ export const stats = {
   allUnits: 'All units',
   zone: 'Zone',
   allZones: 'All zones',
-  find: 'Find by name',
 
   byStatus: 'Vehicles by status',
   battery: 'Battery levels',

@@ -4,6 +4,7 @@ export const common: Translation['common'] = {
   appName: 'Fleet Ops',
 
   all: 'Tümü',
+  andMore: '{{total}} kayıt daha',
   back: 'Geri',
   cancel: 'Vazgeç',
   clear: 'Temizle',
@@ -11,6 +12,7 @@ export const common: Translation['common'] = {
   close: 'Kapat',
   delete: 'Sil',
   done: 'Bitti',
+  findByName: 'Ada göre ara',
   lower: 'Azalt: {{label}}',
   none: 'Yok',
   openSettings: 'Ayarları aç',

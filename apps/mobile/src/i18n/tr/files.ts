@@ -81,7 +81,6 @@ export const files: Translation['files'] = {
   leftOut: 'Aktarılmayanlar',
   farAway: 'Filonuzdan uzakta',
   goingIn: 'Aktarılacaklar',
-  andMore: '{{total}} kayıt daha',
   firstGoingIn: 'Aktarılacak {{total}} kayıttan ilk {{shown}} tanesi',
   map: 'Dosyadaki bölgeler',
   yourFleet: 'Filonuz',

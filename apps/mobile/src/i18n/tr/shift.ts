@@ -39,7 +39,6 @@ export const shift: Translation['shift'] = {
     in_other_batch: 'Başka bir aktif pakette',
   },
   unlisted: 'Daha az acil {{count}} görev listelenmedi.',
-  showMore: 'Daha fazla göster',
   move: '{{code}} için kim gitsin?',
   filled: 'Durak: {{taken}}/{{capacity}}',
   leaveOut: 'Sonraya bırak',

@@ -7,7 +7,6 @@ export const stats: Translation['stats'] = {
   allUnits: 'Tüm birimler',
   zone: 'Bölge',
   allZones: 'Tüm bölgeler',
-  find: 'Ada göre ara',
 
   byStatus: 'Duruma göre araçlar',
   battery: 'Batarya seviyeleri',

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { IconButton } from '../../ui/icon-button';
 import { Inline, Stack } from '../../ui/stack';
@@ -24,11 +25,11 @@ export function WaypointStepper({ waypoint, earlier, later, onChoose }: Props) {
   const stoodS = stopSeconds(waypoint);
   const hasStood = stoodS !== undefined;
 
-  const facts = [
+  const facts = dotted(
     hasStood && t('history.stoodFor', { duration: format.duration(stoodS) }),
     !hasStood && speedKmh !== null && format.speed(speedKmh),
     locked !== null && t(locked ? 'vehicle.locked' : 'vehicle.unlocked'),
-  ];
+  );
   const stepTo = (other: Waypoint | undefined) => ({
     disabled: !other,
     onPress: () => onChoose((other ?? waypoint).ts),
@@ -44,7 +45,7 @@ export function WaypointStepper({ waypoint, earlier, later, onChoose }: Props) {
             : format.dateTime(ts)}
         </Text>
         <Text variant="small" tone="inkMuted" centered>
-          {facts.filter(Boolean).join(' · ')}
+          {facts}
         </Text>
         <Text variant="small" tone="inkMuted" centered>
           {format.battery(batteryPct)}

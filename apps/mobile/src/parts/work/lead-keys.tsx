@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../ui/banner';
+import { ProblemBanner } from '../../ui/banner';
 import { Button, type Action } from '../../ui/button';
 import { Inline } from '../../ui/stack';
 import type { AssignmentField } from './assignment';
@@ -30,7 +30,7 @@ export function LeadKeys({ work, actions, onEdit, more = [] }: Props) {
   ];
   return (
     <>
-      {actions.problem !== undefined && <Banner tone="danger" message={actions.problem} />}
+      <ProblemBanner problem={actions.problem} />
       <Inline wrap>
         {keys.map((key) => (
           <Button key={key.label} {...key} grow disabled={actions.busy} style={styles.key} />

@@ -1,31 +1,21 @@
 import { swapState } from '@fleet/domain/swap';
-import {
-  isOpen,
-  isOverdue,
-  nextStep,
-  type Task,
-  type TaskStatus,
-  type TaskStep,
-} from '@fleet/domain/task';
+import { isOpen, isOverdue, nextStep, type Task, type TaskStatus } from '@fleet/domain/task';
 import { useTranslation } from 'react-i18next';
 import { useVehicle } from '../../data/fleet';
 import { useMe } from '../../data/me';
-import { useWorkActions } from '../../data/use-work-actions';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
-import { refusalText } from '../../i18n/refusal-text';
 import { useNow } from '../../i18n/use-now';
 import { Badge } from '../../ui/badge';
-import { Button } from '../../ui/button';
 import { IconTile } from '../../ui/icon-tile';
-import type { KeyKind } from '../../ui/key';
 import { Row } from '../../ui/row';
 import { Inline } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { space, useTheme, type Tone } from '../../ui/theme';
-import { toast } from '../../ui/toast';
 import { SwapBadge } from '../swap-row';
 import { DueBadge } from './due-badge';
 import { taskIcons, taskName } from './looks';
+import { StepButton } from './step-button';
 
 interface Props {
   task: Task;
@@ -46,7 +36,7 @@ export function TaskRow({ task, detail, onPress }: Props) {
   return (
     <Row
       title={taskName(t, task)}
-      subtitle={[battery, detail, assignee].filter(Boolean).join(' · ')}
+      subtitle={dotted(battery, detail, assignee)}
       leading={<TaskMark task={task} />}
       action={step && <StepButton task={task} step={step} />}
       onPress={onPress}
@@ -96,25 +86,4 @@ export function TaskStatusBadge({ task: { status, closedAt, swapVerified } }: { 
       <SwapBadge state={swapState(closedAt, swapVerified, nowMs)} />
     </Inline>
   );
-}
-
-interface StepProps {
-  task: Task;
-  step: TaskStep;
-  kind?: KeyKind;
-}
-
-export function StepButton({ task, step, kind }: StepProps) {
-  const { t } = useTranslation();
-  const { takeStep } = useWorkActions();
-  const label = t(`tasks.step.${step}`);
-  const name = taskName(t, task);
-
-  function press() {
-    const refusal = takeStep(task, step);
-    if (refusal) toast.error(refusalText(refusal));
-    else if (step === 'done') toast.done(t('tasks.completed', { task: name }));
-  }
-  const spokenLabel = t('tasks.stepOn', { step: label, task: name });
-  return <Button kind={kind} label={label} spokenLabel={spokenLabel} onPress={press} />;
 }

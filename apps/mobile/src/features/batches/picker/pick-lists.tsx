@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useZones } from '../../../data/organisation';
 import { useActiveBatches } from '../../../data/use-batches';
+import { dotted } from '../../../i18n/dotted';
 import { Badge } from '../../../ui/badge';
 import { BatteryBadge } from '../../../ui/battery-badge';
 import { Button, type Action } from '../../../ui/button';
@@ -105,9 +106,7 @@ function PickList({ selection, vehicles, action }: Props) {
   const inBatches = useIdsInBatches();
 
   const hintOf = ({ status, zoneId }: Vehicle) =>
-    [t(`common.status.${status}`), zones?.find(({ id }) => id === zoneId)?.name]
-      .filter(Boolean)
-      .join(' · ');
+    dotted(t(`common.status.${status}`), zones?.find(({ id }) => id === zoneId)?.name);
 
   return (
     <PickerPane>

@@ -10,7 +10,6 @@ import {
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useVehicles } from '../../../data/fleet';
-import { refusalText } from '../../../i18n/refusal-text';
 import { toast } from '../../../ui/toast';
 
 export const ways = ['filter', 'lasso', 'selected'] as const;
@@ -48,7 +47,7 @@ export function useSelection() {
   function select(chosen: readonly Vehicle[]) {
     const chosenIds = [...new Set(chosen.map(({ id }) => id))];
     if (chosenIds.length > maxBatchSize) {
-      toast.error(refusalText(refuse('batchFull', { limit: maxBatchSize })));
+      toast.refused(refuse('batchFull', { limit: maxBatchSize }));
       return false;
     }
     router.setParams({ by: way, vehicles: chosenIds.join() || undefined });

@@ -1,0 +1,28 @@
+import type { Task, TaskStep } from '@fleet/domain/task';
+import { useTranslation } from 'react-i18next';
+import { useWorkActions } from '../../data/use-work-actions';
+import { Button } from '../../ui/button';
+import type { KeyKind } from '../../ui/key';
+import { toast } from '../../ui/toast';
+import { taskName } from './looks';
+
+interface StepProps {
+  task: Task;
+  step: TaskStep;
+  kind?: KeyKind;
+}
+
+export function StepButton({ task, step, kind }: StepProps) {
+  const { t } = useTranslation();
+  const { takeStep } = useWorkActions();
+  const label = t(`tasks.step.${step}`);
+  const name = taskName(t, task);
+
+  function press() {
+    const refusal = takeStep(task, step);
+    if (refusal) toast.refused(refusal);
+    else if (step === 'done') toast.done(t('tasks.completed', { task: name }));
+  }
+  const spokenLabel = t('tasks.stepOn', { step: label, task: name });
+  return <Button kind={kind} label={label} spokenLabel={spokenLabel} onPress={press} />;
+}
