@@ -2,7 +2,7 @@ import { toast } from '@fleet/mobile/src/ui/toast';
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native/pure';
 import { CameraView } from 'expo-camera';
-import { Alert, DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Alert, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { city, eventually, nativeViews, openApp, press, see } from './support/app';
 import { cachedFile } from './support/cached-file';
 import { comeToFront, native } from './support/device';
@@ -106,13 +106,18 @@ test('a photo travels from the shutter to the server, and leaving first asks', a
   });
 });
 
-test('a vehicle’s other tabs draw, and its sheet takes a note', async () => {
+test('a vehicle’s other tabs draw, and its sheet asks aloud for a note', async () => {
   const { api } = await openApp(`/vehicles/${vehicleId}`, 'lead');
   await press(/History/i, 'radio');
   await see(/Tap the line/);
 
   await press('Change status');
   await press('Out of service', 'radio');
+  await press('Save status');
+  await see('Note required');
+  // Android reads the live region itself.
+  const spoken = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.flat();
+  expect(spoken.includes('Note required')).toBe(Platform.OS === 'ios');
   fireEvent.changeText(screen.getByLabelText(/Note/), 'Bent stem');
   await press('Save status');
   await press('Timeline', 'radio');

@@ -11,6 +11,7 @@ import { useIsOffline } from '../data/connection';
 import { useActionsNeedingAttention, useUnsentActions } from '../data/queue';
 import { useClient } from '../data/root';
 import { Icon } from '../ui/icon';
+import { LiveText } from '../ui/live-text';
 import { Text } from '../ui/text';
 import { size, space, tones, useTheme } from '../ui/theme';
 import { useQueueToasts } from './use-queue-toasts';
@@ -61,9 +62,9 @@ export function ConnectionBanner() {
   return (
     <View style={[styles.banner, { backgroundColor: colors[wash] }]}>
       <Icon icon={icon} tone={ink} size={18} />
-      <Text role="status" aria-live="polite" variant="label" style={styles.words}>
+      <LiveText role="status" variant="label" style={styles.words}>
         {text}
-      </Text>
+      </LiveText>
       {attention + unsent > 0 && (
         <Pressable
           role="button"

@@ -5,8 +5,8 @@ import { useIsOffline } from '../data/connection';
 import { useTRPC } from '../data/root';
 import { useFormat } from '../i18n/format';
 import { Icon } from '../ui/icon';
+import { LiveText } from '../ui/live-text';
 import { Inline } from '../ui/stack';
-import { Text } from '../ui/text';
 import { makeStyles, space } from '../ui/theme';
 
 /** Says that the whole fleet has gone silent. Offline, the phone cannot know whether it still is. */
@@ -20,9 +20,9 @@ export function OutageBanner() {
   return (
     <Inline style={styles.banner}>
       <Icon icon={RadioTower} tone="danger" size={18} />
-      <Text aria-live="polite" variant="label" style={styles.words}>
+      <LiveText variant="label" style={styles.words}>
         {t('rules.outage', { time: format.dateTime(since) })}
-      </Text>
+      </LiveText>
     </Inline>
   );
 }

@@ -4,9 +4,9 @@ import type { Vehicle, VehicleStatus } from '@fleet/domain/vehicle';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../i18n/format';
 import { ChoiceGrid } from '../ui/choice-grid';
+import { LiveText } from '../ui/live-text';
 import { Stack } from '../ui/stack';
 import { StatusMark } from '../ui/status-badge';
-import { Text } from '../ui/text';
 
 interface Props {
   /** When the choice is for one vehicle. */
@@ -52,9 +52,9 @@ export function StatusPicker({ vehicle, value, onChange, error }: Props) {
         error={error}
       />
       {consequence ? (
-        <Text aria-live="polite" variant="small" tone="inkMuted">
+        <LiveText variant="small" tone="inkMuted">
           {consequence}
-        </Text>
+        </LiveText>
       ) : null}
     </Stack>
   );

@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Button, type Action } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -28,6 +29,7 @@ interface Props {
 export function Banner({ tone = 'accent', icon = icons[tone], title, message, action }: Props) {
   const { colors } = useTheme();
   const { ink, wash } = tones[tone];
+  useAnnouncement(title, message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

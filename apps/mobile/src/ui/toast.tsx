@@ -1,8 +1,9 @@
 import type { Refusal } from '@fleet/domain/refusal';
 import { toast as show } from 'burnt';
 import { Toaster } from 'burnt/web';
-import { AccessibilityInfo, Alert, Platform } from 'react-native';
+import { Alert, Platform } from 'react-native';
 import { refusalText } from '../i18n/refusal-text';
+import { announce } from './announce';
 import { radius, typography, useIsDesk, useTheme } from './theme';
 
 const haptics = { done: 'success', error: 'error', none: 'none' } as const;
@@ -15,8 +16,7 @@ const toastOf = (preset: keyof typeof haptics, seconds: number) => (title: strin
     return;
   }
   show({ title, preset, haptic: haptics[preset], duration: seconds, from: 'top' });
-  // Android and browsers read a toast aloud by themselves.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  announce(title);
 };
 
 const error = toastOf('error', 6);

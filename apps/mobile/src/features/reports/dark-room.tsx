@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/icon-button';
+import { LiveText } from '../../ui/live-text';
 import { Overlay, type OverlayProps } from '../../ui/sheet-parts';
 import { Inline, Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
 import { makeStyles, space } from '../../ui/theme';
 
 /** The whole screen for a picture, with its keys under the thumb. */
@@ -18,9 +18,9 @@ export function DarkRoom({ title, onClose, keys, children }: OverlayProps & { ke
       <SafeAreaProvider>
         <SafeAreaView style={styles.room}>
           <Inline justify="space-between" style={styles.bar}>
-            <Text role="heading" aria-live="polite" variant="title" tone="onHousing">
+            <LiveText role="heading" variant="title" tone="onHousing">
               {title}
-            </Text>
+            </LiveText>
             <IconButton kind="housing" label={t('common.close')} icon={X} onPress={onClose} />
           </Inline>
           <View style={styles.stage}>{children}</View>

@@ -20,6 +20,7 @@ import { ChoiceGrid } from '../../ui/choice-grid';
 import { FieldError } from '../../ui/field-error';
 import { FormField } from '../../ui/form-field';
 import { Icon } from '../../ui/icon';
+import { LiveText } from '../../ui/live-text';
 import { categoryIcons, severityLook } from '../../ui/report-look';
 import { schemaResolver } from '../../ui/schema-resolver';
 import { Screen } from '../../ui/screen';
@@ -104,13 +105,9 @@ export function ReportForm({ vehicle }: { vehicle: Vehicle }) {
           onChange={severity.onChange}
         />
         {chosenSeverity && (
-          <Text
-            aria-live="polite"
-            variant="small"
-            tone={chosenSeverity === 'high' ? 'danger' : 'inkMuted'}
-          >
+          <LiveText variant="small" tone={chosenSeverity === 'high' ? 'danger' : 'inkMuted'}>
             {t(`reports.form.meaning.${chosenSeverity}`)}
-          </Text>
+          </LiveText>
         )}
         <FieldError message={errors.severity?.message} />
       </Question>

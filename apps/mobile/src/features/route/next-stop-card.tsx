@@ -7,6 +7,7 @@ import { SearchNotice } from '../../parts/searches';
 import { VehicleCommands } from '../../parts/vehicle-commands';
 import { taskIcons } from '../../parts/work/looks';
 import type { LiveStop } from '../../sync/route/active-route';
+import { useAnnouncement } from '../../ui/announce';
 import { Badge } from '../../ui/badge';
 import { BatteryBadge } from '../../ui/battery-badge';
 import { IconButton } from '../../ui/icon-button';
@@ -21,6 +22,7 @@ export function NextStopCard({ stop }: { stop: LiveStop }) {
   const router = useRouter();
   const legText = useLegText();
   const { vehicleId, vehicle, job, address, leg, flag } = stop;
+  useAnnouncement(t('route.nextStop'), job.qrCode, address);
 
   return (
     <View role="region" aria-label={t('route.nextStop')} aria-live="polite">

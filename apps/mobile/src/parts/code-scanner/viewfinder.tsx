@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePorts } from '../../data/root';
 import { IconButton } from '../../ui/icon-button';
+import { LiveText } from '../../ui/live-text';
 import { Inline } from '../../ui/stack';
 import { EmptyState } from '../../ui/states';
-import { Text } from '../../ui/text';
 import { makeStyles, radius, space } from '../../ui/theme';
 import { Reticle } from './reticle';
 import { Sightings } from './sightings';
@@ -57,9 +57,9 @@ export function Viewfinder({ onScan, caption, typeKey, style }: Props) {
     <View style={[styles.finder, style]}>
       {isFocused && <Scanner torch={torch} onCode={see} onError={() => setIsBroken(true)} />}
       <View style={styles.caption}>
-        <Text role="status" aria-live="polite" variant="strong" tone="onHousing" centered>
+        <LiveText role="status" variant="strong" tone="onHousing" centered>
           {caption}
-        </Text>
+        </LiveText>
       </View>
       <View style={styles.aim}>
         <Reticle />

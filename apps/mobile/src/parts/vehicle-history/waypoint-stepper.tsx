@@ -1,10 +1,12 @@
 import { stopSeconds, type Waypoint } from '@fleet/domain/history';
+import { isSameDay } from 'date-fns/isSameDay';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
+import { useAnnouncement } from '../../ui/announce';
 import { IconButton } from '../../ui/icon-button';
 import { Inline, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -25,11 +27,16 @@ export function WaypointStepper({ waypoint, earlier, later, onChoose }: Props) {
   const stoodS = stopSeconds(waypoint);
   const hasStood = stoodS !== undefined;
 
+  const from = format.dateTime(ts);
+  const end = isSameDay(ts, until) ? format.time(until) : format.dateTime(until);
+  const when = hasStood ? t('history.stay', { from, until: end }) : from;
   const facts = dotted(
     hasStood && t('history.stoodFor', { duration: format.duration(stoodS) }),
     !hasStood && speedKmh !== null && format.speed(speedKmh),
     locked !== null && t(locked ? 'vehicle.locked' : 'vehicle.unlocked'),
   );
+  useAnnouncement(when, facts);
+
   const stepTo = (other: Waypoint | undefined) => ({
     disabled: !other,
     onPress: () => onChoose((other ?? waypoint).ts),
@@ -40,9 +47,7 @@ export function WaypointStepper({ waypoint, earlier, later, onChoose }: Props) {
       <IconButton label={t('history.earlier')} icon={ChevronLeft} {...stepTo(earlier)} />
       <Stack grow gap="xs" role="status" aria-live="polite">
         <Text variant="strong" centered>
-          {hasStood
-            ? t('history.stay', { from: format.dateTime(ts), until: format.time(until) })
-            : format.dateTime(ts)}
+          {when}
         </Text>
         <Text variant="small" tone="inkMuted" centered>
           {facts}
