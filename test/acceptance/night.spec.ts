@@ -27,7 +27,7 @@ async function driveBatch(phone: Page, name: RegExp, codes: string[]) {
   await press(phone, 'Build route');
   for (const code of codes) {
     await expect(phone.getByRole('region', { name: 'Next stop' })).toContainText(code);
-    await keysOf(phone)(/^Done/).click();
+    for (const key of ['Done', 'Mark done']) await press(phone, key);
   }
   await expect(phone.getByText('Route finished')).toBeVisible();
 }

@@ -62,7 +62,8 @@ test('a lead lassos a batch, and an operator is notified and drives it', async (
   const nextStop = phone.getByRole('region', { name: 'Next stop' });
   for (const [index, code] of ['NEAR', 'MID', 'FAR'].entries()) {
     await expect(nextStop).toContainText(code);
-    await onPhone(/^Done/).click();
+    await onPhone('Done').click();
+    await onPhone('Mark done').click();
     await expect(page.getByText(`${index + 1} of 3`)).toBeVisible();
   }
   await expect(phone.getByText('Route finished')).toBeVisible();

@@ -100,6 +100,11 @@ test.describe('with addresses', () => {
 
     await context.setOffline(true);
     await key(page, 'Done').click();
+    await expect(page.getByRole('dialog')).toContainText('You are 600 m from it.');
+    await key(page, 'Cancel').click();
+    await expect(nextStop(page)).toContainText('V2');
+    await key(page, 'Done').click();
+    await key(page, 'Mark done').click();
     await expect(nextStop(page)).toContainText('V1');
     await key(page, 'Skip').click();
     await page.getByRole('dialog').getByRole('textbox').fill('Behind a gate');
@@ -116,13 +121,14 @@ test.describe('with addresses', () => {
   });
 });
 
-test('Route is disabled, with an explanation, until location is allowed', async ({
+test('Route waits for location to be allowed, and a skipped task can be put back', async ({
   server,
   page,
   context,
   open,
 }) => {
-  const { omar } = await batchAlongAStreet(server, [600, 300]);
+  const { omar, zone, newTask } = await batchAlongAStreet(server, [600, 300]);
+  await newTask(await server.seed.vehicle(zone, { qrCode: 'LONE' }), { assigneeId: omar.id });
   await context.clearPermissions();
   await context.grantPermissions([]);
   await open(omar, '/route');
@@ -132,5 +138,10 @@ test('Route is disabled, with an explanation, until location is allowed', async 
   await context.grantPermissions(['geolocation']);
   await page.reload();
   await key(page, 'Route through my tasks').click();
+  await expect(stops(page)).toHaveText(inOrder('LONE', 'V2', 'V1'));
+
+  await key(page, 'Skip').click();
   await expect(stops(page)).toHaveText(inOrder('V2', 'V1'));
+  await key(page, 'Put back LONE').click();
+  await expect(stops(page)).toHaveText(inOrder('LONE', 'V2', 'V1'));
 });

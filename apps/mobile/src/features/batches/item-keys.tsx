@@ -9,6 +9,7 @@ import { useMe } from '../../data/me';
 import { useClient } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
 import { useWorkActions } from '../../data/use-work-actions';
+import { useIsDoneMeant } from '../../parts/work/use-is-done-meant';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import type { Tone } from '../../ui/theme';
@@ -31,6 +32,7 @@ export function ItemKeys({ batch, item, onSkip }: Props) {
   const { t } = useTranslation();
   const isLead = canLead(useMe());
   const { completeItem } = useWorkActions();
+  const isDoneMeant = useIsDoneMeant(item);
   const code = item.qrCode;
 
   if (batch.status === 'draft' && isLead) return <RemoveKey key={item.id} item={item} />;
@@ -38,7 +40,8 @@ export function ItemKeys({ batch, item, onSkip }: Props) {
     return <Badge {...looks[item.state]} label={t(`batches.itemState.${item.state}`)} />;
   }
 
-  function complete() {
+  async function complete() {
+    if (!(await isDoneMeant())) return;
     const refusal = completeItem(item, batch.type);
     if (refusal) toast.refused(refusal);
   }
@@ -53,7 +56,7 @@ export function ItemKeys({ batch, item, onSkip }: Props) {
       <Button
         label={t('common.done')}
         spokenLabel={t('batches.doneItem', { code })}
-        onPress={complete}
+        onPress={() => void complete()}
       />
     </>
   );

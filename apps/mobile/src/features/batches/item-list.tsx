@@ -5,6 +5,8 @@ import Scooter from 'lucide-react-native/icons/scooter';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVehicle } from '../../data/fleet';
+import { useDistanceTo } from '../../data/use-distance-to';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { SkipSheet } from '../../parts/skip-sheet';
 import { BatteryBadge } from '../../ui/battery-badge';
@@ -84,12 +86,15 @@ interface RowProps {
 function ItemRow({ item, reason, ...row }: RowProps) {
   const format = useFormat();
   const vehicle = useVehicle(item.vehicleId);
-  const battery = format.battery(vehicle?.batteryPct ?? null);
+  const batteryPct = vehicle?.batteryPct ?? null;
+  const battery = batteryPct !== null && format.percent(batteryPct);
+  const metres = useDistanceTo(item.vehicleId);
+  const distance = item.state === 'pending' && metres !== undefined && format.distance(metres);
   return (
     <Row
       {...row}
       title={item.qrCode}
-      subtitle={reason ?? battery}
+      subtitle={reason ?? dotted(battery, distance)}
       icon={Scooter}
       leading={vehicle && <StatusMark status={vehicle.status} />}
     />

@@ -8,6 +8,7 @@ import { countOf, type ActiveRoute } from '../../sync/route/active-route';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
+import { SkippedList } from './skipped-list';
 import type { Drive } from './use-drive';
 
 interface Props {
@@ -56,6 +57,7 @@ export function FinishedScreen({ route, drive, subtitle }: Props) {
         title={t('route.finished.title')}
         message={sentences.filter(Boolean).join(' ')}
       />
+      <SkippedList drive={drive} />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { Text } from '../../ui/text';
 import { space, useIsCramped } from '../../ui/theme';
 import { NextStopCard } from './next-stop-card';
 import { RouteTotals } from './route-totals';
+import { SkippedList } from './skipped-list';
 import { StopList } from './stop-list';
 import type { Drive } from './use-drive';
 
@@ -54,6 +55,7 @@ export function Itinerary({ drive, next, onChoose }: Props) {
           />
         )}
         <LocationNotice />
+        <SkippedList drive={drive} />
         <Segmented
           label={t('route.travelBy')}
           options={travelModes.map((value) => ({

@@ -8,6 +8,7 @@ import { useClient } from '../../data/root';
 import { useBatch } from '../../data/use-batches';
 import { useWorkActions } from '../../data/use-work-actions';
 import { SkipSheet } from '../../parts/skip-sheet';
+import { useIsDoneMeant } from '../../parts/work/use-is-done-meant';
 import type { LiveStop } from '../../sync/route/active-route';
 import { Button } from '../../ui/button';
 import { Inline } from '../../ui/stack';
@@ -26,6 +27,7 @@ export function StopKeys({ stop, drive: { mode, position } }: { stop: LiveStop; 
   const styles = useStyles();
   const { complete } = useWorkActions();
   const { job } = stop;
+  const isDoneMeant = useIsDoneMeant(job);
   const item = useBatch(job.task?.batchId).data?.items.find(
     ({ taskId }) => taskId === job.task?.id,
   );
@@ -47,11 +49,12 @@ export function StopKeys({ stop, drive: { mode, position } }: { stop: LiveStop; 
     );
   }
 
-  function finish() {
+  async function finish() {
     if (!job.task) {
       routes.pass(job, 'done');
       return;
     }
+    if (!(await isDoneMeant())) return;
     const refusal = complete(job.task);
     if (refusal) toast.refused(refusal);
   }
@@ -62,7 +65,7 @@ export function StopKeys({ stop, drive: { mode, position } }: { stop: LiveStop; 
       return;
     }
     routes.pass(job, 'skipped');
-    toast.info(t('route.skipped', { code: job.qrCode }));
+    toast.info(t('route.skipped.notice', { code: job.qrCode }));
   }
 
   if (stop.flag === 'served') {
@@ -95,7 +98,7 @@ export function StopKeys({ stop, drive: { mode, position } }: { stop: LiveStop; 
         label={t('common.done')}
         icon={Check}
         disabled={isNew}
-        onPress={finish}
+        onPress={() => void finish()}
       />
       <SkipSheet item={isSkipping ? item : undefined} onClose={() => setIsSkipping(false)} />
     </Inline>

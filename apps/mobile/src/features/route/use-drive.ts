@@ -40,9 +40,14 @@ export function useDrive(route: ActiveRoute) {
     /** Stops for the next route. */
     waiting,
     outOfReach: new Set(later.map(({ vehicleId }) => vehicleId)).size - waiting,
+    /** Passed by, and still open. */
+    skipped: (openJobs ?? []).filter((job) => route.outcomes[jobKey(job)] === 'skipped'),
     canPlan: position !== null && openJobs !== undefined && !isPlanning,
     planAgain: () => {
       if (position) void routes.plan(route.source, wanted, position);
+    },
+    putBack: (job: Job) => {
+      if (position) void routes.plan(route.source, [...wanted, job], position);
     },
     move: (from: number, to: number) => {
       const moved = [...order];

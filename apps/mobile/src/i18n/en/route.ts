@@ -30,7 +30,12 @@ export const route = {
   navigate: 'Navigate',
   noMapsApp: 'No maps app could be opened.',
   skip: 'Skip',
-  skipped: '{{code}} stays on your list',
+  skipped: {
+    title: 'Skipped',
+    notice: '{{code}} is now under Skipped',
+    putBack: 'Put back',
+    putBackOne: 'Put back {{code}}',
+  },
   moveOn: 'Go to the next stop',
   openVehicle: 'Vehicle details',
   drag: 'Drag to move {{code}}',

@@ -21,6 +21,12 @@ export const tasks = {
   >,
   name: '{{type}} {{code}}',
   stepOn: '{{step}}: {{task}}',
+  confirmDone: {
+    title: 'Is {{code}} done?',
+    far: 'You are {{distance}} from it. This cannot be undone.',
+    final: 'This cannot be undone.',
+    action: 'Mark done',
+  },
   completed: 'Done: {{task}}',
 
   views: 'Whose tasks',

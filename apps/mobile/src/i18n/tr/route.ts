@@ -29,7 +29,12 @@ export const route: Translation['route'] = {
   navigate: 'Yol tarifi',
   noMapsApp: 'Harita uygulaması açılamadı.',
   skip: 'Atla',
-  skipped: '{{code}} listenizde kalıyor',
+  skipped: {
+    title: 'Atlananlar',
+    notice: '{{code}} artık Atlananlar listesinde',
+    putBack: 'Geri ekle',
+    putBackOne: 'Geri ekle: {{code}}',
+  },
   moveOn: 'Sıradaki durağa geç',
   openVehicle: 'Araç ayrıntıları',
   drag: 'Taşımak için sürükleyin: {{code}}',

@@ -18,6 +18,12 @@ export const tasks: Translation['tasks'] = {
   step: { accepted: 'Üstlen', in_progress: 'Başla', done: 'Tamamla' },
   name: '{{type}} {{code}}',
   stepOn: '{{step}}: {{task}}',
+  confirmDone: {
+    title: '{{code}} bitti mi?',
+    far: 'Araçtan {{distance}} uzaktasınız. Bu işlem geri alınamaz.',
+    final: 'Bu işlem geri alınamaz.',
+    action: 'Evet, bitti',
+  },
   completed: 'Tamamlandı: {{task}}',
 
   views: 'Gösterilecek görevler',

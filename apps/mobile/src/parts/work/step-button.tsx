@@ -5,6 +5,7 @@ import { Button } from '../../ui/button';
 import type { KeyKind } from '../../ui/key';
 import { toast } from '../../ui/toast';
 import { taskName } from './looks';
+import { useIsDoneMeant } from './use-is-done-meant';
 
 interface StepProps {
   task: Task;
@@ -15,14 +16,18 @@ interface StepProps {
 export function StepButton({ task, step, kind }: StepProps) {
   const { t } = useTranslation();
   const { takeStep } = useWorkActions();
+  const isDoneMeant = useIsDoneMeant(task);
   const label = t(`tasks.step.${step}`);
   const name = taskName(t, task);
 
-  function press() {
+  async function press() {
+    if (step === 'done' && !(await isDoneMeant())) return;
     const refusal = takeStep(task, step);
     if (refusal) toast.refused(refusal);
     else if (step === 'done') toast.done(t('tasks.completed', { task: name }));
   }
   const spokenLabel = t('tasks.stepOn', { step: label, task: name });
-  return <Button kind={kind} label={label} spokenLabel={spokenLabel} onPress={press} />;
+  return (
+    <Button kind={kind} label={label} spokenLabel={spokenLabel} onPress={() => void press()} />
+  );
 }

@@ -3,6 +3,7 @@ import { isOpen, isOverdue, nextStep, type Task, type TaskStatus } from '@fleet/
 import { useTranslation } from 'react-i18next';
 import { useVehicle } from '../../data/fleet';
 import { useMe } from '../../data/me';
+import { useDistanceTo } from '../../data/use-distance-to';
 import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { useNow } from '../../i18n/use-now';
@@ -32,11 +33,13 @@ export function TaskRow({ task, detail, onPress }: Props) {
   const batteryPct =
     useVehicle(task.type === 'charge' ? task.vehicleId : undefined)?.batteryPct ?? null;
   const battery = batteryPct !== null && format.percent(batteryPct);
+  const metres = useDistanceTo(task.vehicleId);
+  const distance = isOpen(task) && metres !== undefined && format.distance(metres);
   const assignee = task.assigneeId !== myId && (task.assigneeName ?? t('tasks.assignee.none'));
   return (
     <Row
       title={taskName(t, task)}
-      subtitle={dotted(battery, detail, assignee)}
+      subtitle={dotted(battery, distance, detail, assignee)}
       leading={<TaskMark task={task} />}
       action={step && <StepButton task={task} step={step} />}
       onPress={onPress}
