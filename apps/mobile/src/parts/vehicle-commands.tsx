@@ -9,16 +9,20 @@ import { DeviceKeys } from './device-keys';
 interface Props {
   vehicle: Vehicle;
   kinds?: readonly DeviceCommandKind[];
+  /** For keys at the foot of what is in view, where a result under them would go unseen. */
+  outcomeAbove?: boolean;
 }
 
 /** Device commands for one vehicle, with the live result. */
-export function VehicleCommands({ vehicle, kinds }: Props) {
+export function VehicleCommands({ vehicle, kinds, outcomeAbove }: Props) {
   const [sent, setSent] = useState<SentCommands>();
   const run = useCommandRun(sent, setSent);
+  const outcome = <CommandOutcome vehicles={[vehicle]} run={run} />;
   return (
     <Stack gap="sm">
+      {outcomeAbove && outcome}
       <DeviceKeys vehicles={[vehicle]} run={run} kinds={kinds} />
-      <CommandOutcome vehicles={[vehicle]} run={run} />
+      {!outcomeAbove && outcome}
     </Stack>
   );
 }

@@ -57,7 +57,12 @@ export function NextStopCard({ stop }: { stop: LiveStop }) {
         </Inline>
         <SearchNotice vehicleId={vehicleId} />
         {vehicle && job.task?.type === 'charge' && (
-          <VehicleCommands key={vehicleId} vehicle={vehicle} kinds={['open_battery']} />
+          <VehicleCommands
+            key={vehicleId}
+            vehicle={vehicle}
+            kinds={['open_battery']}
+            outcomeAbove
+          />
         )}
       </Panel>
     </View>

@@ -1,17 +1,14 @@
 import { decodeLine } from '@fleet/domain/route';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { viewAround, type MapTarget } from '../../map/camera';
 import { MyPositionLayer } from '../../map/layers/my-position-layer';
-import { MapMarker } from '../../map/map-marker';
 import { MapView, type MapHandle } from '../../map/map-view';
 import type { Fix } from '../../ports';
 import type { LiveStop } from '../../sync/route/active-route';
-import { size } from '../../ui/theme';
 import { RouteLine } from './route-line';
-import { StopNumber } from './stop-number';
+import { StopMarkers } from './stop-markers';
 
 interface Props {
   stops: LiveStop[];
@@ -32,19 +29,7 @@ export function RouteMap({ stops, position, onChoose }: Props) {
     <MapView ref={map} label={t('route.mapLabel')} initialView={initialView}>
       <RouteLine legs={legs} />
       <MyPositionLayer fix={position} />
-      {/* Last first, so that a sooner stop covers a later one. */}
-      {[...stops].reverse().map((stop) => (
-        <MapMarker
-          key={stop.vehicleId}
-          position={stop}
-          label={t('route.stop', { number: stop.order + 1, code: stop.job.qrCode })}
-          onPress={() => onChoose(stop.vehicleId)}
-        >
-          <View style={styles.target}>
-            <StopNumber stop={stop} isNext={stop === stops[0]} onMap />
-          </View>
-        </MapMarker>
-      ))}
+      <StopMarkers stops={stops} onChoose={onChoose} />
     </MapView>
   );
 }
@@ -52,12 +37,3 @@ export function RouteMap({ stops, position, onChoose }: Props) {
 function viewOf(stops: LiveStop[]): MapTarget {
   return viewAround(stops.flatMap(({ leg }) => decodeLine(leg.polyline)));
 }
-
-const styles = StyleSheet.create({
-  target: {
-    width: size.target,
-    height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

@@ -75,7 +75,7 @@ function StopRow({ stop, isNext, onPress }: RowProps) {
       <Row
         title={job.qrCode}
         subtitle={[address, legText(leg)].filter(Boolean).join('\n')}
-        leading={<StopNumber stop={stop} isNext={isNext} />}
+        leading={<StopNumber mark={[stop]} isNext={isNext} />}
         action={handle}
         onPress={onPress}
       >
