@@ -39,12 +39,16 @@ test('through an outage, a lead with too little room moves a stop and publishes'
   await key(/WEST/).click();
   await page.getByRole('radio', { name: 'Pia' }).click();
   await expect(key(/^Pia 2 stops.*1 over capacity/)).toBeVisible();
+  await page.reload();
   await press(page, 'Publish');
   await expect(page.getByText('2 tasks handed out')).toBeVisible();
   await expect(page).toHaveURL(/\/batches$/);
   expect(await lead.api.batches.active.query()).toMatchObject([
     { assigneeId: pia.id, items: [{ qrCode: 'EAST' }, { qrCode: 'WEST' }] },
   ]);
+
+  await open(lead, '/shift');
+  await expect(key('Plan routes')).toBeVisible();
 
   await iotPlatform(server).report(v1);
   await applyWorkRules.run(server.app);

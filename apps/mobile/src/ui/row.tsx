@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from './icon';
@@ -17,12 +19,20 @@ export interface RowProps {
   /** Keys of their own, beside the row: one control may not hold another. */
   action?: ReactNode;
   onPress?: () => void;
+  /** For a row that unfolds in place, rather than leading on. */
+  isExpanded?: boolean;
   /** Further lines under the subtitle. */
   children?: ReactNode;
 }
 
+function chevronFor(isExpanded: boolean | undefined) {
+  if (isExpanded === undefined) return ChevronRight;
+  return isExpanded ? ChevronUp : ChevronDown;
+}
+
 export function Row(props: RowProps) {
   const { title, subtitle, icon, leading, trailing, action, onPress, children } = props;
+  const { isExpanded } = props;
   const { colors } = useTheme();
   const styles = useStyles();
   // Large text needs the whole width, so what would stand beside it goes under it.
@@ -51,6 +61,7 @@ export function Row(props: RowProps) {
       {onPress ? (
         <Pressable
           role="button"
+          aria-expanded={isExpanded}
           onPress={() => onPress()}
           style={({ hovered, pressed }) => [
             styles.content,
@@ -60,7 +71,7 @@ export function Row(props: RowProps) {
           ]}
         >
           {content}
-          {!action && <Icon icon={ChevronRight} tone="outline" size={20} />}
+          {!action && <Icon icon={chevronFor(isExpanded)} tone="outline" size={20} />}
         </Pressable>
       ) : (
         <View style={styles.content}>{content}</View>

@@ -36,10 +36,11 @@ export function CrewCard({ route, crew, isOpen, onPress, onChoose }: Props) {
       <Row
         title={name}
         subtitle={stops.length ? facts : t('shift.noStops')}
-        leading={<CrewMark crew={crew} />}
+        leading={<CrewMark crew={crew} name={name} />}
         trailing={
           awaitsRoads && <ActivityIndicator aria-label={t('common.updating')} color={look.fill} />
         }
+        isExpanded={isOpen}
         onPress={onPress}
       >
         <Inline wrap gap="xs">

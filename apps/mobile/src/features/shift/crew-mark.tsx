@@ -1,5 +1,4 @@
-import Truck from 'lucide-react-native/icons/truck';
-import { IconTile } from '../../ui/icon-tile';
+import { Avatar } from '../../ui/avatar';
 import { useTheme } from '../../ui/theme';
 
 const palettes = {
@@ -14,7 +13,8 @@ export function useCrewColors() {
   return (crew: number) => palette[crew % palette.length] ?? colors.accent;
 }
 
-export function CrewMark({ crew }: { crew: number }) {
+/** The same in the list and on the map, where the initials tell crews of one colour apart. */
+export function CrewMark({ crew, ...avatar }: { crew: number; name: string; size?: number }) {
   const { colors } = useTheme();
-  return <IconTile icon={Truck} fill={useCrewColors()(crew)} onFill={colors.onFill} />;
+  return <Avatar {...avatar} look={{ fill: useCrewColors()(crew), onFill: colors.onFill }} />;
 }

@@ -12,6 +12,7 @@ export interface DraftRoute extends CrewRoute {
 
 export interface Draft extends ShiftPlan {
   routes: DraftRoute[];
+  plannedAt: number;
   isEdited: boolean;
 }
 
@@ -22,9 +23,9 @@ function through(route: CrewRoute, stops: ShiftStop[]): DraftRoute {
   return { ...route, stops, legs, awaitsRoads: stops.length > 0 };
 }
 
-export function draftOf(plan: ShiftPlan): Draft {
+export function draftOf(plan: ShiftPlan, plannedAt: number): Draft {
   const routes = plan.routes.map((route) => through(route, route.stops));
-  return { ...plan, routes, isEdited: false };
+  return { ...plan, routes, plannedAt, isEdited: false };
 }
 
 export function allStops({ routes, waiting }: ShiftPlan): ShiftStop[] {

@@ -26,7 +26,7 @@ export function MoveSheet({ plan, stop, onMove, onClose }: Props) {
       value: staffId,
       label: name,
       hint: t('shift.filled', { taken: stops.length, capacity }),
-      leading: <CrewMark crew={crew} />,
+      leading: <CrewMark crew={crew} name={name} />,
     })),
     {
       value: null,

@@ -1,16 +1,13 @@
-import { decodeLine } from '@fleet/domain/route';
 import type { ShiftStop } from '@fleet/domain/shift';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { viewAround, type MapTarget } from '../../map/camera';
 import { featureCollection, pointFeature } from '../../map/features';
-import { PathLayer } from '../../map/layers/path-layer';
 import { mapFont } from '../../map/map-font';
 import { MapLayer, MapSource } from '../../map/map-layer';
-import { MapMarker } from '../../map/map-marker';
 import { MapView, type MapHandle } from '../../map/map-view';
-import { PersonFlag } from '../../map/person-flag';
 import { useTheme } from '../../ui/theme';
+import { CrewLine } from './crew-line';
 import { useCrewColors } from './crew-mark';
 import { allStops, type Draft, type DraftRoute } from './draft';
 
@@ -22,8 +19,8 @@ interface Props {
   onChoose: (stop: ShiftStop | undefined) => void;
 }
 
+const largeFromZoom = 11.5;
 const numberedFromZoom = 13;
-const roomForFlags = { top: 16, left: 16, right: 16 };
 
 export function PlanMap({ draft, openedId, onOpen, onChoose }: Props) {
   const { t } = useTranslation();
@@ -46,11 +43,11 @@ export function PlanMap({ draft, openedId, onOpen, onChoose }: Props) {
   ]);
 
   return (
-    <MapView ref={map} label={t('shift.mapLabel')} initialView={initialView} padding={roomForFlags}>
+    <MapView ref={map} label={t('shift.mapLabel')} initialView={initialView}>
       {draft.routes.map(
         (route, crew) =>
           isShown(route) && (
-            <CrewLine key={route.staffId} route={route} color={colorOf(crew)} onOpen={onOpen} />
+            <CrewLine key={route.staffId} route={route} crew={crew} onOpen={onOpen} />
           ),
       )}
       <MapSource id="stops" data={dots}>
@@ -62,13 +59,15 @@ export function PlanMap({ draft, openedId, onOpen, onChoose }: Props) {
             'circle-radius': [
               'step',
               ['zoom'],
+              ['*', ['get', 'scale'], 3.5],
+              largeFromZoom,
               ['*', ['get', 'scale'], 6],
               numberedFromZoom,
               ['*', ['get', 'scale'], 11],
             ],
             'circle-color': ['get', 'color'],
             'circle-stroke-color': colors.surface,
-            'circle-stroke-width': 1.5,
+            'circle-stroke-width': ['step', ['zoom'], 0.5, largeFromZoom, 1.5],
           }}
           onPress={({ properties }) =>
             onChoose(allStops(draft).find(({ vehicleId }) => vehicleId === properties?.id))
@@ -86,24 +85,6 @@ export function PlanMap({ draft, openedId, onOpen, onChoose }: Props) {
         />
       </MapSource>
     </MapView>
-  );
-}
-
-interface LineProps extends Pick<Props, 'onOpen'> {
-  route: DraftRoute;
-  color: string;
-}
-
-function CrewLine({ route: { staffId, name, start, legs }, color, onOpen }: LineProps) {
-  const path = useMemo(() => legs.flatMap(({ polyline }) => decodeLine(polyline)), [legs]);
-  const isStraight = legs.every(({ estimated }) => estimated);
-  return (
-    <>
-      <PathLayer id={`crew-${staffId}`} path={path} color={color} dashed={isStraight} />
-      <MapMarker position={start} anchor="bottom" label={name} onPress={() => onOpen(staffId)}>
-        <PersonFlag label={name.split(' ')[0]} color={color} />
-      </MapMarker>
-    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ShiftPlan, ShiftStop } from '@fleet/domain/shift';
+import type { ShiftStop } from '@fleet/domain/shift';
 import { useRouter } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
@@ -6,6 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useClient } from '../../data/root';
 import { useSave } from '../../data/use-save';
+import { dotted } from '../../i18n/dotted';
+import { useFormat } from '../../i18n/format';
+import { useNow } from '../../i18n/use-now';
 import { MapWithPane } from '../../map/map-with-pane';
 import type { Outputs } from '../../sync/api';
 import { Banner, ProblemBanner } from '../../ui/banner';
@@ -14,24 +17,31 @@ import { Screen } from '../../ui/screen';
 import { Inline } from '../../ui/stack';
 import { space } from '../../ui/theme';
 import { toast } from '../../ui/toast';
-import { useConfirmDiscard, useDiscardGuard } from '../../ui/use-discard-guard';
+import { useConfirmDiscard } from '../../ui/use-discard-guard';
 import { CrewCard } from './crew-card';
-import { publicationOf } from './draft';
+import { publicationOf, type Draft } from './draft';
 import { LeftOut } from './left-out';
 import { MoveSheet } from './move-sheet';
 import { PlanMap } from './plan-map';
-import { useDraft } from './use-draft';
 
-export function PlanScreen({ plan, onChange }: { plan: ShiftPlan; onChange: () => void }) {
+interface Props {
+  draft: Draft;
+  onMove: (stop: ShiftStop, staffId: string | null) => void;
+  onDrop: () => void;
+}
+
+export function PlanScreen({ draft, onMove, onDrop }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const { api } = useClient();
-  const { draft, move } = useDraft(plan);
+  const ago = useFormat().ago(draft.plannedAt, useNow());
   const [openedId, setOpenedId] = useState<string>();
   const [chosen, choose] = useState<ShiftStop>();
   const confirmDiscard = useConfirmDiscard();
-  const leave = useDiscardGuard(draft.isEdited);
-  const { save, attempt } = useSave('batches', () => leave(() => router.replace('/batches')));
+  const { save, attempt } = useSave('batches', () => {
+    router.replace('/batches');
+    onDrop();
+  });
 
   const toggle = (staffId: string) => setOpenedId(staffId === openedId ? undefined : staffId);
   const stopCount = draft.routes.flatMap(({ stops }) => stops).length;
@@ -47,7 +57,7 @@ export function PlanScreen({ plan, onChange }: { plan: ShiftPlan; onChange: () =
       <Inline align="stretch">
         <Button
           label={t('shift.change')}
-          onPress={() => (draft.isEdited ? confirmDiscard(onChange) : onChange())}
+          onPress={() => (draft.isEdited ? confirmDiscard(onDrop) : onDrop())}
         />
         <Button
           grow
@@ -63,7 +73,7 @@ export function PlanScreen({ plan, onChange }: { plan: ShiftPlan; onChange: () =
   );
   const frame = {
     title: t('shift.review'),
-    subtitle: t('shift.stops', { count: stopCount }),
+    subtitle: dotted(t('shift.stops', { count: stopCount }), t('shift.planned', { ago })),
     footer: keys,
   };
 
@@ -102,7 +112,7 @@ export function PlanScreen({ plan, onChange }: { plan: ShiftPlan; onChange: () =
         </ScrollView>
       </MapWithPane>
       {chosen && (
-        <MoveSheet plan={draft} stop={chosen} onMove={move} onClose={() => choose(undefined)} />
+        <MoveSheet plan={draft} stop={chosen} onMove={onMove} onClose={() => choose(undefined)} />
       )}
     </Screen>
   );

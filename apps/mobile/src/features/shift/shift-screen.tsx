@@ -1,9 +1,8 @@
-import type { ShiftPlan } from '@fleet/domain/shift';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoleGate } from '../../parts/role-gate';
 import { PlanScreen } from './plan-screen';
 import { SetupScreen } from './setup-screen';
+import { useDraft } from './use-draft';
 import { useSetup } from './use-setup';
 
 export function ShiftScreen() {
@@ -18,7 +17,7 @@ export function ShiftScreen() {
 /** The set-up lives here, so that it is as the lead left it when they come back from a plan. */
 function Steps() {
   const setup = useSetup();
-  const [plan, setPlan] = useState<ShiftPlan>();
-  if (!plan) return <SetupScreen setup={setup} onPlanned={setPlan} />;
-  return <PlanScreen plan={plan} onChange={() => setPlan(undefined)} />;
+  const { draft, start, move, drop } = useDraft();
+  if (!draft) return <SetupScreen setup={setup} onPlanned={start} />;
+  return <PlanScreen draft={draft} onMove={move} onDrop={drop} />;
 }

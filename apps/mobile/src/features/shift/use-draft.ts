@@ -1,32 +1,45 @@
 import { inPartsOf } from '@fleet/domain/grouped';
 import { maxRouteStops, type RouteStop } from '@fleet/domain/route';
 import type { ShiftPlan, ShiftStop } from '@fleet/domain/shift';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useClient } from '../../data/root';
+import { useKeptState } from '../../data/use-kept-state';
 import type { Client } from '../../sync/client';
 import { planStops } from '../../sync/route/plan-stops';
-import { draftOf, moveStop, type DraftRoute } from './draft';
+import { draftOf, moveStop, type Draft, type DraftRoute } from './draft';
 
-/** Shows the plan at once, then puts one crew after another onto the roads. */
-export function useDraft(plan: ShiftPlan) {
+/**
+ * Shows a plan at once, then puts one crew after another onto the roads. The plan stays on the
+ * device until it is published or dropped.
+ */
+export function useDraft() {
   const client = useClient();
-  const [draft, setDraft] = useState(() => draftOf(plan));
-  const next = draft.routes.find(({ awaitsRoads }) => awaitsRoads);
+  const [draft, setDraft] = useKeptState<Draft | null>('shiftDraft', null);
+  const next = draft?.routes.find(({ awaitsRoads }) => awaitsRoads);
 
   useEffect(() => {
     if (!next) return;
-    void orderOnRoads(client, next).then((ordered) =>
-      // A route that was edited in the meantime is a new object, so a late answer misses it.
-      setDraft((latest) => ({
-        ...latest,
-        routes: latest.routes.map((route) => (route === next ? ordered : route)),
-      })),
-    );
-  }, [client, next]);
+    let isAwaited = true;
+    void orderOnRoads(client, next).then((ordered) => {
+      if (isAwaited) setDraft((latest) => latest && withRoute(latest, next, ordered));
+    });
+    return () => {
+      isAwaited = false;
+    };
+  }, [client, next, setDraft]);
 
-  const move = (stop: ShiftStop, staffId: string | null) =>
-    setDraft((latest) => moveStop(latest, stop, staffId));
-  return { draft, move };
+  return {
+    draft,
+    start: (plan: ShiftPlan) => setDraft(draftOf(plan, Date.now())),
+    move: (stop: ShiftStop, staffId: string | null) =>
+      setDraft((latest) => latest && moveStop(latest, stop, staffId)),
+    drop: () => setDraft(null),
+  };
+}
+
+/** A route that was edited in the meantime is a new object, so a late answer misses it. */
+function withRoute(draft: Draft, asked: DraftRoute, ordered: DraftRoute): Draft {
+  return { ...draft, routes: draft.routes.map((route) => (route === asked ? ordered : route)) };
 }
 
 async function orderOnRoads(client: Client, route: DraftRoute): Promise<DraftRoute> {

@@ -7,10 +7,9 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useStaff, useUnits } from '../../data/organisation';
 import { useClient } from '../../data/root';
+import { useKeptState } from '../../data/use-kept-state';
 
 type ByStaffId<Value> = Record<string, Value | undefined>;
-
-const capacitiesKey = 'shiftCapacities';
 
 /**
  * Work and crews change while the lead looks at them, so this keeps only where the lead has
@@ -18,7 +17,7 @@ const capacitiesKey = 'shiftCapacities';
  */
 export function useSetup() {
   const router = useRouter();
-  const { trpc, cache } = useClient();
+  const { trpc } = useClient();
   const params = useLocalSearchParams<{ unit?: string; zone?: string }>();
   const place: StatsFilter = { unitId: params.unit, zoneId: params.zone };
   const query = useQuery(trpc.shift.work.queryOptions(place, { meta: { topics: ['tasks'] } }));
@@ -28,9 +27,7 @@ export function useSetup() {
   const [typeChoices, setTypeChoices] = useState<Partial<Record<TaskType, boolean>>>({});
   const [crewChoices, setCrewChoices] = useState<ByStaffId<boolean>>({});
   const [takeOver, setTakeOver] = useState(false);
-  const [capacities, setCapacities] = useState(
-    () => (cache.read(capacitiesKey) ?? {}) as ByStaffId<number>,
-  );
+  const [capacities, setCapacities] = useKeptState<ByStaffId<number>>('shiftCapacities', {});
 
   const branch = place.unitId ? branchIds(units, place.unitId) : undefined;
   const crews = (staff.data ?? [])
@@ -79,11 +76,7 @@ export function useSetup() {
     setPlace: ({ unitId, zoneId }: StatsFilter) => router.setParams({ unit: unitId, zone: zoneId }),
     chooseType: (type: TaskType, on: boolean) => setTypeChoices({ ...typeChoices, [type]: on }),
     chooseCrew: (id: string, on: boolean) => setCrewChoices({ ...crewChoices, [id]: on }),
-    setCapacity: (id: string, capacity: number) => {
-      const changed = { ...capacities, [id]: capacity };
-      setCapacities(changed);
-      void cache.write(capacitiesKey, changed);
-    },
+    setCapacity: (id: string, capacity: number) => setCapacities({ ...capacities, [id]: capacity }),
   };
 }
 

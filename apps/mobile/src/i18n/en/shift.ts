@@ -27,6 +27,7 @@ export const shift = {
   planning: 'Splitting the work',
 
   review: 'Shift plan',
+  planned: 'planned {{ago}}',
   mapLabel: 'Routes of the crews',
   overCapacity: '{{count}} over capacity',
   noStops: 'No stops',

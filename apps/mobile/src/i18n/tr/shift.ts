@@ -23,6 +23,7 @@ export const shift: Translation['shift'] = {
   planning: 'İşler paylaştırılıyor',
 
   review: 'Vardiya planı',
+  planned: '{{ago}} planlandı',
   mapLabel: 'Ekiplerin rotaları',
   overCapacity: 'Kapasiteden {{count}} fazla',
   noStops: 'Durak yok',
