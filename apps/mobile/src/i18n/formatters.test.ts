@@ -11,21 +11,21 @@ const british = formatIn('en-GB');
 
 test('a distance changes its unit where rounding reaches a thousand', () => {
   expect([0, 42.4, 803, 994, 996, 1234].map(british.distance)).toEqual([
-    '0 m',
-    '42 m',
-    '800 m',
-    '990 m',
-    '1 km',
-    '1.2 km',
+    '0\u00a0m',
+    '42\u00a0m',
+    '800\u00a0m',
+    '990\u00a0m',
+    '1\u00a0km',
+    '1.2\u00a0km',
   ]);
 });
 
 test('a duration never shows sixty of the smaller unit', () => {
   expect([59.4, 59.6, 3590, 3900].map(british.duration)).toEqual([
-    '59 s',
-    '1 min',
-    '1 h',
-    '1 h 5 min',
+    '59\u00a0s',
+    '1\u00a0min',
+    '1\u00a0h',
+    '1\u00a0h 5\u00a0min',
   ]);
 });
 
@@ -34,10 +34,10 @@ test('a moment ahead of a slow clock is "just now"', () => {
   expect([-3, 0.9, 59, 60, 1440, 4400].map(ago)).toEqual([
     'just now',
     'just now',
-    '59 min ago',
-    '1 h ago',
-    '1 day ago',
-    '3 days ago',
+    '59\u00a0min ago',
+    '1\u00a0h ago',
+    '1\u00a0day ago',
+    '3\u00a0days ago',
   ]);
 });
 
@@ -45,10 +45,10 @@ test("numbers, lengths and the clock follow the phone's settings", () => {
   const evening = new Date(2026, 4, 4, 21, 5);
   expect(british.time(new Date(2026, 4, 4, 0, 5))).toBe('00:05');
   expect(formatIn('tr-TR').percent(57)).toBe('%57');
-  expect(formatIn('de-DE').distance(1234)).toBe('1,2 km');
+  expect(formatIn('de-DE').distance(1234)).toBe('1,2\u00a0km');
   expect([30, 2414].map(formatIn('en-US', { usesMiles: true }).distance)).toEqual([
-    '98 ft',
-    '1.5 mi',
+    '98\u00a0ft',
+    '1.5\u00a0mi',
   ]);
   expect(formatIn('en-US').time(evening)).toMatch(/^9:05\sPM$/);
   expect(formatIn('en-US', { uses24HourClock: true }).time(evening)).toBe('21:05');

@@ -8,8 +8,10 @@ import { useFormat } from '../i18n/format';
 import { useNow } from '../i18n/use-now';
 import { Badge } from '../ui/badge';
 import { Row, type RowProps } from '../ui/row';
+import { Inline } from '../ui/stack';
 import { Text } from '../ui/text';
 import type { Tone } from '../ui/theme';
+import { space } from '../ui/theme';
 import { taskIcons } from './work/looks';
 
 const looks: Record<SwapState, { tone: Tone; icon: LucideIcon }> = {
@@ -42,9 +44,11 @@ export function SwapRow({ swap, ...row }: { swap: Swap } & Pick<RowProps, 'title
       {...row}
       icon={taskIcons.charge}
       subtitle={`${swap.staffName} · ${format.ago(swap.doneAt, nowMs)}`}
-      trailing={<SwapBadge state={swap.state} />}
     >
-      <Text variant="small">{riseText(swap)}</Text>
+      <Inline wrap style={{ marginTop: space.xs }}>
+        <SwapBadge state={swap.state} />
+        <Text variant="small">{riseText(swap)}</Text>
+      </Inline>
     </Row>
   );
 }

@@ -26,11 +26,12 @@ export function Button(props: Props) {
   const { label, spokenLabel, kind = 'plain', icon, busy = false, disabled, grow } = props;
   const { colors } = useTheme();
   const isTight = useIsCramped() && grow;
-  const { ink } = keyLooks[kind];
+  const look = kind === 'trigger' && disabled && !busy ? 'waiting' : kind;
+  const { ink } = keyLooks[look];
 
   return (
     <Key
-      kind={kind}
+      kind={look}
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={busy || disabled}

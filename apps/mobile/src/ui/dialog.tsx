@@ -6,6 +6,7 @@ import { makeStyles, radius, space } from './theme';
 export function Dialog({
   title,
   onClose,
+  onBack,
   footer,
   children,
 }: OverlayProps & { footer?: ReactNode }) {
@@ -14,7 +15,7 @@ export function Dialog({
     <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View style={styles.dialog}>
-          <SheetTitle title={title} onClose={onClose} />
+          <SheetTitle title={title} onBack={onBack} onClose={onClose} />
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>

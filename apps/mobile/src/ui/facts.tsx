@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
-import { space } from './theme';
+import { space, useHasLargeText } from './theme';
 
 interface Fact {
   label: string;
@@ -11,9 +11,10 @@ interface Fact {
 }
 
 export function Facts({ items }: { items: readonly Fact[] }) {
+  const hasLargeText = useHasLargeText();
   return (
     <View role="list" style={styles.grid}>
-      {items.map(({ label, value, wide }) => (
+      {items.map(({ label, value, wide = hasLargeText }) => (
         <View key={label} role="listitem" style={[styles.fact, wide && styles.wide]}>
           <Text variant="label" tone="inkMuted">
             {label}

@@ -17,10 +17,12 @@ interface KeyLook {
   outlined?: boolean;
 }
 
-export type KeyKind = 'trigger' | 'plain' | 'selected' | 'danger' | 'quiet' | 'housing';
+export type KeyKind = 'trigger' | 'waiting' | 'plain' | 'selected' | 'danger' | 'quiet' | 'housing';
 
 export const keyLooks: Record<KeyKind, KeyLook> = {
   trigger: { ink: 'onTrigger', face: 'trigger', edge: 'triggerEdge' },
+  /** A main key that cannot be pressed yet. Its label often says why, so it does not fade. */
+  waiting: { ink: 'inkMuted', face: 'sunken', edge: 'line', outlined: true },
   plain: { ink: 'ink', face: 'surface', edge: 'line', outlined: true },
   selected: { ink: 'accent', face: 'accentWash', edge: 'accent', outlined: true },
   danger: { ink: 'onFill', face: 'danger', edge: 'dangerEdge' },
@@ -50,7 +52,7 @@ export function Key({ kind, travel = 4, style, faceStyle, children, ...rest }: P
       style={[
         styles.key,
         { paddingBottom: depth },
-        rest.disabled && !rest['aria-busy'] && styles.disabled,
+        rest.disabled && !rest['aria-busy'] && kind !== 'waiting' && styles.disabled,
         style,
       ]}
       {...rest}

@@ -42,12 +42,12 @@ export function PhoneSheet(props: Props) {
   );
 }
 
-function RisingPanel({ title, onClose, footer, swipeToClose, children }: Props) {
+function RisingPanel({ title, onClose, onBack, footer, swipeToClose, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const slots = {
-    handle: <SheetTitle title={title} onClose={onClose} />,
+    handle: <SheetTitle title={title} onBack={onBack} onClose={onClose} />,
     footer: footer && (
       <View
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

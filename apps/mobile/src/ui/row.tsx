@@ -3,11 +3,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
-import { makeStyles, radius, space, useTheme } from './theme';
+import { makeStyles, radius, space, useHasLargeText, useTheme } from './theme';
 
 export interface RowProps {
   title: string;
@@ -35,29 +35,28 @@ export function Row(props: RowProps) {
   const { isExpanded } = props;
   const { colors } = useTheme();
   const styles = useStyles();
-  // Large text needs the whole width, so what would stand beside it goes under it.
-  const isStacked = useWindowDimensions().fontScale >= 1.5;
-  const badges = trailing && <View style={styles.beside}>{trailing}</View>;
+  const isStacked = useHasLargeText();
   const content = (
     <>
       {leading ??
         (icon && <IconTile icon={icon} fill={colors.accentWash} onFill={colors.accent} />)}
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        {subtitle ? (
-          <Text variant="small" tone="inkMuted">
-            {subtitle}
-          </Text>
-        ) : null}
-        {children}
-        {isStacked && badges}
+      <View style={styles.lines}>
+        <View style={[styles.words, isStacked && styles.wholeLine]}>
+          <Text variant="strong">{title}</Text>
+          {subtitle ? (
+            <Text variant="small" tone="inkMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing && <View style={styles.beside}>{trailing}</View>}
       </View>
-      {!isStacked && badges}
     </>
   );
 
   return (
-    <View style={[styles.row, isStacked && styles.stacked]}>
+    <View style={styles.row}>
       {onPress ? (
         <Pressable
           role="button"
@@ -85,9 +84,18 @@ export function Row(props: RowProps) {
 
 const useStyles = makeStyles(({ colors }) => ({
   // The rule hangs above the row, so a panel clips the first one and shows those between rows.
-  row: { flexDirection: 'row', marginTop: -1, borderTopWidth: 1, borderColor: colors.line },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: -1,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
@@ -104,9 +112,18 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   hovered: { backgroundColor: colors.hover },
   pressed: { backgroundColor: colors.sunken },
-  words: { flex: 1, gap: 2 },
+  lines: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  // Badges that would leave the words less room than this go under them.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: 2 },
+  wholeLine: { flexBasis: '100%' },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  action: { paddingRight: space.md },
-  stacked: { flexWrap: 'wrap' },
+  action: { paddingRight: space.md, paddingVertical: space.xs },
   below: { width: '100%', justifyContent: 'flex-end', paddingBottom: space.md },
 }));

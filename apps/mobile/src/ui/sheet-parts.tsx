@@ -1,4 +1,5 @@
 import type { BottomSheetBackgroundProps, BottomSheetProps } from '@gorhom/bottom-sheet';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,8 @@ import { floating, makeStyles, radius, space } from './theme';
 export interface OverlayProps {
   title: string;
   onClose: () => void;
+  /** For a question that has taken the place of another in the same sheet. */
+  onBack?: () => void;
   children?: ReactNode;
 }
 
@@ -41,12 +44,21 @@ export function Overlay({ title, onClose, children }: OverlayProps) {
   );
 }
 
-export function SheetTitle({ title, onClose }: OverlayProps) {
+export function SheetTitle({ title, onClose, onBack }: OverlayProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.title}>
-      <Text role="heading" aria-level={2} variant="title">
+      {onBack && (
+        <IconButton
+          kind="quiet"
+          label={t('common.back')}
+          icon={ArrowLeft}
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
+      <Text role="heading" aria-level={2} variant="title" style={styles.words}>
         {title}
       </Text>
       <IconButton kind="quiet" label={t('common.close')} icon={X} onPress={onClose} />
@@ -83,10 +95,11 @@ const useStyles = makeStyles(({ colors }) => ({
   title: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
+  back: { marginLeft: -space.md },
+  words: { flex: 1, paddingVertical: space.sm },
   grip: {
     width: 44,
     height: 5,

@@ -7,11 +7,14 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** As in the phones' own type scales, what is large already grows less, and so keeps words whole. */
+const largeTypeScale = 1.6;
+
 export function Text({ variant = 'body', tone = 'ink', centered, style, ...rest }: Props) {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === 'display' || variant === 'title' ? largeTypeScale : 2}
       style={[
         styles.text,
         styles[variant],

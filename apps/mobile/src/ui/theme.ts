@@ -126,3 +126,8 @@ export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < 375;
 }
+
+/** Text this large needs the whole width, so what would stand beside it goes under it. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= 1.5;
+}

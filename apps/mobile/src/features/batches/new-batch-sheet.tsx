@@ -1,5 +1,4 @@
 import { newBatchSchema, type NewBatch } from '@fleet/domain/batch';
-import { inTreeOrder } from '@fleet/domain/unit-tree';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { Href } from 'expo-router';
 import Network from 'lucide-react-native/icons/network';
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../data/organisation';
 import { useClient } from '../../data/root';
 import { useAttempt } from '../../data/use-attempt';
+import { unitChoices } from '../../parts/unit-choices';
 import {
   AssignmentChoices,
   AssignmentRows,
@@ -64,18 +64,19 @@ export function NewBatchSheet({ type, vehicles, onCreated, onClose }: Props) {
       setValue(field, value, { shouldValidate: true });
       setField(undefined);
     };
-    return field === 'unitId' ? (
-      <Sheet {...sheet} title={t('batches.field.unit')}>
-        <ChoiceList
-          label={t('batches.field.unit')}
-          options={inTreeOrder(units).map(({ id, name }) => ({ value: id, label: name }))}
-          value={values.unitId}
-          onChange={choose}
-        />
-      </Sheet>
-    ) : (
-      <Sheet {...sheet} title={t(assignmentTitles[field])}>
-        <AssignmentChoices work={values} field={field} onChange={choose} />
+    const title = t(field === 'unitId' ? 'batches.field.unit' : assignmentTitles[field]);
+    return (
+      <Sheet {...sheet} title={title} onBack={() => setField(undefined)}>
+        {field === 'unitId' ? (
+          <ChoiceList
+            label={title}
+            options={unitChoices(units)}
+            value={values.unitId}
+            onChange={choose}
+          />
+        ) : (
+          <AssignmentChoices work={values} field={field} onChange={choose} />
+        )}
       </Sheet>
     );
   }

@@ -2,6 +2,7 @@ import { at } from '@fleet/domain/at';
 import type { SoughtVehicle } from '@fleet/domain/search';
 import { useRouter } from 'expo-router';
 import SearchCheck from 'lucide-react-native/icons/search-check';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { useSoughtVehicles } from '../../data/use-searches';
 import { QueryView } from '../../parts/query-view';
@@ -41,11 +42,13 @@ export function SoughtList() {
           onOpen={open}
           renderRow={(vehicle) => (
             <Row
+              icon={SearchX}
               title={vehicle.qrCode}
               subtitle={lastSearch(vehicle)}
-              trailing={badgeOf(vehicle)}
               onPress={() => open(vehicle)}
-            />
+            >
+              {badgeOf(vehicle)}
+            </Row>
           )}
           empty={
             <EmptyState

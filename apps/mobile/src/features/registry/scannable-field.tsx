@@ -2,7 +2,7 @@ import type { Registration } from '@fleet/domain/registration';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { usePorts } from '../../data/root';
 import { CodeScanner } from '../../parts/code-scanner/code-scanner';
 import { FormField } from '../../ui/form-field';
@@ -23,6 +23,7 @@ interface Props {
 
 export function ScannableField({ scanLabel, read, ...field }: Props) {
   const { hapticTick } = usePorts();
+  const labelHeight = typography.label.lineHeight * Math.min(useWindowDimensions().fontScale, 2);
   const { onChange } = useController(field).field;
   const [isScanning, setIsScanning] = useState(false);
 
@@ -43,7 +44,7 @@ export function ScannableField({ scanLabel, read, ...field }: Props) {
           icon={ScanQrCode}
           label={scanLabel}
           onPress={() => setIsScanning(true)}
-          style={styles.key}
+          style={[styles.key, { marginTop: labelHeight + space.xs }]}
         />
       </Inline>
       <Sheet open={isScanning} title={scanLabel} onClose={() => setIsScanning(false)}>
@@ -54,6 +55,6 @@ export function ScannableField({ scanLabel, read, ...field }: Props) {
 }
 
 const styles = StyleSheet.create({
-  key: { width: 52, height: 52, marginTop: typography.label.lineHeight + space.xs },
+  key: { width: 52, height: 52 },
   viewfinder: { minHeight: 400, borderRadius: radius.key },
 });

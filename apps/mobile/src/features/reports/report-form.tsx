@@ -69,7 +69,9 @@ export function ReportForm({ vehicle }: { vehicle: Vehicle }) {
       back={`/vehicles/${vehicle.id}`}
       footer={
         <>
-          <FieldError message={errors.root?.message} />
+          {Object.keys(errors).length > 0 && (
+            <FieldError message={errors.root?.message ?? t('common.incomplete')} />
+          )}
           <Button
             kind="trigger"
             label={t('reports.form.save')}

@@ -11,6 +11,7 @@ import { AssignmentRows, AssignmentSheet, type AssignmentField } from '../../par
 import { taskIcons } from '../../parts/work/looks';
 import { Banner } from '../../ui/banner';
 import { ChoiceGrid } from '../../ui/choice-grid';
+import { FieldError } from '../../ui/field-error';
 import { FormField } from '../../ui/form-field';
 import { goBack } from '../../ui/go-back';
 import { Icon } from '../../ui/icon';
@@ -52,7 +53,12 @@ export function NewTaskScreen() {
     <Screen
       title={t('tasks.create.title')}
       back="/tasks"
-      footer={<SubmitKey label={t('tasks.create.save')} attempt={attempt} onSubmit={save} />}
+      footer={
+        <>
+          {formState.errors.vehicleId && <FieldError message={t('common.incomplete')} />}
+          <SubmitKey label={t('tasks.create.save')} attempt={attempt} onSubmit={save} />
+        </>
+      }
     >
       <VehicleField
         vehicle={vehicle}

@@ -47,7 +47,12 @@ export function TaskSheet({ task, onClose }: Props) {
       actions.change(field, value);
     };
     return (
-      <Sheet open title={t(assignmentTitles[field])} onClose={onClose}>
+      <Sheet
+        open
+        title={t(assignmentTitles[field])}
+        onBack={() => setField(undefined)}
+        onClose={onClose}
+      >
         {field === 'assigneeId' && task.batchId !== null && (
           <Banner message={t('tasks.leavesBatch')} />
         )}

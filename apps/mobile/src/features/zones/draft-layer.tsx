@@ -9,9 +9,10 @@ export function DraftLayer({ editor }: { editor: ShapeEditor }) {
   const { draft, geometry, handles, picked, crossing } = editor;
   const { colors } = useTheme();
   const color = crossing ? colors.danger : colors.accent;
+  const isBusy = handles.length > 40;
   const looks = {
-    middle: { radius: 4, fill: color, rim: colors.surface },
-    corner: { radius: 9, fill: colors.surface, rim: color },
+    middle: { radius: isBusy ? 2.5 : 4, fill: color, rim: colors.surface },
+    corner: { radius: isBusy ? 5 : 9, fill: colors.surface, rim: color },
     picked: { radius: 13, fill: colors.trigger, rim: colors.surface },
     crossing: { radius: 16, fill: 'transparent', rim: colors.danger },
   };
@@ -32,7 +33,7 @@ export function DraftLayer({ editor }: { editor: ShapeEditor }) {
             'circle-radius': ['get', 'radius'],
             'circle-color': ['get', 'fill'],
             'circle-stroke-color': ['get', 'rim'],
-            'circle-stroke-width': 3,
+            'circle-stroke-width': isBusy ? 2 : 3,
           }}
         />
       </MapSource>

@@ -16,12 +16,11 @@ import { MapView, type MapHandle } from '../../map/map-view';
 import { Banner } from '../../ui/banner';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { floating, space, useTheme } from '../../ui/theme';
+import { floating, space, useHasLargeText, useTheme } from '../../ui/theme';
 import { DraftLayer } from './draft-layer';
 import type { ShapeEditor } from './use-shape-editor';
 
 const districtZoom = 13;
-const underHint = { top: 80 };
 
 interface Props {
   editor: ShapeEditor;
@@ -34,6 +33,7 @@ export function ShapeCanvas({ editor, zone, otherZones }: Props) {
   const { colors } = useTheme();
   const { fleet } = useClient();
   const { position } = useMyPosition();
+  const underHint = { top: useHasLargeText() ? 160 : 80 };
   const map = useRef<MapHandle>(null);
   const [bounds] = useState(
     () => zoneBounds(zone ? [zone] : otherZones) ?? boundsOf(fleet.all().filter(hasPosition)),

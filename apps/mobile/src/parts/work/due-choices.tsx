@@ -64,4 +64,4 @@ export function DueChoices({ value, onChange }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ hour: { minWidth: '31%' } });
+const styles = StyleSheet.create({ hour: { flexBasis: '30%', flexGrow: 1, maxWidth: '32%' } });

@@ -2,9 +2,9 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ProblemBanner } from '../../ui/banner';
-import { Button, type Action } from '../../ui/button';
+import type { Action } from '../../ui/button';
+import { PadKey } from '../../ui/pad-key';
 import { Inline } from '../../ui/stack';
 import type { AssignmentField } from './assignment';
 import type { LeadActions } from './use-lead-actions';
@@ -13,12 +13,12 @@ interface Props {
   work: { assigneeId: string | null };
   actions: LeadActions;
   onEdit: (field: AssignmentField) => void;
-  more?: Action[];
+  more?: Required<Action>[];
 }
 
 export function LeadKeys({ work, actions, onEdit, more = [] }: Props) {
   const { t } = useTranslation();
-  const keys: Action[] = [
+  const keys: Required<Action>[] = [
     {
       icon: UserRound,
       label: t(work.assigneeId === null ? 'tasks.assign' : 'tasks.reassign'),
@@ -31,13 +31,11 @@ export function LeadKeys({ work, actions, onEdit, more = [] }: Props) {
   return (
     <>
       <ProblemBanner problem={actions.problem} />
-      <Inline wrap>
+      <Inline>
         {keys.map((key) => (
-          <Button key={key.label} {...key} grow disabled={actions.busy} style={styles.key} />
+          <PadKey key={key.label} {...key} disabled={actions.busy} />
         ))}
       </Inline>
     </>
   );
 }
-
-const styles = StyleSheet.create({ key: { flexBasis: 160 } });
