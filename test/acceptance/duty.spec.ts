@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { openAs, test } from '../support/browser-test';
+import { press } from '../support/keys';
 
 test('a lead sees an operator on the map only while that operator is on duty', async ({
   server,
@@ -28,5 +29,10 @@ test('a lead sees an operator on the map only while that operator is on duty', a
   await page.context().setOffline(false);
   await expect(marker).toBeHidden();
   expect(await omar.api.staff.me.query()).toMatchObject({ onDuty: false, lastLat: null });
+
+  await open(omar, '/tasks');
+  await press(page, 'Go on duty');
+  await expect(marker).toBeVisible();
+  await expect(page.getByText('You are off duty')).toBeHidden();
   await leadsPage.close();
 });

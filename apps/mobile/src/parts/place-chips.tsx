@@ -63,7 +63,6 @@ interface ChipProps {
 }
 
 function PlaceChip({ icon, title, everywhere, places, chosenId, onChoose }: ChipProps) {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const chosenName = places.find(({ value }) => value === chosenId)?.label ?? title;
 

@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../data/connection';
+import { useDuty } from '../../data/duty';
 import { useMe } from '../../data/me';
 import { useActiveBatches } from '../../data/use-batches';
 import { useMyTasks } from '../../data/use-tasks';
@@ -8,6 +10,7 @@ import { QueryView } from '../../parts/query-view';
 import { BatchRow } from '../../parts/work/batch-row';
 import { Panel } from '../../ui/panel';
 import { EmptyState } from '../../ui/states';
+import { OffDutyNotice } from './off-duty-notice';
 import { TaskList } from './task-list';
 
 /** The newest. More would push the tasks out of view. */
@@ -22,7 +25,10 @@ export function MyTasks() {
     .filter(({ assigneeId }) => assigneeId === myId)
     .slice(0, batchesShown);
 
-  const header = batches.length > 0 && (
+  const isOffline = useIsOffline();
+  const mayGoOnDuty = useDuty().state === 'off' && !isOffline;
+
+  const batchPanel = batches.length > 0 && (
     <Panel flush>
       {batches.map((batch) => (
         <BatchRow
@@ -32,6 +38,14 @@ export function MyTasks() {
         />
       ))}
     </Panel>
+  );
+  const header = mayGoOnDuty ? (
+    <>
+      <OffDutyNotice />
+      {batchPanel}
+    </>
+  ) : (
+    batchPanel
   );
   const empty = (
     <EmptyState

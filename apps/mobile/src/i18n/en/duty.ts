@@ -8,6 +8,11 @@ export const duty = {
     leaving: 'Sharing has stopped. Your last position is erased once you have a signal.',
     needsConnection: 'Going on duty needs a connection.',
   },
+  offer: {
+    title: 'You are off duty',
+    message: 'On duty, your team leads see where you are and can plan routes for you.',
+    action: 'Go on duty',
+  },
   shareFromHere: 'Share from this device',
   notStarted: 'Could not go on duty. Try again.',
   notSharing: 'Could not share your position.',

@@ -10,6 +10,11 @@ export const duty: Translation['duty'] = {
     leaving: 'Paylaşım durdu. Son konumunuz bağlantı gelince silinir.',
     needsConnection: 'Mesaiye başlamak için bağlantı gerekir.',
   },
+  offer: {
+    title: 'Mesai dışındasınız',
+    message: 'Mesaideyken ekip liderleriniz konumunuzu görür ve size rota planlayabilir.',
+    action: 'Mesaiye başla',
+  },
   shareFromHere: 'Bu cihazdan paylaş',
   notStarted: 'Mesai başlatılamadı. Tekrar deneyin.',
   notSharing: 'Konumunuz paylaşılamadı.',
