@@ -1,24 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Action } from './button';
 import { Icon } from './icon';
 import { Key } from './key';
 import { Text } from './text';
 import { size, space } from './theme';
 
+interface Props extends Required<Action> {
+  disabled: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** One of a row of equal keys, with its icon above its label. */
-export function PadKey({
-  label,
-  icon,
-  onPress,
-  disabled,
-}: Required<Action> & { disabled: boolean }) {
+export function PadKey({ label, icon, onPress, disabled, style }: Props) {
   return (
     <Key
       kind="plain"
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.key}
+      style={[styles.key, style]}
       faceStyle={styles.face}
     >
       <Icon icon={icon} />

@@ -14,7 +14,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   findByName: 'Find by name',
-  incomplete: 'Check the marked fields above.',
+  incomplete: 'Check the marked fields.',
   lower: 'Lower: {{label}}',
   none: 'None',
   openSettings: 'Open settings',

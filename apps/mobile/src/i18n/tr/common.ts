@@ -13,7 +13,7 @@ export const common: Translation['common'] = {
   delete: 'Sil',
   done: 'Bitti',
   findByName: 'Ada göre ara',
-  incomplete: 'Yukarıda işaretli alanları kontrol edin.',
+  incomplete: 'İşaretli alanları kontrol edin.',
   lower: 'Azalt: {{label}}',
   none: 'Yok',
   openSettings: 'Ayarları aç',

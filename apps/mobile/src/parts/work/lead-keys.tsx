@@ -6,6 +6,7 @@ import { ProblemBanner } from '../../ui/banner';
 import type { Action } from '../../ui/button';
 import { PadKey } from '../../ui/pad-key';
 import { Inline } from '../../ui/stack';
+import { useHasLargeText } from '../../ui/theme';
 import type { AssignmentField } from './assignment';
 import type { LeadActions } from './use-lead-actions';
 
@@ -18,6 +19,7 @@ interface Props {
 
 export function LeadKeys({ work, actions, onEdit, more = [] }: Props) {
   const { t } = useTranslation();
+  const minWidth = useHasLargeText() ? '30%' : 0;
   const keys: Required<Action>[] = [
     {
       icon: UserRound,
@@ -31,9 +33,9 @@ export function LeadKeys({ work, actions, onEdit, more = [] }: Props) {
   return (
     <>
       <ProblemBanner problem={actions.problem} />
-      <Inline>
+      <Inline wrap>
         {keys.map((key) => (
-          <PadKey key={key.label} {...key} disabled={actions.busy} />
+          <PadKey key={key.label} {...key} disabled={actions.busy} style={{ minWidth }} />
         ))}
       </Inline>
     </>
