@@ -47,7 +47,7 @@ test('through an outage, a lead with too little room moves a stop and publishes'
     { assigneeId: pia.id, items: [{ qrCode: 'EAST' }, { qrCode: 'WEST' }] },
   ]);
 
-  await open(lead, '/shift');
+  for (const name of ['Back', 'Plan shift']) await press(page, name);
   await expect(key('Plan routes')).toBeVisible();
 
   await iotPlatform(server).report(v1);

@@ -13,6 +13,6 @@ export function useDistanceTo(vehicleId: string): number | undefined {
   return useSyncExternalStore(myPosition.subscribe, () => {
     const { position } = myPosition.get();
     if (!position || !vehicle || !hasPosition(vehicle)) return undefined;
-    return Math.ceil(distanceM(position, vehicle) / stepM) * stepM;
+    return Math.round(distanceM(position, vehicle) / stepM) * stepM;
   });
 }
