@@ -77,6 +77,8 @@ export function createFormatters(t: TFunction, conventions: Conventions) {
         ? t('common.batteryUnknown')
         : t('common.batteryLevel', { percent: percent(level) }),
     distance,
+    /** An estimate, so two digits are all that it deserves. */
+    range: (km: number) => distance(Number(km.toPrecision(2)) * 1000),
     speed: (kmh: number) =>
       usesMiles
         ? t('common.unit.mph', { value: number(Math.round((kmh * 1000) / metresInMile)) })

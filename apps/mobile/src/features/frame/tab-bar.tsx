@@ -101,8 +101,7 @@ function RaisedTab({ section: { label, icon }, selected, onPress }: TabProps) {
 const useStyles = makeStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     paddingTop: space.sm,
     backgroundColor: colors.housing,
   },

@@ -43,7 +43,7 @@ export function VehicleSummary({ vehicle, me, isNearest, onClose }: Props) {
   const what = [
     t(`common.vehicleType.${vehicle.type}`),
     vehicle.model,
-    rangeKm !== null && t('map.summary.range', { distance: format.distance(rangeKm * 1000) }),
+    rangeKm !== null && t('map.summary.range', { distance: format.range(rangeKm) }),
   ];
   const where = [
     zone?.name,

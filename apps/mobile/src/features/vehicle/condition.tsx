@@ -14,8 +14,6 @@ import { Text } from '../../ui/text';
 import { tones } from '../../ui/theme';
 import { StatusLine } from './status-line';
 
-const roughly = (km: number) => Number(km.toPrecision(2));
-
 /** How the vehicle is right now, to be read at arm's length. */
 export function Condition({ vehicle }: { vehicle: Vehicle }) {
   const { batteryPct, rangeKm, lastTelemetryAt, zoneId } = vehicle;
@@ -39,7 +37,7 @@ export function Condition({ vehicle }: { vehicle: Vehicle }) {
     },
     {
       label: t('vehicle.fact.range'),
-      value: rangeKm === null ? unknown : figure(format.distance(roughly(rangeKm) * 1000)),
+      value: rangeKm === null ? unknown : figure(format.range(rangeKm)),
     },
   ];
   const whereabouts = [
