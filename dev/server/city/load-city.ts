@@ -2,9 +2,9 @@ import { isRefusal } from '@fleet/domain/refusal';
 import type { Unit } from '@fleet/domain/unit';
 import { SettingsError } from '@fleet/server/config';
 import type { Database } from '@fleet/server/db/connect';
+import { audit, auditEvent } from '@fleet/server/features/audit/record';
 import { registerVehicles } from '@fleet/server/features/registry/register-vehicles';
 import { addUnit } from '@fleet/server/features/units/add-unit';
-import { addZones } from '@fleet/server/features/zones/write-zones';
 import { sql } from 'kysely';
 import type { City } from './city';
 import { people } from './people';
@@ -59,8 +59,11 @@ async function loadOrganisation(tx: Database, city: City): Promise<void> {
     unitsByName.set(name, await addUnit(tx, author, { name }, unitNamed(parent)));
   }
 
-  const zones = city.zones.map(({ unit, ...zone }) => ({ ...zone, unitId: idOf(unit) }));
-  await addZones(tx, author, zones);
+  for (const { name, unit, geometry } of city.zones) {
+    const zone = { name, unitId: idOf(unit), geometry: JSON.stringify(geometry) };
+    await tx.insertInto('zones').values(zone).execute();
+    await audit(tx, author, [auditEvent('zone', name, { after: { name, unit } })]);
+  }
 
   for (const { units, ...person } of Object.values(people)) {
     const { id: staffId } = await tx
