@@ -34,12 +34,23 @@ export class Cache {
     return text ? JSON.parse(text) : undefined;
   }
 
+  /** Reads an entry for the last time in this run, and frees its memory. */
+  take(key: string): unknown {
+    const value = this.read(key);
+    this.texts.delete(key);
+    return value;
+  }
+
   /** Never fails: a full cache costs only the next offline start. */
   async write(key: string, value: unknown): Promise<void> {
-    if (!this.isOpen) return;
     const text = JSON.stringify(value);
     this.texts.set(key, text);
-    await this.storage.set(this.prefix + key, text).catch(console.warn);
+    await this.store(key, text);
+  }
+
+  /** For a large value that its owner holds anyway: no copy stays here. False if it was not stored. */
+  writeForNextStart(key: string, value: unknown): Promise<boolean> {
+    return this.store(key, JSON.stringify(value));
   }
 
   async remove(key: string): Promise<void> {
@@ -50,5 +61,16 @@ export class Cache {
   /** A reply that arrives after sign-out must not reach the device. */
   close(): void {
     this.isOpen = false;
+  }
+
+  private async store(key: string, text: string): Promise<boolean> {
+    if (!this.isOpen) return false;
+    try {
+      await this.storage.set(this.prefix + key, text);
+      return true;
+    } catch (error) {
+      console.warn(error);
+      return false;
+    }
   }
 }

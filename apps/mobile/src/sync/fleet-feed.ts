@@ -3,36 +3,29 @@ import type { Vehicle } from '@fleet/domain/vehicle';
 import type { Unsubscribe } from '../ports';
 import type { Api } from './api';
 import type { Cache } from './cache';
+import { FleetCache } from './fleet-cache';
 import type { FleetStore } from './fleet-store';
 import type { LiveConnection } from './live-connection';
 
-const cacheKey = 'fleet';
-const newerRowsKey = 'fleet/newer';
 const saveEveryMs = 30_000;
-
-interface CachedFleet {
-  updatedAt: number | undefined;
-  vehicles: Vehicle[];
-}
 
 /** Fills the fleet store, first from the cache and then live, and keeps the cache current. */
 export class FleetFeed {
   /** When the fleet was last known to be current. */
   updatedAt?: number;
 
+  private readonly copy: FleetCache;
   private readonly interests = new Set<Partial<Focus>>();
   /** Set once a snapshot is complete. */
   private watch?: { socket: Api; watchId: string; sentFocus: string };
 
   constructor(
     private readonly fleet: FleetStore,
-    private readonly cache: Cache,
+    cache: Cache,
     private readonly connection: LiveConnection,
   ) {
-    const cached = cache.read(cacheKey) as CachedFleet | undefined;
-    if (cached) fleet.replace(cached.vehicles);
-    this.updatedAt = cached?.updatedAt;
-    fleet.refresh(this.newerRows());
+    this.copy = new FleetCache(fleet, cache);
+    this.updatedAt = this.copy.restore();
   }
 
   follow(newId: () => string): Unsubscribe {
@@ -82,21 +75,12 @@ export class FleetFeed {
   async save(): Promise<void> {
     if (!this.fleet.isLoaded) return;
     if (this.watch) this.updatedAt = this.connection.heardAt;
-    const cached: CachedFleet = {
-      updatedAt: this.updatedAt,
-      vehicles: this.fleet.confirmedVehicles(),
-    };
-    await Promise.all([this.cache.write(cacheKey, cached), this.cache.remove(newerRowsKey)]);
+    await this.copy.save({ updatedAt: this.updatedAt });
   }
 
   /** Keeps one row at once, without the cost of writing the whole fleet. */
   async saveVehicle(id: string): Promise<void> {
-    const rows = this.fleet.confirmedVehicles().filter((vehicle) => vehicle.id === id);
-    await this.cache.write(newerRowsKey, [...this.newerRows(), ...rows]);
-  }
-
-  private newerRows(): Vehicle[] {
-    return (this.cache.read(newerRowsKey) ?? []) as Vehicle[];
+    if (this.fleet.isLoaded) await this.copy.saveVehicle(id);
   }
 
   private focus(): Focus {

@@ -1,5 +1,6 @@
 import { withUpdate, type FleetChanges } from '@fleet/domain/fleet-feed';
 import type { Vehicle } from '@fleet/domain/vehicle';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '../ports';
 
 /** What a pending action is expected to do to its vehicle. */
@@ -10,6 +11,10 @@ export interface Guess {
 
 /** With no ids, every vehicle may have changed. An id that `get` no longer knows was removed. */
 export type FleetListener = (changedIds?: ReadonlySet<string>) => void;
+
+/** At one version, a whole row can still say more than the update before it did. */
+const isNews = (vehicle: Vehicle, known: Vehicle) =>
+  vehicle.version === known.version ? !shallow(vehicle, known) : vehicle.version > known.version;
 
 /** Every vehicle in the person's scope. Readers see it with pending actions laid on top. */
 export class FleetStore {
@@ -26,11 +31,7 @@ export class FleetStore {
     this.guessed.get(id) ?? this.confirmed.get(id);
 
   /** The same array until something changes. */
-  readonly all = (): readonly Vehicle[] =>
-    (this.list ??= Array.from(
-      this.confirmed.values(),
-      (each) => this.guessed.get(each.id) ?? each,
-    ));
+  readonly all = (): readonly Vehicle[] => (this.list ??= this.listed());
 
   readonly subscribe = (listener: FleetListener): Unsubscribe => {
     this.listeners.add(listener);
@@ -38,13 +39,15 @@ export class FleetStore {
   };
 
   /** Without guesses, which never enter the cache. */
-  confirmedVehicles(): Vehicle[] {
-    return [...this.confirmed.values()];
+  confirmedVehicles(ids: string[]): Vehicle[] {
+    return ids.map((id) => this.confirmed.get(id)).filter((vehicle) => vehicle !== undefined);
   }
 
   /** A snapshot wins even over higher versions, which a restored database leaves behind. */
   replace(vehicles: Vehicle[]): void {
-    this.confirmed = new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
+    // The order decides where clusters stand, so the cache and the server must give the same one.
+    const inOrder = [...vehicles].sort((a, b) => Number(a.id) - Number(b.id));
+    this.confirmed = new Map(inOrder.map((vehicle) => [vehicle.id, vehicle]));
     this.isLoaded = true;
     this.changed();
   }
@@ -52,14 +55,16 @@ export class FleetStore {
   apply({ vehicles = [], updates = [], removedIds = [] }: FleetChanges): void {
     const ids = new Set(removedIds);
     const keepIfNewer = (vehicle: Vehicle) => {
-      if (vehicle.version < (this.confirmed.get(vehicle.id)?.version ?? 0)) return;
+      const known = this.confirmed.get(vehicle.id);
+      if (known && !isNews(vehicle, known)) return;
       this.confirmed.set(vehicle.id, vehicle);
       ids.add(vehicle.id);
     };
     vehicles.forEach(keepIfNewer);
     for (const update of updates) {
       const known = this.confirmed.get(update[0]);
-      if (known) keepIfNewer(withUpdate(known, update));
+      // Looking at a vehicle brings its last update again.
+      if (known && update[1] > known.version) keepIfNewer(withUpdate(known, update));
     }
     for (const id of removedIds) this.confirmed.delete(id);
     if (ids.size) this.changed(ids);
@@ -74,6 +79,11 @@ export class FleetStore {
     const ids = new Set([...this.guesses, ...guesses].map(({ vehicleId }) => vehicleId));
     this.guesses = guesses;
     if (ids.size) this.changed(ids);
+  }
+
+  private listed(): Vehicle[] {
+    const vehicles = [...this.confirmed.values()];
+    return this.guessed.size ? vehicles.map((each) => this.guessed.get(each.id) ?? each) : vehicles;
   }
 
   private changed(ids?: ReadonlySet<string>): void {
