@@ -3,10 +3,12 @@ import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../ui/theme';
 import type { MapTarget, Padding, ScreenPoint, Size, Viewport } from './camera';
-import type { MapImage, MapPress } from './engine/engine';
+import type { MapPress, MapStyle } from './engine/engine';
 import { engine } from './engine/maplibre';
 import { MapContext } from './map-context';
+import { MapLoading } from './map-loading';
 import { PinImages } from './pins/pin-images';
+import { usePinImages } from './pins/use-pin-images';
 import { offerPress, type PressTarget } from './press-targets';
 import { useCamera } from './use-camera';
 import { useMapStyle } from './use-map-style';
@@ -41,9 +43,11 @@ interface MapViewProps {
 export function MapView({ ref, ...props }: MapViewProps) {
   const { colors } = useTheme();
   const [size, setSize] = useState<Size>();
-  const [images, setImages] = useState<MapImage[]>([]);
+  const pins = usePinImages();
   const [pressTargets] = useState(() => new Set<PressTarget>());
-  const { mapStyle, dropBaseMap } = useMapStyle();
+  const { mapStyle, isBaseMapComing, dropBaseMap } = useMapStyle();
+  const [drawnStyle, setDrawnStyle] = useState<MapStyle>();
+  const isLoading = isBaseMapComing || !mapStyle || mapStyle !== drawnStyle;
   const { camera, viewport, show, suggest, positionAt, onMove, onMoveEnd } = useCamera(size, props);
 
   useImperativeHandle(ref, () => ({
@@ -57,7 +61,8 @@ export function MapView({ ref, ...props }: MapViewProps) {
     },
   }));
 
-  const hasPinImages = images.length > 0;
+  const hasPinImages = pins.images.length > 0;
+  const drawsPins = !hasPinImages || (pins.areStale && !isLoading);
   const enclosing = useMemo(
     () => ({ viewport, pressTargets, hasPinImages, show }),
     [viewport, pressTargets, hasPinImages, show],
@@ -75,14 +80,15 @@ export function MapView({ ref, ...props }: MapViewProps) {
         if (layout.width && layout.height) setSize(layout);
       }}
     >
-      {size && !hasPinImages && <PinImages onDrawn={setImages} />}
+      {size && drawsPins && <PinImages onDrawn={pins.keep} />}
       <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.sunken }]}>
-        {camera && mapStyle && (
+        {size && camera && mapStyle && (
           <MapContext value={enclosing}>
             <engine.Canvas
               label={props.label}
+              size={size}
               mapStyle={mapStyle}
-              images={images}
+              images={pins.images}
               camera={camera}
               padding={props.padding ?? {}}
               panEnabled={props.panEnabled ?? true}
@@ -91,12 +97,14 @@ export function MapView({ ref, ...props }: MapViewProps) {
               onPress={(event) => void press(event)}
               pressableLayerIds={() => Array.from(pressTargets, ({ layerId }) => layerId)}
               onStyleError={dropBaseMap}
+              onDrawn={() => setDrawnStyle(mapStyle)}
             >
               {props.children}
             </engine.Canvas>
           </MapContext>
         )}
       </View>
+      {isLoading && <MapLoading top={props.padding?.top} />}
     </View>
   );
 }

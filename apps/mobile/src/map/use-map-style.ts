@@ -1,5 +1,5 @@
 import { Archivo_700Bold } from '@expo-google-fonts/archivo/700Bold';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { useAssets } from 'expo-asset';
 import { useMemo, useState } from 'react';
@@ -19,6 +19,9 @@ async function fetchStyle(network: Network, url: string): Promise<MapStyle> {
   return styleSchema.parse(await response.json()) as MapStyle;
 }
 
+const isOnFirstTry = (query: UseQueryResult<unknown, unknown>) =>
+  query.isLoading && query.failureCount === 0;
+
 /**
  * The app reads the base style itself, so the map never waits for it: pins and zones are drawn on
  * a plain ground until it arrives, and stay there if it never does.
@@ -26,13 +29,15 @@ async function fetchStyle(network: Network, url: string): Promise<MapStyle> {
 export function useMapStyle() {
   const { network } = usePorts();
   const { dark, colors } = useTheme();
-  const url = useSettings().data?.mapStyleUrls[dark ? 'dark' : 'light'];
-  const { data: fetched } = useQuery({
+  const settings = useSettings();
+  const url = settings.data?.mapStyleUrls[dark ? 'dark' : 'light'];
+  const style = useQuery({
     queryKey: ['mapStyle', url],
     queryFn: url ? () => fetchStyle(network, url) : skipToken,
     staleTime: hoursToMilliseconds(1),
     retry: true,
   });
+  const fetched = style.data;
   const [refused, setRefused] = useState<MapStyle>();
   const base = fetched === refused ? undefined : fetched;
 
@@ -44,5 +49,9 @@ export function useMapStyle() {
     () => withOverlaySupport(base ?? plainStyle(colors.sunken), fontUrl),
     [base, colors.sunken, fontUrl],
   );
-  return { mapStyle: isReady ? mapStyle : undefined, dropBaseMap: () => setRefused(fetched) };
+  return {
+    mapStyle: isReady ? mapStyle : undefined,
+    isBaseMapComing: url ? isOnFirstTry(style) : isOnFirstTry(settings),
+    dropBaseMap: () => setRefused(fetched),
+  };
 }

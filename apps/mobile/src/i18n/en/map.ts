@@ -1,6 +1,7 @@
 export const map = {
   label: 'Fleet map',
   loading: 'Loading your vehicles',
+  drawing: 'Loading the map',
   nearest: 'Nearest',
   myPosition: 'Show my position',
   zoomIn: 'Zoom in',

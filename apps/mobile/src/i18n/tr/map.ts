@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 export const map: Translation['map'] = {
   label: 'Filo haritası',
   loading: 'Araçlarınız yükleniyor',
+  drawing: 'Harita yükleniyor',
   nearest: 'En yakın',
   myPosition: 'Konumumu göster',
   zoomIn: 'Yakınlaştır',

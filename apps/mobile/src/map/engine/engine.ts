@@ -3,7 +3,7 @@ import type { Position } from '@fleet/domain/geo';
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
 import type { Feature, GeoJSON } from 'geojson';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import type { Camera, Padding } from '../camera';
+import type { Camera, Padding, Size } from '../camera';
 
 export type MapStyle = StyleSpecification;
 
@@ -31,6 +31,7 @@ export const cameraMoveMs = 600;
 
 export interface CanvasProps {
   label: string;
+  size: Size;
   mapStyle: MapStyle;
   images: MapImage[];
   /** The map starts at the first, and flies to each new object. */
@@ -44,6 +45,8 @@ export interface CanvasProps {
   /** The layers over which a mouse pointer becomes a hand. */
   pressableLayerIds: () => string[];
   onStyleError: () => void;
+  /** Called whenever all that is in view has been drawn, or has failed to load. */
+  onDrawn: () => void;
   children: ReactNode;
 }
 
@@ -55,9 +58,15 @@ export interface MarkerProps {
   children: ReactElement;
 }
 
+export interface SourceProps {
+  id: string;
+  data: GeoJSON;
+  children: ReactNode;
+}
+
 export interface MapEngine {
   Canvas: ComponentType<CanvasProps>;
-  Source: ComponentType<{ id: string; data: GeoJSON; children: ReactNode }>;
+  Source: ComponentType<SourceProps & { maxzoom: number }>;
   Layer: ComponentType<LayerStyle & { beforeId: string }>;
   Marker: ComponentType<MarkerProps>;
 }

@@ -56,6 +56,7 @@ function Canvas({ images, padding: { bottom = 0 }, ...props }: CanvasProps) {
         props.onMoveEnd(toCamera(nativeEvent), nativeEvent.userInteraction)
       }
       onPress={({ nativeEvent }) => press(nativeEvent)}
+      onDidFinishRenderingMapFully={props.onDrawn}
       onDidFailLoadingMap={props.onStyleError}
     >
       <CameraFlights camera={props.camera} />

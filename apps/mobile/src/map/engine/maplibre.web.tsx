@@ -1,9 +1,10 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { lonLat } from '@fleet/domain/geo';
 import * as MapLibre from '@vis.gl/react-maplibre';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTheme } from '../../ui/theme';
-import { zooms, type Camera } from '../camera';
+import { zooms, type Camera, type Size } from '../camera';
 import {
   cameraMoveMs,
   pressReach,
@@ -63,6 +64,7 @@ function Canvas({ camera, padding, ...props }: CanvasProps) {
       dragPan={props.panEnabled}
       dragRotate={false}
       renderWorldCopies={false}
+      trackResize={false}
       fadeDuration={0}
       attributionControl={false}
       onMove={({ viewState, originalEvent }) =>
@@ -76,6 +78,7 @@ function Canvas({ camera, padding, ...props }: CanvasProps) {
         setIsOverFeature(featuresNear(event, props.pressableLayerIds()).length > 0)
       }
       onClick={press}
+      onIdle={props.onDrawn}
       onError={({ target, error }) => {
         console.warn(error);
         // A tile that fails is reported here too, but leaves the style in place.
@@ -83,6 +86,7 @@ function Canvas({ camera, padding, ...props }: CanvasProps) {
       }}
     >
       <Attribution bottom={padding.bottom} />
+      <Resizing {...props.size} />
       <CameraFlights camera={camera} />
       <Images images={props.images} />
       {props.children}
@@ -99,6 +103,22 @@ function Attribution({ bottom = 0 }: { bottom: number | undefined }) {
       style={{ marginBottom: bottom, font: '10px/15px sans-serif', color: 'black', filter }}
     />
   );
+}
+
+/** Left to itself, a map that another screen hides would shrink, and load and draw itself anew. */
+function Resizing({ width, height }: Size) {
+  const map = MapLibre.useMap().current?.getMap();
+  const isInFront = useIsFocused();
+
+  useEffect(() => {
+    if (!map || !isInFront) return;
+    const [canvas, frame] = [map.getCanvas(), map.getContainer()];
+    const fits =
+      canvas.clientWidth === frame.clientWidth && canvas.clientHeight === frame.clientHeight;
+    if (!fits) map.resize();
+  }, [map, isInFront, width, height]);
+
+  return null;
 }
 
 function CameraFlights({ camera }: { camera: Camera }) {
@@ -119,24 +139,30 @@ function CameraFlights({ camera }: { camera: Camera }) {
   return null;
 }
 
+async function decode(image: MapImage) {
+  const bitmap = Object.assign(new Image(), { src: image.uri });
+  await bitmap.decode();
+  return { ...image, bitmap };
+}
+
 function Images({ images }: { images: MapImage[] }) {
   const map = MapLibre.useMap().current?.getMap();
 
   useEffect(() => {
     if (!map) return;
-    const add = async ({ name, uri, scale }: MapImage) => {
-      const image = Object.assign(new Image(), { src: uri });
-      await image.decode();
-      if (!map.hasImage(name)) map.addImage(name, image, { pixelRatio: scale });
+    const decoded = Promise.all(images.map(decode));
+    // All in one turn, because the map redraws itself after each turn that adds one.
+    const addAll = async () => {
+      for (const { name, bitmap, scale } of await decoded) {
+        if (!map.hasImage(name)) map.addImage(name, bitmap, { pixelRatio: scale });
+      }
     };
     // Added ahead of need too: a missing image waits for the base map's sprite, which may hang.
-    const addAll = () => void Promise.allSettled(images.map(add));
-    addAll();
-    map.setMissingStyleImageResolver(async (name) => {
-      const image = images.find((each) => each.name === name);
-      if (image) await add(image);
-    });
-    const styleLoads = map.on('style.load', addAll);
+    // It fails while a style is loading, and is done again once that has loaded.
+    const addAhead = () => void addAll().catch(() => undefined);
+    addAhead();
+    map.setMissingStyleImageResolver(addAll);
+    const styleLoads = map.on('style.load', addAhead);
     return () => styleLoads.unsubscribe();
   }, [map, images]);
 

@@ -42,6 +42,8 @@ export const ZoneLayer = memo(function ZoneLayer({ zones, id = 'zones', color }:
           type="fill"
           paint={{
             'fill-color': tint,
+            // The outline covers the edge.
+            'fill-antialias': false,
             // Close up, a fill covers the whole screen and only dulls the streets.
             'fill-opacity': ['interpolate', ['linear'], ['zoom'], 11, 0.09, 15, 0.02],
           }}

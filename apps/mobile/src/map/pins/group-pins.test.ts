@@ -8,6 +8,8 @@ const phone = { width: 390, height: 770 };
 /** From the top of a pin to the far corner of its badge. */
 const pinSpan = 49;
 
+const isMoving = ({ moving }) => moving;
+
 test('every vehicle in view is in one group, and no two groups overlap', () => {
   const point = fc.record({ x: fc.nat(phone.width), y: fc.nat(phone.height) });
   const points = fc.array(point, { maxLength: 150, size: 'max' });
@@ -16,7 +18,7 @@ test('every vehicle in view is in one group, and no two groups overlap', () => {
       const camera = { center: { lat: 41.012, lon: 28.976 }, zoom };
       const viewport = viewportOf(camera, phone);
       const vehicles = all.map((each) => positionAt(camera, phone, each));
-      const groups = groupPins(vehicles, pinWindow(viewport));
+      const groups = groupPins(vehicles, pinWindow(viewport), isMoving);
 
       expect(new Set(groups.flat()).size).toBe(vehicles.length);
       expect(groups.flat()).toHaveLength(vehicles.length);
@@ -35,7 +37,14 @@ test('what is far out of view, or nowhere, is not drawn', () => {
     { lat: 41.1, lon: 29 },
     { lat: null, lon: null },
   ];
-  expect(groupPins(vehicles, pinWindow(viewport))).toEqual([]);
+  expect(groupPins(vehicles, pinWindow(viewport), isMoving)).toEqual([]);
+});
+
+test('a group stands on a vehicle that is parked', () => {
+  const viewport = viewportOf({ center: { lat: 41, lon: 29 }, zoom: 16 }, phone);
+  const ridden = { lat: 41, lon: 29, moving: true };
+  const parked = { lat: 41.0001, lon: 29 };
+  expect(groupPins([ridden, parked], pinWindow(viewport), isMoving)).toEqual([[parked, ridden]]);
 });
 
 test("a cluster's ring shows each status's share", () => {

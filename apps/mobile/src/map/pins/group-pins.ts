@@ -39,12 +39,14 @@ const pinSpacing = (zoom: number) => (zoom >= 15.5 ? 50 : 76);
 
 /**
  * Gathers what would overlap. A group stands where its first member does, not at its centre of
- * gravity, which could lie on top of a neighbour. Earlier things are preferred as first members.
+ * gravity, which could lie on top of a neighbour. Earlier things are preferred as first members,
+ * but moving ones come last, or a group would ride along with them.
  * It runs over the whole fleet every second, so it makes one pass and builds no index of it.
  */
 export function groupPins<T extends MaybePosition>(
   things: readonly T[],
   { zoom, left, top, right, bottom }: PinWindow,
+  isMoving: (thing: T) => boolean,
 ): Group<T>[] {
   const southWest = unproject({ x: left, y: bottom }, zoom);
   const northEast = unproject({ x: right, y: top }, zoom);
@@ -56,14 +58,13 @@ export function groupPins<T extends MaybePosition>(
   const cells = new Map<number, (ScreenPoint & { group: Group<T> })[]>();
   const groups: Group<T>[] = [];
 
-  for (const thing of things) {
-    if (!hasPosition(thing) || !isWithin(bounds, thing)) continue;
+  function place(thing: T & Position) {
     const { x, y } = project(thing, zoom);
     const cell = Math.floor((y - top) / spacing) * columns + Math.floor((x - left) / spacing);
     const near = cells.get(cell)?.find((at) => (at.x - x) ** 2 + (at.y - y) ** 2 <= spacing ** 2);
     if (near) {
       near.group.push(thing);
-      continue;
+      return;
     }
     const group: Group<T> = [thing];
     groups.push(group);
@@ -71,5 +72,13 @@ export function groupPins<T extends MaybePosition>(
       cells.set(cell + step, [...(cells.get(cell + step) ?? []), { x, y, group }]);
     }
   }
+
+  const moving = [];
+  for (const thing of things) {
+    if (!hasPosition(thing) || !isWithin(bounds, thing)) continue;
+    if (isMoving(thing)) moving.push(thing);
+    else place(thing);
+  }
+  moving.forEach(place);
   return groups;
 }

@@ -1,0 +1,67 @@
+import type { Vehicle } from '@fleet/domain/vehicle';
+import type { Feature } from 'geojson';
+import { useMemo } from 'react';
+import { useFormat } from '../../i18n/format';
+import { useNow } from '../../i18n/use-now';
+import { useTheme } from '../../ui/theme';
+import { featureCollection } from '../features';
+import { MapLayer, MapSource } from '../map-layer';
+import type { Group } from '../pins/group-pins';
+import {
+  clusterCounts,
+  clusterDiscs,
+  clusterFeatures,
+  clusterRings,
+  clusterSegments,
+} from './cluster-marks';
+import { pinBatteries, pinFeature, pinIcons, pinTimes } from './pin-marks';
+
+interface Props {
+  groups: Group<Vehicle>[];
+  onPress: (group: Group<Vehicle>) => void;
+}
+
+/**
+ * A pin for each group of one, and a cluster for each of the others. They share their sources,
+ * because a change costs the map a round trip to its worker for each tile of each source.
+ */
+export function GroupLayers({ groups, onPress }: Props) {
+  const { colors } = useTheme();
+  const format = useFormat();
+  const nowMs = useNow();
+
+  const { shapes, texts } = useMemo(() => {
+    const pins = groups
+      .filter(({ length }) => length === 1)
+      .map(([vehicle]) => pinFeature(vehicle, format, nowMs));
+    const clusters = groups
+      .filter(({ length }) => length > 1)
+      .map((cluster) => clusterFeatures(cluster, format, nowMs));
+    const labelled = [...pins, ...clusters.map(({ disc }) => disc)];
+    return {
+      shapes: featureCollection([...labelled, ...clusters.flatMap(({ segments }) => segments)]),
+      texts: featureCollection(labelled),
+    };
+  }, [groups, format, nowMs]);
+
+  function press({ properties }: Feature) {
+    const group = groups.find(([{ id }]) => id === properties?.id);
+    if (group) onPress(group);
+  }
+
+  return (
+    <>
+      <MapSource id="pins" data={shapes}>
+        <MapLayer level="points" {...clusterDiscs} onPress={press} />
+        <MapLayer level="points" {...clusterRings} />
+        <MapLayer level="points" {...clusterSegments} />
+        <MapLayer level="points" {...pinIcons} onPress={press} />
+      </MapSource>
+      <MapSource id="pin-texts" data={texts}>
+        <MapLayer level="labels" {...clusterCounts} />
+        <MapLayer level="labels" {...pinTimes(colors)} />
+        <MapLayer level="labels" {...pinBatteries} />
+      </MapSource>
+    </>
+  );
+}
