@@ -1,6 +1,7 @@
 import type { Focus } from '@fleet/domain/fleet-feed';
 import type { Vehicle } from '@fleet/domain/vehicle';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useClient } from './root';
 
 /** With pending actions laid over it. Renders again only when this vehicle changes. */
@@ -16,21 +17,27 @@ export function useIsFleetLoaded(): boolean {
 
 const listRefreshMs = 1000;
 
-/** The whole scope, for lists and counts. The map reads `useClient().fleet` without rendering. */
+/**
+ * The whole scope, renewed once a second. It stands still behind another screen: the map stays
+ * mounted there all night, where drawing only drains the phone.
+ */
 export function useVehicles(): readonly Vehicle[] {
   const { fleet } = useClient();
   const [vehicles, setVehicles] = useState(fleet.all);
-  useEffect(() => {
-    const show = () => setVehicles(fleet.all());
-    const timer = setInterval(show, listRefreshMs);
-    const unsubscribe = fleet.subscribe((changedIds) => {
-      if (!changedIds) show();
-    });
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [fleet]);
+  useFocusEffect(
+    useCallback(() => {
+      const show = () => setVehicles(fleet.all());
+      show();
+      const timer = setInterval(show, listRefreshMs);
+      const unsubscribe = fleet.subscribe((changedIds) => {
+        if (!changedIds) show();
+      });
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    }, [fleet]),
+  );
   return vehicles;
 }
 

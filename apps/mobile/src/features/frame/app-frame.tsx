@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../parts/connection-banner';
@@ -10,7 +10,7 @@ import { makeStyles, useIsDesk } from '../../ui/theme';
 import { Sidebar } from './sidebar';
 
 /** Surrounds every screen behind the sign-in. */
-export function AppFrame() {
+export const AppFrame = memo(function AppFrame() {
   const styles = useStyles();
   const isDesk = useIsDesk();
   const { top } = useSafeAreaInsets();
@@ -35,7 +35,7 @@ export function AppFrame() {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.housing },

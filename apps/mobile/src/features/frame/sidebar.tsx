@@ -1,4 +1,5 @@
 import { Link, usePathname, useSegments } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +10,7 @@ import { Text } from '../../ui/text';
 import { makeStyles, radius, size, space } from '../../ui/theme';
 import { mainSections, sectionGroupsFor, type Section } from './sections';
 
-export function Sidebar() {
+export const Sidebar = memo(function Sidebar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -42,7 +43,7 @@ export function Sidebar() {
       <TileRow sections={personal} />
     </View>
   );
-}
+});
 
 /** Side by side, as on a phone. They and their counts stay in view however long the list is. */
 function TileRow({ sections }: { sections: readonly Section[] }) {
@@ -58,46 +59,71 @@ function TileRow({ sections }: { sections: readonly Section[] }) {
   );
 }
 
-function SidebarLink({ href, label, icon, Count, isTile }: Section & { isTile?: boolean }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+type LinkProps = Section & { isTile?: boolean };
+
+function SidebarLink(props: LinkProps) {
   const pathname = usePathname();
   const segments: string[] = useSegments();
-  const isCurrent = pathname === href || pathname.startsWith(`${href}/`);
-  const tone = isCurrent ? 'onHousing' : 'onHousingMuted';
+  const isCurrent = pathname === props.href || pathname.startsWith(`${props.href}/`);
+  return <PlacedLink {...props} isCurrent={isCurrent} isOverTabs={!segments.includes('(tabs)')} />;
+}
 
+/** Every tap on the map changes the address, and few of those changes concern a link. */
+const PlacedLink = memo(function PlacedLink({
+  isOverTabs,
+  ...face
+}: LinkProps & { isCurrent: boolean; isOverTabs: boolean }) {
+  const { href, isCurrent } = face;
+  const styles = useStyles();
   // A section takes the place of the one before it, but the tabs stay underneath with their map.
   return (
-    <Link href={href} dismissTo={!segments.includes('(tabs)')} asChild>
+    <Link href={href} dismissTo={isOverTabs} asChild>
       <Pressable aria-current={isCurrent ? 'page' : undefined}>
         {({ hovered, pressed }) => (
           <View
             style={[
               styles.link,
-              isTile && styles.tile,
+              face.isTile && styles.tile,
               (isCurrent || hovered || pressed) && styles.current,
             ]}
           >
-            <Icon icon={icon} tone={tone} />
-            <Text
-              variant={isTile ? 'label' : 'strong'}
-              tone={tone}
-              centered={isTile}
-              style={!isTile && styles.label}
-            >
-              {t(label)}
-            </Text>
-            {Count && (
-              <View style={isTile && styles.tileCount}>
-                <Count />
-              </View>
-            )}
+            <LinkFace {...face} />
           </View>
         )}
       </Pressable>
     </Link>
   );
-}
+});
+
+const LinkFace = memo(function LinkFace({
+  label,
+  icon,
+  Count,
+  isTile,
+  isCurrent,
+}: LinkProps & { isCurrent: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const tone = isCurrent ? 'onHousing' : 'onHousingMuted';
+  return (
+    <>
+      <Icon icon={icon} tone={tone} />
+      <Text
+        variant={isTile ? 'label' : 'strong'}
+        tone={tone}
+        centered={isTile}
+        style={!isTile && styles.label}
+      >
+        {t(label)}
+      </Text>
+      {Count && (
+        <View style={isTile && styles.tileCount}>
+          <Count />
+        </View>
+      )}
+    </>
+  );
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   sidebar: { width: 264, borderRightWidth: 1, borderColor: colors.housingRaised },

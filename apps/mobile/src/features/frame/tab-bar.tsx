@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Menu from 'lucide-react-native/icons/menu';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +21,7 @@ const more: Section = {
 /** Five labels share one line, so they grow less than other text. */
 const labelScale = 1.3;
 
-export function TabBar({ current = 'index' }: { current: string | undefined }) {
+export const TabBar = memo(function TabBar({ current = 'index' }: { current: string | undefined }) {
   const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();
@@ -46,7 +47,7 @@ export function TabBar({ current = 'index' }: { current: string | undefined }) {
       })}
     </View>
   );
-}
+});
 
 interface TabProps {
   section: Section;

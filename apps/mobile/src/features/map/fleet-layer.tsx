@@ -16,7 +16,7 @@ export const FleetLayer = memo(function FleetLayer(props: Props) {
   const { filter, selectedId, onSelect, onSelectGroup } = props;
   const matching = useMatchingVehicles(filter);
   const others = useMemo(
-    () => matching.filter(({ id }) => id !== selectedId),
+    () => (selectedId ? matching.filter(({ id }) => id !== selectedId) : matching),
     [matching, selectedId],
   );
   return (

@@ -3,7 +3,7 @@ import { hasPosition, type Bounds } from '@fleet/domain/geo';
 import type { Zone } from '@fleet/domain/zone';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,11 +41,11 @@ export function FleetMap() {
   const [listing, setListing] = useState<Listing>();
   const [address, setAddress] = useState<Address>();
 
-  const { filter, selectedId, select } = useMapParams();
+  const { filter, setFilter, selectedId, select } = useMapParams();
   const { data: zones = noZones } = useZones();
   const me = useMyPosition().position;
   const selected = useVehicle(selectedId);
-  const nearest = useNearest(selectedId, select);
+  const { nearest, selectNearest } = useNearest(selectedId, select);
   useFocus(isInFront ? { viewport: bounds, vehicleIds: selected && [selected.id] } : {});
 
   const top = insets.top + heights.searchAndChips;
@@ -55,7 +55,7 @@ export function FleetMap() {
     filter,
     selected,
     address,
-    nearest: nearest.found,
+    nearest,
     selectionPadding: {
       top: top + heights.selectedPin,
       bottom: isDesk ? heights.keys : heights.summarySheet * fontScale,
@@ -64,11 +64,12 @@ export function FleetMap() {
     },
   });
 
-  function deselect() {
+  const listInView = useCallback(() => setListing('inView'), []);
+  const deselect = useCallback(() => {
     Keyboard.dismiss();
     select(undefined);
     setAddress(undefined);
-  }
+  }, [select]);
 
   return (
     <View style={styles.sideBySide}>
@@ -98,14 +99,8 @@ export function FleetMap() {
           )}
         </MapView>
 
-        <MapToolbar onAddress={setAddress} />
-        <MapKeys
-          isFindingNearest={nearest.isPending}
-          onNearest={({ lat, lon }) => nearest.find({ lat, lon, filter })}
-          onShowMe={(center) => map.current?.show({ center })}
-          onZoom={(steps) => map.current?.zoomBy(steps)}
-          onList={() => setListing('inView')}
-        />
+        <MapToolbar filter={filter} onFilter={setFilter} onSelect={select} onAddress={setAddress} />
+        <MapKeys map={map} filter={filter} onNearest={selectNearest} onList={listInView} />
       </View>
 
       <MapPanels
@@ -115,7 +110,7 @@ export function FleetMap() {
           selected && {
             vehicle: selected,
             me,
-            isNearest: Boolean(nearest.found),
+            isNearest: Boolean(nearest),
             onClose: deselect,
           }
         }

@@ -1,60 +1,52 @@
-import type { Position } from '@fleet/domain/geo';
+import type { Nearest } from '@fleet/domain/nearest';
 import { canLead } from '@fleet/domain/staff';
+import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
 import { useRouter } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import Radar from 'lucide-react-native/icons/radar';
 import Split from 'lucide-react-native/icons/split';
-import type { ComponentProps, PropsWithChildren } from 'react';
+import { memo, type ComponentProps, type PropsWithChildren, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMe } from '../../data/me';
 import { useMyPosition } from '../../data/use-my-position';
+import type { MapHandle } from '../../map/map-view';
 import { LocationNotice } from '../../parts/location-notice';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Inline } from '../../ui/stack';
 import { makeStyles, radius, size, space, useIsDesk } from '../../ui/theme';
+import { NearestKey } from './nearest-key';
 import { useFloating } from './use-floating';
 
 interface Props {
-  isFindingNearest: boolean;
-  onNearest: (me: Position) => void;
-  onShowMe: (me: Position) => void;
-  onZoom: (steps: number) => void;
+  map: RefObject<MapHandle | null>;
+  filter: VehicleFilter;
+  onNearest: (nearest: Nearest) => void;
   onList: () => void;
 }
 
 /** The keys under the thumb, and the reason when two of them cannot be used. */
-export function MapKeys({ isFindingNearest, onNearest, onShowMe, onZoom, onList }: Props) {
+export const MapKeys = memo(function MapKeys({ map, filter, onNearest, onList }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const isLead = canLead(useMe());
   const styles = useStyles();
   const isDesk = useIsDesk();
-  const { status, position } = useMyPosition();
-  const withPosition = (act: (me: Position) => void) => () => {
-    if (position) act(position);
-  };
 
   return (
     <View style={styles.corner}>
       {isDesk ? (
         <>
-          <MapKey label={t('map.zoomIn')} icon={Plus} onPress={() => onZoom(1)} />
-          <MapKey label={t('map.zoomOut')} icon={Minus} onPress={() => onZoom(-1)} />
+          <MapKey label={t('map.zoomIn')} icon={Plus} onPress={() => map.current?.zoomBy(1)} />
+          <MapKey label={t('map.zoomOut')} icon={Minus} onPress={() => map.current?.zoomBy(-1)} />
         </>
       ) : (
         <MapKey label={t('map.list.inView')} icon={List} onPress={onList} />
       )}
-      <MapKey
-        label={t('map.myPosition')}
-        icon={LocateFixed}
-        disabled={!position}
-        onPress={withPosition(onShowMe)}
-      />
+      <MyPositionKey map={map} />
       <Inline wrap align="flex-end" justify="flex-end">
         {isLead && (
           <Seat>
@@ -67,20 +59,28 @@ export function MapKeys({ isFindingNearest, onNearest, onShowMe, onZoom, onList 
           </Seat>
         )}
         <Seat>
-          <Button
-            kind="trigger"
-            label={t('map.nearest')}
-            icon={Radar}
-            busy={isFindingNearest || status === 'locating'}
-            disabled={!position}
-            onPress={withPosition(onNearest)}
-          />
+          <NearestKey filter={filter} onFound={onNearest} />
         </Seat>
       </Inline>
       <View style={styles.notice}>
         <LocationNotice />
       </View>
     </View>
+  );
+});
+
+function MyPositionKey({ map }: Pick<Props, 'map'>) {
+  const { t } = useTranslation();
+  const { position } = useMyPosition();
+  return (
+    <MapKey
+      label={t('map.myPosition')}
+      icon={LocateFixed}
+      disabled={!position}
+      onPress={() => {
+        if (position) map.current?.show({ center: position });
+      }}
+    />
   );
 }
 

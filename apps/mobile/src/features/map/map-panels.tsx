@@ -1,7 +1,7 @@
 import { isWithin, type Bounds } from '@fleet/domain/geo';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
-import { useCallback, type ComponentProps } from 'react';
+import { memo, useCallback, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Sheet } from '../../ui/sheet';
@@ -14,14 +14,18 @@ import { VehicleSummary } from './vehicle-summary';
 /** Everything in view, or the vehicles with these ids. */
 export type Listing = 'inView' | string[];
 
+type Summary = ComponentProps<typeof VehicleSummary>;
+
 interface Props {
   filter: VehicleFilter;
   bounds: Bounds | undefined;
-  summary: ComponentProps<typeof VehicleSummary> | undefined;
+  summary: Summary | undefined;
   listing: Listing | undefined;
   onCloseListing: () => void;
   onSelect: (id: string) => void;
 }
+
+const rowsUnderSummary = 7;
 
 /** The summary and the lists: a panel beside the map at a desk, and sheets over it on a phone. */
 export function MapPanels({ filter, bounds, summary, listing, onCloseListing, onSelect }: Props) {
@@ -51,15 +55,18 @@ export function MapPanels({ filter, bounds, summary, listing, onCloseListing, on
             <Text role="heading" aria-level={2} variant="title">
               {t('map.list.inView')}
             </Text>
-            {bounds && <VehicleList filter={filter} isListed={isInView} onSelect={onSelect} />}
+            {bounds && (
+              <VehicleList
+                filter={filter}
+                isListed={isInView}
+                onSelect={onSelect}
+                rowsInSight={summary && rowsUnderSummary}
+              />
+            )}
           </ScrollView>
         </View>
       )}
-      {!isDesk && summary && (
-        <SummarySheet open label={summaryLabel} onClose={summary.onClose}>
-          <VehicleSummary {...summary} />
-        </SummarySheet>
-      )}
+      {!isDesk && summary && <PhoneSummary label={summaryLabel} {...summary} />}
       {listing && (
         <Sheet
           open
@@ -79,6 +86,17 @@ export function MapPanels({ filter, bounds, summary, listing, onCloseListing, on
     </>
   );
 }
+
+const PhoneSummary = memo(function PhoneSummary({
+  label,
+  ...summary
+}: Summary & { label: string }) {
+  return (
+    <SummarySheet open label={label} onClose={summary.onClose}>
+      <VehicleSummary {...summary} />
+    </SummarySheet>
+  );
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   panel: { width: 400, borderLeftWidth: 1, borderColor: colors.line },

@@ -1,4 +1,5 @@
 import type { Address } from '@fleet/domain/address';
+import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,28 +9,34 @@ import { space } from '../../ui/theme';
 import { EmptyMapNotice } from './empty-map-notice';
 import { MapSearch } from './map-search';
 import { useFloating } from './use-floating';
-import { useMapParams } from './use-map-params';
 
 interface Props {
+  filter: VehicleFilter;
+  onFilter: (filter: VehicleFilter) => void;
+  onSelect: (id: string | undefined) => void;
   onAddress: (address: Address) => void;
 }
 
 /** The search box, the filter chips and any notice, floating over the top of the map. */
-export const MapToolbar = memo(function MapToolbar({ onAddress }: Props) {
+export const MapToolbar = memo(function MapToolbar({
+  filter,
+  onFilter,
+  onSelect,
+  onAddress,
+}: Props) {
   const insets = useSafeAreaInsets();
   const floating = useFloating();
-  const { filter, setFilter, select } = useMapParams();
 
   function showAddress(picked: Address) {
-    select(undefined);
+    onSelect(undefined);
     // A copy, so that picking the same address again brings the map back to it.
     onAddress({ ...picked });
   }
 
   return (
     <View style={[styles.top, { top: insets.top + space.md }]}>
-      <MapSearch onSelectVehicle={select} onSelectAddress={showAddress}>
-        <VehicleFilterChips filter={filter} onChange={setFilter} chipStyle={floating} />
+      <MapSearch onSelectVehicle={onSelect} onSelectAddress={showAddress}>
+        <VehicleFilterChips filter={filter} onChange={onFilter} chipStyle={floating} />
         <SetupNotice>
           <EmptyMapNotice filter={filter} />
         </SetupNotice>

@@ -16,7 +16,10 @@ export function useMapParams() {
 
   return {
     filter: useMemo(() => JSON.parse(filterJson) as VehicleFilter, [filterJson]),
-    setFilter: (filter: VehicleFilter) => router.setParams(filterToParams(filter)),
+    setFilter: useCallback(
+      (filter: VehicleFilter) => router.setParams(filterToParams(filter)),
+      [router],
+    ),
     selectedId: params.vehicle,
     select: useCallback((id: string | undefined) => router.setParams({ vehicle: id }), [router]),
   };

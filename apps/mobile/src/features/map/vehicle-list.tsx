@@ -16,21 +16,32 @@ interface Props {
   filter: VehicleFilter;
   isListed: (vehicle: Vehicle) => boolean;
   onSelect: (id: string) => void;
+  /** How many rows it starts with. */
+  rowsInSight?: number;
 }
 
 const pageSize = 12;
 
 /** Sorts the hundred battery levels, not the thousands of vehicles. */
-const emptiestFirst = (vehicles: Vehicle[]) =>
-  [...grouped(vehicles, batteryRank)].sort(([a], [b]) => a - b).flatMap(([, atLevel]) => atLevel);
+const emptiestFirst = (vehicles: Vehicle[], count: number) =>
+  [...grouped(vehicles, batteryRank)]
+    .sort(([a], [b]) => a - b)
+    .flatMap(([, atLevel]) => atLevel.slice(0, count))
+    .slice(0, count);
 
 /** The pins as rows, for a screen reader, a keyboard, or vehicles that stand on one spot. */
-export function VehicleList({ filter, isListed, onSelect }: Props) {
+export const VehicleList = memo(function VehicleList({
+  filter,
+  isListed,
+  onSelect,
+  rowsInSight = pageSize,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [shown, setShown] = useState(pageSize);
+  const [moreRows, setMoreRows] = useState(0);
+  const shown = rowsInSight + moreRows;
   const matching = useMatchingVehicles(filter);
-  const vehicles = useMemo(() => emptiestFirst(matching.filter(isListed)), [matching, isListed]);
+  const vehicles = useMemo(() => matching.filter(isListed), [matching, isListed]);
   const count = vehicles.length;
 
   if (!count) return <Text tone="inkMuted">{t('map.list.empty')}</Text>;
@@ -40,16 +51,16 @@ export function VehicleList({ filter, isListed, onSelect }: Props) {
         {t('map.list.count', { count, total: format.number(count) })}
       </Text>
       <Panel flush>
-        {vehicles.slice(0, shown).map((vehicle) => (
+        {emptiestFirst(vehicles, shown).map((vehicle) => (
           <ListedVehicle key={vehicle.id} vehicle={vehicle} onSelect={onSelect} />
         ))}
       </Panel>
       {count > shown && (
-        <Button label={t('map.list.more')} onPress={() => setShown(shown + pageSize)} />
+        <Button label={t('map.list.more')} onPress={() => setMoreRows(moreRows + pageSize)} />
       )}
     </Stack>
   );
-}
+});
 
 const ListedVehicle = memo(function ListedVehicle({
   vehicle,

@@ -6,6 +6,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useZones } from '../../data/organisation';
 import { useClaims } from '../../data/use-tasks';
@@ -28,7 +29,12 @@ interface Props {
   onClose: () => void;
 }
 
-export function VehicleSummary({ vehicle, me, isNearest, onClose }: Props) {
+export const VehicleSummary = memo(function VehicleSummary({
+  vehicle,
+  me,
+  isNearest,
+  onClose,
+}: Props) {
   const { id, qrCode, rangeKm, lastTelemetryAt } = vehicle;
   const { t } = useTranslation();
   const format = useFormat();
@@ -116,4 +122,4 @@ export function VehicleSummary({ vehicle, me, isNearest, onClose }: Props) {
       </Inline>
     </Stack>
   );
-}
+});

@@ -1,11 +1,12 @@
 import { Stack } from 'expo-router';
+import { memo } from 'react';
 import { useIsSignedIn } from '../../data/me';
 import { usePorts } from '../../data/root';
 import { useLanguageChoice } from '../../data/use-language-choice';
 import { I18nProvider } from '../../i18n/i18n-provider';
 import { UiProvider } from '../../ui/ui-provider';
 
-export function RootLayout() {
+export const RootLayout = memo(function RootLayout() {
   const isSignedIn = useIsSignedIn();
   const { Overlay } = usePorts();
   const { choice } = useLanguageChoice();
@@ -25,4 +26,4 @@ export function RootLayout() {
       </UiProvider>
     </I18nProvider>
   );
-}
+});

@@ -1,6 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCommandRun, type SentCommands } from '../../data/use-command-run';
@@ -16,7 +16,7 @@ import { ScannedVehicles } from './scanned-vehicles';
 import { useScanList } from './use-scan-list';
 import { useTakeScan } from './use-take-scan';
 
-export function ScanScreen() {
+export const ScanScreen = memo(function ScanScreen() {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const isCramped = useIsCramped();
@@ -78,7 +78,7 @@ export function ScanScreen() {
       </Stack>
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },

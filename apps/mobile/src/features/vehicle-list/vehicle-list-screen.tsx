@@ -9,7 +9,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import Scooter from 'lucide-react-native/icons/scooter';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsFleetLoaded, useVehicles } from '../../data/fleet';
 import { useFormat } from '../../i18n/format';
@@ -22,6 +22,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
+import { sorterByCode } from './by-code';
 import { useColumns } from './use-columns';
 
 export function VehicleListScreen() {
@@ -37,9 +38,11 @@ export function VehicleListScreen() {
 
   const code = search.trim().toUpperCase();
   // By code, so that a row never moves from under the thumb as its vehicle reports.
-  const vehicles = filterVehicles(fleet, filter, now)
-    .filter(({ qrCode }) => qrCode.includes(code))
-    .sort((a, b) => (a.qrCode < b.qrCode ? -1 : 1));
+  const [byCode] = useState(sorterByCode);
+  const inOrder = useMemo(() => byCode(fleet), [byCode, fleet]);
+  const vehicles = filterVehicles(inOrder, filter, now).filter(({ qrCode }) =>
+    qrCode.includes(code),
+  );
   const count = vehicles.length;
 
   const setFilter = (changed: VehicleFilter) => router.setParams(filterToParams(changed));

@@ -1,4 +1,5 @@
 import type { Vehicle } from '@fleet/domain/vehicle';
+import { memo } from 'react';
 import { VehicleCommands } from '../../parts/vehicle-commands';
 import { VehicleWork } from '../../parts/vehicle-work';
 import { Condition } from './condition';
@@ -8,7 +9,7 @@ import { Registration } from './registration';
 import { RiderBlock } from './rider-block';
 import { FailedSearches, NotFoundKey } from './search-keys';
 
-export function Overview({ vehicle }: { vehicle: Vehicle }) {
+export const Overview = memo(function Overview({ vehicle }: { vehicle: Vehicle }) {
   return (
     <>
       <FailedSearches vehicleId={vehicle.id} />
@@ -22,4 +23,4 @@ export function Overview({ vehicle }: { vehicle: Vehicle }) {
       <Registration vehicle={vehicle} />
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
 import { refusalText } from '../../i18n/refusal-text';
@@ -18,7 +19,7 @@ interface Telling extends RowProps {
   words?: string | null;
 }
 
-export function TimelineRow({ entry }: { entry: TimelineEntry }) {
+export const TimelineRow = memo(function TimelineRow({ entry }: { entry: TimelineEntry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { words, subtitle, children, ...row } = useTelling(entry);
@@ -30,7 +31,7 @@ export function TimelineRow({ entry }: { entry: TimelineEntry }) {
       {entry.isUnsent && <NotSentBadge />}
     </Row>
   );
-}
+});
 
 function useTelling(entry: TimelineEntry): Telling {
   const { t } = useTranslation();

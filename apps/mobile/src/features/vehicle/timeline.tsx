@@ -1,7 +1,7 @@
 import { grouped } from '@fleet/domain/grouped';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../data/connection';
 import { useFormat } from '../../i18n/format';
@@ -13,27 +13,37 @@ import { Toggle } from '../../ui/toggle';
 import { TimelineRow } from './timeline-row';
 import { useTimeline, type TimelineEntry } from './use-timeline';
 
-export function Timeline({ vehicle }: { vehicle: Vehicle }) {
+/** A screenful. At a desk, the timeline opens with every scan. */
+const firstRows = 8;
+
+export const Timeline = memo(function Timeline({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [staffOnly, setStaffOnly] = useState(false);
   const { query, entries } = useTimeline(vehicle, staffOnly);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const shown = isUnfolded ? entries : entries?.slice(0, firstRows);
+  const hidesSome = shown?.length !== entries?.length;
+
+  function showEarlier() {
+    setIsUnfolded(true);
+    if (!hidesSome) void query.fetchNextPage();
+  }
+
   return (
     <>
       <Toggle label={t('vehicle.timeline.staffOnly')} value={staffOnly} onChange={setStaffOnly} />
-      <QueryView query={{ ...query, data: entries }}>
-        {(known) => <Days entries={known} />}
-      </QueryView>
-      {query.hasNextPage && !isOffline && (
+      <QueryView query={{ ...query, data: shown }}>{(known) => <Days entries={known} />}</QueryView>
+      {(hidesSome || (query.hasNextPage && !isOffline)) && (
         <Button
           label={t('vehicle.timeline.earlier')}
           busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
+          onPress={showEarlier}
         />
       )}
     </>
   );
-}
+});
 
 function Days({ entries }: { entries: TimelineEntry[] }) {
   const { t } = useTranslation();

@@ -23,6 +23,8 @@ export function useTimeline({ id, status }: Vehicle, staffOnly: boolean) {
       { id, staffOnly },
       {
         getNextPageParam: ({ nextCursor }) => nextCursor,
+        // The effect below reads it again.
+        refetchOnMount: false,
         meta: { topics: ['reports', 'commands', 'searches'] },
       },
     ),
