@@ -3,6 +3,7 @@ import type { ExtraSignInProps } from '@fleet/mobile/src/ports';
 import { Avatar } from '@fleet/mobile/src/ui/avatar';
 import { Panel } from '@fleet/mobile/src/ui/panel';
 import { Row } from '@fleet/mobile/src/ui/row';
+import { toast } from '@fleet/mobile/src/ui/toast';
 import { useTranslation } from 'react-i18next';
 import { useDemoPeople } from '../dev-api';
 import { network } from './network';
@@ -13,7 +14,12 @@ async function tokenFor(email: string) {
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ email }),
   });
-  if (response.status === 401) return refuse('accessRestricted');
+  if (response.status === 401) {
+    const refusal = refuse('accessRestricted');
+    // From the end of this list, the form's own message is out of view.
+    toast.refused(refusal);
+    return refusal;
+  }
   if (!response.ok) throw new Error(`The dev signer answered ${response.status}.`);
   return ((await response.json()) as { token: string }).token;
 }

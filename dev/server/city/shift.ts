@@ -7,12 +7,12 @@ import { assembleCrew, signIn, type Roster } from './crew';
 import { people } from './people';
 
 /** Omar is left for whoever tries the app to put on duty. */
-const onDuty: Roster[] = [
-  { unit: 'North Bank', lead: people.lena, operator: people.priya },
-  { unit: 'North Bank', lead: people.lena, operator: people.jonas },
-  { unit: 'Centre', lead: people.lena, operator: people.mei },
-  { unit: 'South Bank', lead: people.marco, operator: people.tom },
-  { unit: 'Harbour', lead: people.marco, operator: people.sara },
+const onDuty: (Roster & { zone: string })[] = [
+  { unit: 'North Bank', lead: people.lena, operator: people.priya, zone: 'University' },
+  { unit: 'North Bank', lead: people.lena, operator: people.jonas, zone: 'Westgate' },
+  { unit: 'Centre', lead: people.lena, operator: people.mei, zone: 'Market Hill' },
+  { unit: 'South Bank', lead: people.marco, operator: people.tom, zone: 'Tanneries' },
+  { unit: 'Harbour', lead: people.marco, operator: people.sara, zone: 'Harbourside' },
 ];
 
 export async function switchOnRules(app: App): Promise<void> {
@@ -28,6 +28,9 @@ export async function putCrewsOnDuty(app: App): Promise<void> {
   for (const roster of onDuty) {
     const { operator, take } = await assembleCrew(app, roster, random);
     await operator.api.duty.set({ onDuty: true });
-    for (const { lat, lon } of take(1)) await operator.api.duty.sharePosition({ lat, lon });
+    const zone = (await operator.api.zones.list()).find(({ name }) => name === roster.zone);
+    for (const { lat, lon } of take(1, ({ zoneId }) => zoneId === zone?.id)) {
+      await operator.api.duty.sharePosition({ lat, lon });
+    }
   }
 }
