@@ -30,7 +30,7 @@ export function SignOutButton() {
   async function ask() {
     const confirmed = await confirm({
       title: t('profile.signOut.question'),
-      message: warnings.join(' ') || t('profile.signOut.message'),
+      message: warnings.join('\n\n') || t('profile.signOut.message'),
       confirmLabel: t('profile.signOut.action'),
       danger: warnings.length > 0,
     });

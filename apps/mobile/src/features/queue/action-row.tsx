@@ -1,3 +1,10 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Boxes from 'lucide-react-native/icons/boxes';
+import Flag from 'lucide-react-native/icons/flag';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Search from 'lucide-react-native/icons/search';
+import Tag from 'lucide-react-native/icons/tag';
+import Truck from 'lucide-react-native/icons/truck';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVehicle } from '../../data/fleet';
@@ -10,6 +17,15 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { describeWork } from './describe-work';
 
+const icons: Record<QueuedAction['kind'], LucideIcon> = {
+  'batchItems.update': Boxes,
+  'reports.create': Flag,
+  'searches.log': Search,
+  'tasks.update': ListChecks,
+  'vehicles.move': Truck,
+  'vehicles.setStatus': Tag,
+};
+
 export function ActionRow({ action, children }: PropsWithChildren<{ action: QueuedAction }>) {
   const { t } = useTranslation();
   const ago = useFormat().ago(action.createdAt, useNow());
@@ -18,6 +34,7 @@ export function ActionRow({ action, children }: PropsWithChildren<{ action: Queu
 
   return (
     <Row
+      icon={icons[action.kind]}
       title={vehicle?.qrCode ?? t('queue.unknownVehicle')}
       subtitle={t('queue.doneAgo', { what, ago })}
     >

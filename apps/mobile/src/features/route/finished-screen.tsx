@@ -1,8 +1,11 @@
+import { useRouter } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import RouteIcon from 'lucide-react-native/icons/route';
+import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useClient } from '../../data/root';
+import { useMyLoad } from '../../data/use-van';
 import { LocationNotice } from '../../parts/location-notice';
 import { countOf, type ActiveRoute } from '../../sync/route/active-route';
 import { Button } from '../../ui/button';
@@ -21,7 +24,14 @@ export function FinishedScreen({ route, drive, subtitle }: Props) {
   const { t } = useTranslation();
   const { routes } = useClient();
   const canResume = useStore(routes.state, ({ interrupted }) => interrupted !== undefined);
+  const router = useRouter();
+  const load = useMyLoad().length;
   const { waiting, outOfReach } = drive;
+  const openVan = {
+    icon: Truck,
+    label: t('van.count', { count: load }),
+    onPress: () => router.push('/van'),
+  };
   const sentences = [
     t('route.finished.tally', { done: countOf(route, 'done'), skipped: countOf(route, 'skipped') }),
     waiting > 0 && t('route.finished.waiting', { count: waiting }),
@@ -56,6 +66,7 @@ export function FinishedScreen({ route, drive, subtitle }: Props) {
         icon={Flag}
         title={t('route.finished.title')}
         message={sentences.filter(Boolean).join(' ')}
+        action={load > 0 ? openVan : undefined}
       />
       <SkippedList drive={drive} />
     </Screen>

@@ -1,30 +1,19 @@
 import { useRouter } from 'expo-router';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
-import { useMyPosition } from '../../data/use-my-position';
 import { useMyTasks } from '../../data/use-tasks';
 import { LocationNotice } from '../../parts/location-notice';
-import { Button } from '../../ui/button';
+import { RouteTasksKey } from '../../parts/work/route-tasks-key';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 
-export function NoRouteScreen({ onRouteTasks }: { onRouteTasks: () => void }) {
+export function NoRouteScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const count = useMyTasks().data?.length ?? 0;
-  const { status } = useMyPosition();
-  const throughTasks = (
-    <Button
-      kind="trigger"
-      label={t('route.empty.throughTasks')}
-      icon={RouteIcon}
-      disabled={status === 'denied'}
-      onPress={onRouteTasks}
-    />
-  );
 
   return (
-    <Screen title={t('common.section.route')} back={false} footer={count > 0 && throughTasks}>
+    <Screen title={t('common.section.route')} back={false} footer={count > 0 && <RouteTasksKey />}>
       <LocationNotice />
       <EmptyState
         icon={RouteIcon}

@@ -34,5 +34,5 @@ export function RouteScreen() {
     );
   }
   if (route) return <DriveScreen route={route} />;
-  return <NoRouteScreen onRouteTasks={() => navigation.setParams({ tasks: 'mine' })} />;
+  return <NoRouteScreen />;
 }

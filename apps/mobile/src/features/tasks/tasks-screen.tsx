@@ -4,8 +4,12 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useMe } from '../../data/me';
+import { useClient } from '../../data/root';
+import { useMyTasks } from '../../data/use-tasks';
 import { PlaceChips } from '../../parts/place-chips';
+import { RouteTasksKey } from '../../parts/work/route-tasks-key';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
@@ -31,6 +35,17 @@ export function TasksScreen() {
   const setFilter = ({ zoneId, unitId, doneToday }: TaskFilter) =>
     router.setParams({ zone: zoneId, unit: unitId, done: doneToday ? 'today' : undefined });
 
+  const hasTasks = Boolean(useMyTasks().data?.length);
+  const isDriving = useStore(useClient().routes.state, ({ route }) => route !== undefined);
+
+  const newTask = isLead && (
+    <Button
+      kind="trigger"
+      icon={Plus}
+      label={t('tasks.create.title')}
+      onPress={() => router.push('/tasks/new')}
+    />
+  );
   const toolbar = (
     <>
       <Segmented
@@ -66,16 +81,7 @@ export function TasksScreen() {
         />
       }
       toolbar={toolbar}
-      footer={
-        isLead && (
-          <Button
-            kind="trigger"
-            icon={Plus}
-            label={t('tasks.create.title')}
-            onPress={() => router.push('/tasks/new')}
-          />
-        )
-      }
+      footer={view === 'mine' && hasTasks && !isDriving ? <RouteTasksKey /> : newTask}
     >
       {view === 'mine' ? <MyTasks /> : <UnitTasks filter={filter} onClear={() => setFilter({})} />}
     </Screen>

@@ -19,7 +19,7 @@ export const shift = {
   },
 
   crews: 'Crews on duty',
-  noCrews: 'Nobody is on duty. Each person goes on duty in their Profile.',
+  noCrews: 'Nobody is on duty. Each person goes on duty under My tasks.',
   capacity: 'Most stops for {{name}}',
   capacityHeading: 'Most stops',
   load: '{{tasks}} · room for {{stops}}',
