@@ -106,7 +106,7 @@ test('a night: rules make the work, two crews do it, and the rider platform hear
     await driveBatch(phone, /^Collection batch.*Assigned by Leyla/, ['V3', 'V4']);
     await expect.poll(holders).toEqual([pia.id, pia.id]);
 
-    await openAs(phone, server, pia, '/van');
+    await press(phone, '2 vehicles on board');
     await unloadVan(phone, ['V3'], 'Street');
     await unloadVan(phone, ['V4'], 'Depot');
     await expect.poll(holders).toEqual([null, null]);

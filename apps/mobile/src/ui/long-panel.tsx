@@ -5,16 +5,16 @@ import { Panel } from './panel';
 import { Row } from './row';
 
 interface Props<Item> {
-  title: string;
+  title?: string;
   items: readonly Item[];
+  shownAtFirst?: number;
   children: (item: Item) => ReactNode;
 }
 
-const shownAtFirst = 5;
 const shownPerPress = 50;
 
 /** A panel of rows that shows the first few, and more on request. With none, it draws nothing. */
-export function LongPanel<Item>({ title, items, children }: Props<Item>) {
+export function LongPanel<Item>({ title, items, shownAtFirst = 5, children }: Props<Item>) {
   const { t } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState(shownAtFirst);

@@ -8,14 +8,16 @@ export interface Column<Item> {
   render: (item: Item) => ReactNode;
   /** Its share of the width. The default is 1. */
   flex?: number;
+  /** For badges and keys, which cannot wrap as text does on a narrow desk. */
+  minWidth?: number;
 }
 
 export function TableHead<Item>({ columns }: { columns: readonly Column<Item>[] }) {
   const styles = useStyles();
   return (
     <View role="row" style={[styles.row, styles.head]}>
-      {columns.map(({ title, flex = 1 }) => (
-        <View key={title} role="columnheader" style={{ flex }}>
+      {columns.map(({ title, flex = 1, minWidth }) => (
+        <View key={title} role="columnheader" style={{ flex, minWidth }}>
           <Text variant="label" tone="inkMuted">
             {title}
           </Text>
@@ -33,10 +35,10 @@ interface RowProps<Item> {
 
 export function TableRow<Item>({ item, columns, onOpen }: RowProps<Item>) {
   const styles = useStyles();
-  const cells = columns.map(({ title, render, flex = 1 }, index) => {
+  const cells = columns.map(({ title, render, flex = 1, minWidth }, index) => {
     const content = render(item);
     return (
-      <View key={title} role="cell" style={[styles.cell, { flex }]}>
+      <View key={title} role="cell" style={[styles.cell, { flex, minWidth }]}>
         {typeof content === 'object' ? (
           content
         ) : (

@@ -105,6 +105,7 @@ function useColumns(): Column<Batch>[] {
     {
       title: t('tasks.field.status'),
       flex: 0.8,
+      minWidth: 96,
       render: ({ status }) => <BatchStatusBadge status={status} />,
     },
     {

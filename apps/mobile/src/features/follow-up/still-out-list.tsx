@@ -57,7 +57,7 @@ export function StillOutList() {
       title: t('followUp.field.holder'),
       render: ({ holderName }) => <Text variant="strong">{holderName}</Text>,
     },
-    { title: t('followUp.field.duty'), flex: 0.7, render: duty },
+    { title: t('followUp.field.duty'), flex: 0.7, minWidth: 84, render: duty },
     { title: t('followUp.field.since'), render: loadedAgo },
     {
       title: t('followUp.field.vehicles'),

@@ -7,6 +7,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Truck from 'lucide-react-native/icons/truck';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useVehicle } from '../../data/fleet';
 import { useFormat } from '../../i18n/format';
 import { useNow } from '../../i18n/use-now';
@@ -33,15 +34,21 @@ export function ActionRow({ action, children }: PropsWithChildren<{ action: Queu
   const { what, words } = describeWork(t, action);
 
   return (
-    <Row
-      icon={icons[action.kind]}
-      title={vehicle?.qrCode ?? t('queue.unknownVehicle')}
-      subtitle={t('queue.doneAgo', { what, ago })}
-    >
-      <Stack gap="md" style={{ marginTop: space.xs }}>
+    <>
+      <Row
+        icon={icons[action.kind]}
+        title={vehicle?.qrCode ?? t('queue.unknownVehicle')}
+        subtitle={t('queue.doneAgo', { what, ago })}
+      >
         {words ? <Text>{words}</Text> : null}
-        {children}
-      </Stack>
-    </Row>
+      </Row>
+      {children && (
+        <Stack gap="md" style={styles.below}>
+          {children}
+        </Stack>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ below: { padding: space.lg, paddingTop: 0 } });

@@ -65,7 +65,7 @@ function useColumns(): Column<ShownReport>[] {
   const { t } = useTranslation();
   const format = useFormat();
   return [
-    { title: t('reports.fact.vehicle'), render: ({ qrCode }) => qrCode },
+    { title: t('reports.fact.vehicle'), minWidth: 60, render: ({ qrCode }) => qrCode },
     {
       title: t('reports.fact.issue'),
       flex: 3,
@@ -86,11 +86,13 @@ function useColumns(): Column<ShownReport>[] {
     {
       title: t('reports.fact.severity'),
       flex: 1.1,
+      minWidth: 88,
       render: (report) => <SeverityBadge {...report} />,
     },
     {
       title: t('reports.fact.status'),
       flex: 1.4,
+      minWidth: 108,
       render: (report) => <ReportState report={report} />,
     },
     { title: t('reports.fact.place'), flex: 2, render: ({ address }) => address ?? '' },

@@ -27,10 +27,7 @@ export function BatteryChart({ stats: { byBattery }, open }: { stats: Stats; ope
     <Panel title={t('stats.battery')} style={styles.panel}>
       <View style={styles.chart}>
         {batteryBuckets.map(({ name, min, max }) => {
-          const label = t('stats.batteryRange', {
-            min: format.number(min),
-            max: format.percent(max),
-          });
+          const label = t('stats.batteryRange', { min, max });
           const value = format.number(byBattery[name]);
           const share = shareOf(byBattery[name], largest);
           return (

@@ -8,12 +8,12 @@ import { useActiveBatches } from '../../data/use-batches';
 import { useMyTasks } from '../../data/use-tasks';
 import { QueryView } from '../../parts/query-view';
 import { BatchRow } from '../../parts/work/batch-row';
-import { Panel } from '../../ui/panel';
+import { LongPanel } from '../../ui/long-panel';
 import { EmptyState } from '../../ui/states';
 import { OffDutyNotice } from './off-duty-notice';
 import { TaskList } from './task-list';
 
-/** The newest. More would push the tasks out of view. */
+/** More would push the tasks out of view. */
 const batchesShown = 3;
 
 export function MyTasks() {
@@ -23,30 +23,26 @@ export function MyTasks() {
   const query = useMyTasks();
   const batches = useActiveBatches()
     .filter(({ assigneeId }) => assigneeId === myId)
-    .slice(0, batchesShown);
+    .sort((a, b) => b.progress.pending - a.progress.pending);
 
   const isOffline = useIsOffline();
   const mayGoOnDuty = useDuty().state === 'off' && !isOffline;
 
-  const batchPanel = batches.length > 0 && (
-    <Panel flush>
-      {batches.map((batch) => (
-        <BatchRow
-          key={batch.id}
-          batch={batch}
-          onPress={() => router.push(`/batches/${batch.id}`)}
-        />
-      ))}
-    </Panel>
-  );
-  const header = mayGoOnDuty ? (
+  const header = (mayGoOnDuty || batches.length > 0) && (
     <>
-      <OffDutyNotice />
-      {batchPanel}
+      {mayGoOnDuty && <OffDutyNotice />}
+      <LongPanel items={batches} shownAtFirst={batchesShown}>
+        {(batch) => (
+          <BatchRow
+            key={batch.id}
+            batch={batch}
+            onPress={() => router.push(`/batches/${batch.id}`)}
+          />
+        )}
+      </LongPanel>
     </>
-  ) : (
-    batchPanel
   );
+
   const empty = (
     <EmptyState
       icon={ListChecks}

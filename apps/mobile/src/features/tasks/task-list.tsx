@@ -51,9 +51,14 @@ export function TaskList({ tasks, ...list }: Props) {
       flex: 1.3,
       render: (task) => isOpen(task) && task.dueAt !== null && <DueBadge dueAt={task.dueAt} />,
     },
-    { title: t('tasks.field.status'), render: (task) => <TaskStatusBadge task={task} /> },
+    {
+      title: t('tasks.field.status'),
+      minWidth: 120,
+      render: (task) => <TaskStatusBadge task={task} />,
+    },
     {
       title: t('tasks.field.nextStep'),
+      minWidth: 116,
       render: (task) => {
         const step = nextStep(task, myId);
         return step && <StepButton task={task} step={step} />;

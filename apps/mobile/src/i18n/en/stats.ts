@@ -9,7 +9,7 @@ export const stats = {
 
   byStatus: 'Vehicles by status',
   battery: 'Battery levels',
-  batteryRange: '{{min}}–{{max}}',
+  batteryRange: '{{min}}–{{max}}%',
   batteryUnknown_one: '{{total}} vehicle has not reported its battery.',
   batteryUnknown_other: '{{total}} vehicles have not reported their battery.',
   offline: 'Offline over 30 min',

@@ -4,7 +4,7 @@ export const common: Translation['common'] = {
   appName: 'Fleet Ops',
 
   all: 'Tümü',
-  andMore: '{{total}} kayıt daha',
+  andMore: '{{total}} tane daha',
   back: 'Geri',
   cancel: 'Vazgeç',
   clear: 'Temizle',

@@ -15,7 +15,7 @@ export const shift: Translation['shift'] = {
   },
 
   crews: 'Mesaideki ekipler',
-  noCrews: 'Mesaide kimse yok. Herkes mesaiyi kendi Profil ekranından başlatır.',
+  noCrews: 'Mesaide kimse yok. Herkes mesaiyi Görevlerim listesinden başlatır.',
   capacity: '{{name}} için en fazla durak',
   capacityHeading: 'En fazla durak',
   load: '{{tasks}} · kapasite {{stops}}',

@@ -10,7 +10,7 @@ export const stats: Translation['stats'] = {
 
   byStatus: 'Duruma göre araçlar',
   battery: 'Batarya seviyeleri',
-  batteryRange: '{{min}}–{{max}}',
+  batteryRange: '%{{min}}–{{max}}',
   batteryUnknown: '{{total}} araç batarya seviyesini bildirmedi.',
   offline: '30 dakikadır çevrimdışı',
   ofVehiclesInZones: 'bölgedeki araçlar içinde',
