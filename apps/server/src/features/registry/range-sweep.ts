@@ -5,7 +5,6 @@ import { transaction } from '../../db/transaction';
 import { announceVehicles, lockVehicles } from '../vehicles/queries';
 
 const vehiclesPerTurn = 1000;
-const busyRestMs = 25;
 const idleRestMs = 500;
 
 /**
@@ -15,9 +14,8 @@ const idleRestMs = 500;
 export const spreadModelRanges: Sweep = {
   name: 'spread-model-ranges',
   async run({ db }) {
-    if (!(await selectSpreading(db).executeTakeFirst())) return idleRestMs;
-    await transaction(db, spreadFurther);
-    return busyRestMs;
+    const isWanted = await selectSpreading(db).executeTakeFirst();
+    return isWanted && (await transaction(db, spreadFurther)) ? 0 : idleRestMs;
   },
 };
 
@@ -29,9 +27,10 @@ function selectSpreading(db: Database) {
     .limit(1);
 }
 
-async function spreadFurther(tx: Database): Promise<void> {
+/** False when another server is at it. */
+async function spreadFurther(tx: Database): Promise<boolean> {
   const model = await selectSpreading(tx).forNoKeyUpdate().skipLocked().executeTakeFirst();
-  if (!model) return;
+  if (!model) return false;
   const next = await tx
     .selectFrom('vehicles')
     .select('id')
@@ -57,4 +56,5 @@ async function spreadFurther(tx: Database): Promise<void> {
     .set({ rangeSpreadTo: ids[vehiclesPerTurn - 1] ?? null })
     .where('name', '=', model.name)
     .execute();
+  return true;
 }
