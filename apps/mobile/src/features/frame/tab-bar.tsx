@@ -115,7 +115,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.key,
   },
   selected: { backgroundColor: colors.housingRaised },
-  count: { position: 'absolute', top: -6, left: '60%' },
+  count: { position: 'absolute', top: -6, left: '50%' },
   socket: {
     width: 86,
     marginTop: -20,
