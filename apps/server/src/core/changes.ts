@@ -28,11 +28,14 @@ export async function notify(db: Database, channel: string, payloads: string[]):
 }
 
 /** Call it inside the transaction that makes the change, where a crash cannot lose the notice. */
-export async function announce(tx: Database, { topic, ...lists }: Change): Promise<void> {
+export function announce(tx: Database, ...changes: Change[]): Promise<void> {
+  return notify(tx, changesChannel, changes.flatMap(payloadsOf));
+}
+
+function payloadsOf({ topic, ...lists }: Change): string[] {
   const named = (['vehicleIds', 'staffIds', 'unitIds'] as const).filter((list) => lists[list]);
   const notices = named.length
     ? named.flatMap((list) => inNoticeSizes(lists[list] ?? []).map((ids) => ({ [list]: ids })))
     : [{}];
-  const payloads = notices.map((notice) => JSON.stringify({ topic, ...notice }));
-  await notify(tx, changesChannel, payloads);
+  return notices.map((notice) => JSON.stringify({ topic, ...notice }));
 }

@@ -7,8 +7,7 @@ import { transaction } from '../../db/transaction';
 /** Follows a change to a person's account, sessions or duty. Every server checks their sockets. */
 export async function announceAccess(tx: Database, who: { id: string; unitIds: Iterable<string> }) {
   const concerned = { staffIds: [who.id], unitIds: [null, ...who.unitIds] };
-  await announce(tx, { topic: 'staff', ...concerned });
-  await announce(tx, { topic: 'duty', ...concerned });
+  await announce(tx, { topic: 'staff', ...concerned }, { topic: 'duty', ...concerned });
 }
 
 /** Deletes all that a person has of these, in the order given. */

@@ -17,5 +17,5 @@ export function changeOrganisation<T>(db: Database, work: (tx: Database) => Prom
 
 /** When people's scope changes, so may every answer that they hold. With no ids, it concerns all. */
 export async function announceScopeChange(tx: Database, staffIds?: string[]): Promise<void> {
-  for (const topic of topics) await announce(tx, { topic, staffIds });
+  await announce(tx, ...topics.map((topic) => ({ topic, staffIds })));
 }
