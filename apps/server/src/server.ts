@@ -110,7 +110,7 @@ async function staffRoutes(http: FastifyInstance, app: App): Promise<void> {
   await http.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
-    zlibOptions: { level: 3 },
+    zlibOptions: { level: 1 },
   });
   await http.register((scope) => trpcRoutes(scope, app, appRouter));
   await http.register((scope) => photoRoutes(scope, app));
