@@ -78,11 +78,7 @@ async function shootOperator(browser: Browser, url: string, filmPath: string) {
   const page = await newPage(browser, { viewport: phone, deviceScaleFactor: 2 });
 
   await openAs(page, { url }, omar);
-  const map = page.getByRole('region', { name: 'Fleet map' });
-  await map.waitFor();
-  await page.waitForTimeout(drawingMs);
-  await map.press('-');
-  await map.blur();
+  await page.getByRole('region', { name: 'Fleet map' }).waitFor();
   await shoot(page, 'map', 'light');
 
   await page.goto(`${url}/scan?mode=bulk`);
