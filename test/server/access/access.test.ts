@@ -25,7 +25,9 @@ const callers = {};
 let server;
 let home;
 
-function callProcedure(name, { api }, input) {
+function callProcedure(name, { token }, input) {
+  // A socket of its own, because the server may be closing one that it refused earlier.
+  const { api, close } = server.client(token);
   const [path] = name.split(' ');
   const [router, procedure] = path.split('.');
   const { query, mutate, subscribe: follow } = api[router][procedure];
@@ -38,10 +40,12 @@ function callProcedure(name, { api }, input) {
       const subscription = follow(input, { onData, onError });
     });
   const calls = { query, mutation: mutate, subscription: firstMessage };
-  return calls[appRouter._def.procedures[path]._def.type](input).then(
-    (answer) => ({ outcome: 'ok', answer }),
-    (error) => ({ outcome: error.data?.refusal?.code ?? error.message }),
-  );
+  return calls[appRouter._def.procedures[path]._def.type](input)
+    .then(
+      (answer) => ({ outcome: 'ok', answer }),
+      (error) => ({ outcome: error.data?.refusal?.code ?? error.message }),
+    )
+    .finally(close);
 }
 
 async function callRoute(name, { token }, { path, body } = {}) {
