@@ -118,18 +118,24 @@ test('a change of units has that person read everything again', async ({ server 
 
 test('no work goes to someone whose deactivation is under way', async ({ server }) => {
   const { db } = server.app;
-  const { lead, omar, v1, v2, newTask } = await crewOf(server);
+  const { lead, omar, v1, v2, v3, newTask } = await crewOf(server);
   await omar.api.duty.set.mutate({ onDuty: true });
   const routes = [{ staffId: omar.id, tasks: [await newTask(v2)] }];
+  const { id } = await newTask(v3);
+  const claim = { actionId: crypto.randomUUID(), ageMs: 0, id, status: 'accepted' };
   const waiting = sql`
     select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
   const attempts = await db.transaction().execute(async (tx) => {
     await tx.updateTable('staff').set({ active: false }).where('id', '=', omar.id).execute();
     await releaseWorkOf(tx, [omar.id]);
-    const calls = [newTask(v1, { assigneeId: omar.id }), lead.api.shift.publish.mutate({ routes })];
-    await expect.poll(async () => (await waiting.execute(db)).rows).toHaveLength(2);
+    const calls = [
+      newTask(v1, { assigneeId: omar.id }),
+      lead.api.shift.publish.mutate({ routes }),
+      omar.api.tasks.update.mutate(claim),
+    ];
+    await expect.poll(async () => (await waiting.execute(db)).rows).toHaveLength(3);
     return calls.map((call) => call.catch(({ data }) => data.refusal.code));
   });
-  expect(await Promise.all(attempts)).toEqual(['assigneeUnavailable', 'assigneeUnavailable']);
+  expect(await Promise.all(attempts)).toEqual(Array(3).fill('assigneeUnavailable'));
 });

@@ -21,6 +21,7 @@ import { markFound } from '../searches/close-searches';
 import { reopenIfSelfClosed } from '../rules/reopen';
 import { changeStatusOf, supersededNotice } from '../status/change-status';
 import { recordSwap } from '../swaps/verify';
+import { checkAssignee } from './assignee';
 import { closeTasks } from './close-tasks';
 import { lockTask } from './lock-task';
 import { readTask } from './queries';
@@ -33,6 +34,9 @@ interface Doing {
 
 export function updateTask(actor: Actor, app: App, input: TaskUpdate & ActionEnvelope) {
   return performNotifying(actor, app, input, async (tx, doneAt, notify) => {
+    // Accept and Start assign the task. A deactivation locks the person first, and so must this.
+    const refusal = await checkAssignee(actor, tx, input.status === 'done' ? null : actor.id);
+    if (refusal) return refusal;
     const locked = await lockTask(tx, input.id, latelyInScope(actor, app));
     if (!locked) return refuse('notFound');
     const task = await reopenIfSelfClosed(tx, locked);
