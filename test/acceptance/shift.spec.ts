@@ -43,12 +43,11 @@ test('through an outage, a lead with too little room moves a stop and publishes'
   await press(page, 'Publish');
   await expect(page.getByText('2 tasks handed out')).toBeVisible();
   await expect(page).toHaveURL(/\/batches$/);
+  await open(lead, '/shift');
+  await expect(key('Plan routes')).toBeVisible();
   expect(await lead.api.batches.active.query()).toMatchObject([
     { assigneeId: pia.id, items: [{ qrCode: 'EAST' }, { qrCode: 'WEST' }] },
   ]);
-
-  for (const name of ['Back', 'Plan shift']) await press(page, name);
-  await expect(key('Plan routes')).toBeVisible();
 
   await iotPlatform(server).report(v1);
   await applyWorkRules.run(server.app);

@@ -1,4 +1,4 @@
-import { clear, createStore, del, entries, set } from 'idb-keyval';
+import { clear, createStore, del, entries, promisifyRequest } from 'idb-keyval';
 import type { CacheStorage } from '../ports';
 
 /** In IndexedDB, so that a large fleet cannot fill the localStorage that the queue needs. */
@@ -6,7 +6,13 @@ export function cacheStorage(): CacheStorage {
   const store = createStore('cache', 'values');
   return {
     entries: () => entries<string, string>(store),
-    set: (key, value) => set(key, value, store),
+    set: (key, value) =>
+      store('readwrite', (values) => {
+        values.put(value, key);
+        // Left alone, it would commit only in a later turn, which a page that is leaving never has.
+        values.transaction.commit();
+        return promisifyRequest(values.transaction);
+      }),
     remove: (key) => del(key, store),
     clear: () => clear(store),
   };

@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBrowserExitGuard } from './browser-page';
 import { useConfirm } from './confirm';
+import { useWhileInFront } from './use-while-in-front';
 
 export function useConfirmDiscard() {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function useConfirmDiscard() {
 export function useDiscardGuard(dirty: boolean) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
+  const whileInFront = useWhileInFront();
   const saved = useRef(false);
 
   useBrowserExitGuard(dirty, confirmDiscard);
@@ -36,6 +38,6 @@ export function useDiscardGuard(dirty: boolean) {
 
   return function leave(navigate: () => void) {
     saved.current = true;
-    navigate();
+    whileInFront(navigate);
   };
 }

@@ -18,6 +18,7 @@ import { Inline } from '../../ui/stack';
 import { space } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 import { useConfirmDiscard } from '../../ui/use-discard-guard';
+import { useWhileInFront } from '../../ui/use-while-in-front';
 import { CrewCard } from './crew-card';
 import { publicationOf, type Draft } from './draft';
 import { LeftOut } from './left-out';
@@ -27,7 +28,7 @@ import { PlanMap } from './plan-map';
 interface Props {
   draft: Draft;
   onMove: (stop: ShiftStop, staffId: string | null) => void;
-  onDrop: () => void;
+  onDrop: () => Promise<void>;
 }
 
 export function PlanScreen({ draft, onMove, onDrop }: Props) {
@@ -38,13 +39,21 @@ export function PlanScreen({ draft, onMove, onDrop }: Props) {
   const [openedId, setOpenedId] = useState<string>();
   const [chosen, choose] = useState<ShiftStop>();
   const confirmDiscard = useConfirmDiscard();
-  const { save, attempt } = useSave('batches', () => {
-    router.replace('/batches');
-    onDrop();
-  });
+  const whileInFront = useWhileInFront();
+  const { save, attempt } = useSave('batches', () =>
+    whileInFront(() => router.replace('/batches')),
+  );
 
+  const drop = () => void onDrop();
   const toggle = (staffId: string) => setOpenedId(staffId === openedId ? undefined : staffId);
   const stopCount = draft.routes.flatMap(({ stops }) => stops).length;
+
+  async function publish() {
+    const outcome = await api.shift.publish.mutate(publicationOf(draft));
+    // Before the lead is told, so that no restart brings a published plan back.
+    await onDrop();
+    return outcome;
+  }
 
   function tell({ taskCount, passedOverCount }: Outputs['shift']['publish']) {
     toast.done(t('shift.published', { count: taskCount }));
@@ -57,7 +66,8 @@ export function PlanScreen({ draft, onMove, onDrop }: Props) {
       <Inline align="stretch">
         <Button
           label={t('shift.change')}
-          onPress={() => (draft.isEdited ? confirmDiscard(onDrop) : onDrop())}
+          disabled={attempt.busy}
+          onPress={() => (draft.isEdited ? confirmDiscard(drop) : drop())}
         />
         <Button
           grow
@@ -66,7 +76,7 @@ export function PlanScreen({ draft, onMove, onDrop }: Props) {
           label={t('shift.publish')}
           busy={attempt.busy}
           disabled={stopCount === 0}
-          onPress={() => save(tell, () => api.shift.publish.mutate(publicationOf(draft)))}
+          onPress={() => save(tell, publish)}
         />
       </Inline>
     </>

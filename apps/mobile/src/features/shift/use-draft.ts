@@ -21,7 +21,7 @@ export function useDraft() {
     if (!next) return;
     let isAwaited = true;
     void orderOnRoads(client, next).then((ordered) => {
-      if (isAwaited) setDraft((latest) => latest && withRoute(latest, next, ordered));
+      if (isAwaited) void setDraft((latest) => latest && withRoute(latest, next, ordered));
     });
     return () => {
       isAwaited = false;
@@ -30,9 +30,9 @@ export function useDraft() {
 
   return {
     draft,
-    start: (plan: ShiftPlan) => setDraft(draftOf(plan, Date.now())),
+    start: (plan: ShiftPlan) => void setDraft(draftOf(plan, Date.now())),
     move: (stop: ShiftStop, staffId: string | null) =>
-      setDraft((latest) => latest && moveStop(latest, stop, staffId)),
+      void setDraft((latest) => latest && moveStop(latest, stop, staffId)),
     drop: () => setDraft(null),
   };
 }

@@ -76,7 +76,8 @@ export function useSetup() {
     setPlace: ({ unitId, zoneId }: StatsFilter) => router.setParams({ unit: unitId, zone: zoneId }),
     chooseType: (type: TaskType, on: boolean) => setTypeChoices({ ...typeChoices, [type]: on }),
     chooseCrew: (id: string, on: boolean) => setCrewChoices({ ...crewChoices, [id]: on }),
-    setCapacity: (id: string, capacity: number) => setCapacities({ ...capacities, [id]: capacity }),
+    setCapacity: (id: string, capacity: number) =>
+      void setCapacities({ ...capacities, [id]: capacity }),
   };
 }
 
