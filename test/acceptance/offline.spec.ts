@@ -81,14 +81,14 @@ test.describe(() => {
     await expect(page.getByRole('main').getByRole('alert')).toContainText('Pia');
   });
 
-  test('Tasks, batches and serious reports that were never opened are there offline', async ({
+  test('Work, serious reports and colleagues that were never opened are there offline', async ({
     server,
     page,
     context,
     open,
   }) => {
     const { omar, pia, v1, v2, v3, newTask, newBatch } = await crewOf(server);
-    const { batch } = await newBatch([v1], { assigneeId: omar.id });
+    const { batch } = await newBatch([v1], { type: 'collection', assigneeId: omar.id });
     await newTask(v2);
     await fileReport(server, pia, v3);
     await open(omar, '/more');
@@ -97,20 +97,26 @@ test.describe(() => {
       .poll(() => cachedKeys(page))
       .toEqual(
         expect.arrayContaining(
-          [/fleet$/, /tasks\.mine/, /"tasks"/, /"batches"/, /"reports"/].map(expect.stringMatching),
+          [/fleet$/, /tasks\.mine/, /"tasks"/, /"batches"/, /"reports"/, /"staff","list"/].map(
+            expect.stringMatching,
+          ),
         ),
       );
     await context.setOffline(true);
     const restartAt = (path) => page.goto(appUrl(server) + path);
 
     await restartAt('/tasks');
-    await expect(page.getByText('Charge V1')).toBeVisible();
+    await expect(page.getByText('Collect V1')).toBeVisible();
     await page.getByRole('radio', { name: 'Unit tasks' }).click();
     await expect(page.getByText('Charge V2')).toBeVisible();
 
     await restartAt(`/batches/${batch.id}`);
     await page.getByRole('button').getByText('Done', { exact: true }).click();
     await expect(page.getByText('1 of 1')).toBeVisible();
+
+    await restartAt('/van');
+    await page.getByRole('button', { name: 'Hand over' }).click();
+    await expect(page.getByRole('radio', { name: 'Pia' })).toBeVisible();
 
     await restartAt(`/vehicles/${v3.id}`);
     await changeStatus(page, 'Available');

@@ -1,5 +1,6 @@
 import { stopsAhead } from '@fleet/mobile/src/sync/route/active-route';
 import { expect, onTestFinished, vi } from 'vitest';
+import { FakeGeocoder } from '../fakes/geocoder';
 import { UnreachableRoutePlanner } from '../fakes/route-planner';
 import { crewOf } from '../support/crew';
 import { Phone } from '../support/phone';
@@ -82,6 +83,21 @@ test('a route is reordered and advanced with no signal, and survives a restart',
   phone.regainHttp();
   await phone.drained();
   expect(codes()).toBe('V2 V3');
+});
+
+test('planned again with no signal, a stop keeps its address unless it has moved', async ({
+  start,
+}) => {
+  const server = await start({ ports: { geocoder: new FakeGeocoder() } });
+  const { phone, jobs, ahead } = await shiftOf(server, [100, 200]);
+  await phone.client.routes.plan(myTasks, jobs, centre);
+  phone.client.feed.lookAt({ vehicleIds: [jobs[1].vehicleId] });
+  await server.seed.changeVehicle({ id: jobs[1].vehicleId }, offset({ east: 900 }));
+  await expect.poll(() => ahead()[1].flag).toBe('moved');
+
+  phone.loseHttp();
+  await phone.client.routes.plan(myTasks, jobs, centre);
+  expect(ahead().map(({ address }) => address)).toEqual(['Sample Street 1', null]);
 });
 
 test('a stop that is done while the route is planned again stays done', async ({ server }) => {

@@ -38,6 +38,8 @@ export function useKeepWorkCarried(): void {
         Promise.allSettled([
           queryClient.query(trpc.tasks.list.queryOptions({}, { staleTime })),
           queryClient.query(trpc.batches.active.queryOptions(undefined, { staleTime })),
+          // The colleagues to whom a load can be handed over.
+          queryClient.query(trpc.staff.list.queryOptions(undefined, { staleTime: trustedForMs })),
           queryClient.infiniteQuery({
             ...seriousReportsQuery(trpc),
             staleTime,

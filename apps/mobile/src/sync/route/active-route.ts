@@ -93,6 +93,15 @@ export function destinationsOf(source: RouteSource, jobs: Job[], vehicleOf: Vehi
   return [...destinations.values()];
 }
 
+/** Only the server looks addresses up, so a vehicle that has not moved keeps that of its last stop. */
+export function withKnownAddresses(destinations: Destination[], known: RouteStop[]): Destination[] {
+  return destinations.map((destination) => {
+    const isSamePlace = (stop: RouteStop) =>
+      stop.vehicleId === destination.vehicleId && distanceM(stop, destination) <= movedFromM;
+    return { ...destination, address: known.find(isSamePlace)?.address ?? null };
+  });
+}
+
 /** As many as one route holds: the nearest, and those around it. The rest wait for the next. */
 export function oneRouteOf(destinations: Destination[], origin: Position): Destination[] {
   const byDistanceFrom = (from: Position) =>

@@ -9,6 +9,7 @@ import {
   jobKey,
   jobsLeft,
   oneRouteOf,
+  withKnownAddresses,
   type ActiveRoute,
   type Job,
   type Outcome,
@@ -53,10 +54,13 @@ export class RouteStore {
 
   /** Plans the next stops of the source's open jobs, from where the person is now. */
   async plan(source: RouteSource, openJobs: Job[], origin: Position): Promise<void> {
-    const destinations = destinationsOf(source, openJobs, this.parts.fleet.get);
+    const destinations = withKnownAddresses(
+      oneRouteOf(destinationsOf(source, openJobs, this.parts.fleet.get), origin),
+      this.routes().flatMap((route) => route.stops),
+    );
     // Noted before the wait, so that work done during it is not taken back.
     const reopened = openJobs.map(jobKey).filter((key) => this.outcomesFrom(source)[key]);
-    const stops = await this.request(origin, oneRouteOf(destinations, origin), false);
+    const stops = await this.request(origin, destinations, false);
     if (!stops) return;
 
     const jobs = openJobs.filter((job) => stops.some((stop) => stop.vehicleId === job.vehicleId));
