@@ -4,14 +4,16 @@ import { File } from 'expo-file-system';
 import { cachedFile } from './support/cached-file';
 import { native } from './support/device';
 
-test('a picked file is read from its copy, and closing the picker gives none', async () => {
+test('a picked file is read from a copy that then goes, and closing the picker gives none', async () => {
+  const copy = cachedFile(3);
   native.ExpoDocumentPicker.getDocumentAsync
-    .mockResolvedValueOnce({ assets: [{ name: 'fleet.csv', uri: cachedFile(3).uri }] })
+    .mockResolvedValueOnce({ assets: [{ name: 'fleet.csv', uri: copy.uri }] })
     .mockResolvedValueOnce({ canceled: true, assets: null });
 
   const picked = await files.pick();
   expect(picked).toMatchObject({ name: 'fleet.csv', size: 3 });
   expect([...(await picked.read())]).toEqual([0, 0, 0]);
+  expect(copy.exists).toBe(false);
   expect(await files.pick()).toBeUndefined();
 });
 

@@ -40,6 +40,7 @@ export class Phone {
     const account = new Account({
       newId: randomUUID,
       photoFiles: this.photoFiles,
+      files: { forgetShared: () => undefined },
       network: {
         serverUrl: this.serverUrl,
         WebSocket,

@@ -129,6 +129,8 @@ export interface Files {
   >;
   /** The share sheet on a phone, and a download in a browser. */
   share(file: { name: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> }): Promise<void>;
+  /** Deletes the app's own copy of what it has shared. */
+  forgetShared(): void;
 }
 
 export type PasskeyOffer = Outputs['auth']['beginEnrolment'];

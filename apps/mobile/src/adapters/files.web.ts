@@ -19,4 +19,7 @@ export const files: Files = {
     setTimeout(() => URL.revokeObjectURL(href), keepDownloadMs);
     return Promise.resolve();
   },
+
+  // A download is the person's own file.
+  forgetShared: () => undefined,
 };

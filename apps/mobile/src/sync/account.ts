@@ -114,9 +114,10 @@ export class Account {
 
   /** Takes the session and the fleet's data off the device. Unsent work stays for its author. */
   private async wipe(endedBy?: Refusal): Promise<void> {
-    const { sessionStorage, cacheStorage } = this.ports;
+    const { sessionStorage, cacheStorage, files } = this.ports;
     this.leave(endedBy);
     await Promise.all([sessionStorage.clear('session'), cacheStorage.clear()]);
+    files.forgetShared();
   }
 
   private leave(endedBy?: Refusal): void {
