@@ -74,6 +74,30 @@ test('a refusal frees the queue, and the work can be resent later', async ({ ser
   expect(phone.disk.queue.size).toBe(0);
 });
 
+test('refused work still names a vehicle that has left the person’s scope', async ({ server }) => {
+  const { phone, vehicle } = await atTheKerb(server);
+  phone.setStatus(vehicle, 'collected');
+  await phone.drained();
+  await (await server.signedIn('admin')).api.vehicles.retire.mutate({ id: vehicle.id });
+  await phone.restart();
+  await expect.poll(() => phone.client.fleet.get(vehicle.id)).toBeUndefined();
+
+  phone.client.queue.resend(phone.queue.needsAttention[0]);
+  await phone.drained();
+  expect(phone.queue.needsAttention).toMatchObject([{ qrCode: 'V1' }]);
+});
+
+test('work that is resent twice is sent once', async ({ server }) => {
+  const { phone, vehicle } = await atTheKerb(server);
+  phone.setStatus(vehicle, 'collected');
+  await phone.drained();
+
+  const [refused] = phone.queue.needsAttention;
+  phone.client.queue.resend(refused);
+  phone.client.queue.resend(refused);
+  expect(phone.queue.unsent).toHaveLength(1);
+});
+
 test('a stuck report holds the queue until its author sets it aside', async ({ server }) => {
   const { phone, vehicle, other, statusOnServer } = await atTheKerb(server);
   phone.fetch = async (url, init) =>

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 import type { Refusal } from '@fleet/domain/refusal';
-import type { Work } from '../sync/actions/index';
+import type { NamedWork } from '../sync/queue/queue-store';
 import { useClient } from './root';
 
 /** Stores the work and sends it when it can. On a refusal, show it and keep the form filled. */
-export function useEnqueue(): (work: Work) => Refusal | undefined {
+export function useEnqueue(): (work: NamedWork) => Refusal | undefined {
   return useClient().queue.add;
 }
 

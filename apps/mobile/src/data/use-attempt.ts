@@ -1,5 +1,6 @@
 import { isRefusal } from '@fleet/domain/refusal';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refusalText } from '../i18n/refusal-text';
 import { refusalOf } from '../sync/failure';
@@ -10,20 +11,29 @@ import { refusalOf } from '../sync/failure';
  */
 export function useAttempt(whenUnanswered?: string) {
   const { t } = useTranslation();
+  // `isPending` comes a turn late, and on a busy phone a second tap gets in before it.
+  const isRunning = useRef(false);
   const { mutate, isPending, data, error, reset } = useMutation({
     mutationFn: (work: () => Promise<unknown>) => work(),
+    onSettled: () => {
+      isRunning.current = false;
+    },
   });
   const refusal = isRefusal(data) ? data : refusalOf(error);
   const unanswered = error ? (whenUnanswered ?? t('admin.unanswered')) : undefined;
 
   return {
     run: (work: () => Promise<unknown>) => {
-      if (!isPending) mutate(work);
+      if (isRunning.current) return;
+      isRunning.current = true;
+      mutate(work);
     },
     busy: isPending,
-    refusal,
     problem: refusal ? refusalText(refusal) : unanswered,
-    reset,
+    reset: () => {
+      isRunning.current = false;
+      reset();
+    },
   };
 }
 

@@ -9,7 +9,7 @@ export function useQueueStatus() {
   return (vehicles: readonly Vehicle[], choice: StatusChoice): Refusal | undefined => {
     for (const vehicle of vehicles) {
       const body = { ...choice, vehicleId: vehicle.id, seenStatus: vehicle.status };
-      const refusal = enqueue({ kind: 'vehicles.setStatus', body });
+      const refusal = enqueue({ kind: 'vehicles.setStatus', qrCode: vehicle.qrCode, body });
       if (refusal) return refusal;
     }
     return undefined;

@@ -3,8 +3,8 @@ import { marksCollected, type Task, type TaskStep } from '@fleet/domain/task';
 import { useMe } from './me';
 import { useEnqueue } from './queue';
 
-type TaskRef = Pick<Task, 'id' | 'vehicleId' | 'type' | 'batchId'>;
-type ItemRef = Pick<BatchItem, 'id' | 'vehicleId' | 'taskId'>;
+type TaskRef = Pick<Task, 'id' | 'vehicleId' | 'qrCode' | 'type' | 'batchId'>;
+type ItemRef = Pick<BatchItem, 'id' | 'vehicleId' | 'qrCode' | 'taskId'>;
 
 /** Each goes through the queue, and returns a refusal only if the device could not store it. */
 export function useWorkActions() {
@@ -12,22 +12,23 @@ export function useWorkActions() {
   const me = useMe();
 
   function takeStep(task: TaskRef, status: TaskStep) {
-    const { id, vehicleId } = task;
+    const { id, vehicleId, qrCode } = task;
     const collects = status === 'done' && marksCollected(task, me);
-    return enqueue({ kind: 'tasks.update', body: { id, vehicleId, status, collects } });
+    return enqueue({ kind: 'tasks.update', qrCode, body: { id, vehicleId, status, collects } });
   }
 
   return {
     takeStep,
-    complete: (task: TaskRef) => takeStep(task, 'done'),
-    completeItem: ({ id, vehicleId, taskId }: ItemRef, batchType: BatchType) =>
+    completeItem: ({ id, vehicleId, qrCode, taskId }: ItemRef, batchType: BatchType) =>
       enqueue({
         kind: 'batchItems.update',
+        qrCode,
         body: { id, vehicleId, taskId, state: 'done', collects: batchType === 'collection' },
       }),
-    skip: ({ id, vehicleId, taskId }: ItemRef, skipReason: string) =>
+    skip: ({ id, vehicleId, qrCode, taskId }: ItemRef, skipReason: string) =>
       enqueue({
         kind: 'batchItems.update',
+        qrCode,
         body: { id, vehicleId, taskId, state: 'skipped', skipReason },
       }),
   };

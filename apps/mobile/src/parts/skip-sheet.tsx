@@ -25,7 +25,7 @@ function SkipForm({ item, onClose }: { item: Item; onClose: () => void }) {
   const { t } = useTranslation();
   const { skip } = useWorkActions();
   const logNotFound = useLogNotFound(item.vehicleId);
-  const { control, handleSubmit, setValue, setError } = useForm({
+  const { control, handleSubmit, setValue, setError, formState } = useForm({
     resolver: schemaResolver(itemOutcomeSchema),
     defaultValues: { state: 'skipped' as const, skipReason: '' },
   });
@@ -45,7 +45,14 @@ function SkipForm({ item, onClose }: { item: Item; onClose: () => void }) {
       title={t('batches.skip.title', { code: item.qrCode })}
       dirty={reason !== '' && !offered.includes(reason)}
       onClose={onClose}
-      footer={<Button kind="trigger" label={t('batches.skip.save')} onPress={() => void save()} />}
+      footer={
+        <Button
+          kind="trigger"
+          label={t('batches.skip.save')}
+          busy={formState.isSubmitting}
+          onPress={() => void save()}
+        />
+      }
     >
       <Inline wrap>
         {offered.map((each) => (

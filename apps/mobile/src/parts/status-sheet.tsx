@@ -87,6 +87,7 @@ function OpenSheet({ vehicles, onClose, onChoose }: Omit<Props, 'open'>) {
             label={t(
               toResolve.length > 0 ? 'vehicle.status.saveAndResolve' : 'vehicle.status.save',
             )}
+            busy={formState.isSubmitting}
             onPress={() => void save()}
           />
         </>

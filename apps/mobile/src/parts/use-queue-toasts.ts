@@ -10,7 +10,7 @@ export function useQueueToasts(): void {
     () =>
       queue.state.subscribe(({ news }, before) => {
         if (!news || news === before.news) return;
-        const code = fleet.get(news.action.body.vehicleId)?.qrCode;
+        const code = fleet.get(news.action.body.vehicleId)?.qrCode ?? news.action.qrCode;
         const text = [code, refusalText(news.refusal)].filter(Boolean).join(': ');
         toast[news.isAccepted ? 'info' : 'error'](text);
       }),

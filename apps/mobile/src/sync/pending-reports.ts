@@ -14,10 +14,10 @@ export function unsentReports(
 ): ShownReport[] {
   return unsent
     .filter((action) => action.kind === 'reports.create')
-    .map(({ id, body, createdAt }) => ({
+    .map(({ id, body, qrCode, createdAt }) => ({
       ...body,
       id,
-      qrCode: fleet.get(body.vehicleId)?.qrCode ?? '',
+      qrCode: fleet.get(body.vehicleId)?.qrCode ?? qrCode ?? '',
       lat: body.lat ?? null,
       lon: body.lon ?? null,
       address: null,

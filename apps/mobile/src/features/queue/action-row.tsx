@@ -37,7 +37,7 @@ export function ActionRow({ action, children }: PropsWithChildren<{ action: Queu
     <>
       <Row
         icon={icons[action.kind]}
-        title={vehicle?.qrCode ?? t('queue.unknownVehicle')}
+        title={vehicle?.qrCode ?? action.qrCode ?? t('queue.unknownVehicle')}
         subtitle={t('queue.doneAgo', { what, ago })}
       >
         {words ? <Text>{words}</Text> : null}

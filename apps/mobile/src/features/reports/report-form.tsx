@@ -52,7 +52,7 @@ export function ReportForm({ vehicle }: { vehicle: Vehicle }) {
     // Saving never waits for a fix.
     const { lat, lon } = position ?? vehicle;
     const body = { ...values, vehicleId: vehicle.id, lat, lon };
-    const refusal = enqueue({ kind: 'reports.create', body });
+    const refusal = enqueue({ kind: 'reports.create', qrCode: vehicle.qrCode, body });
     if (refusal) {
       setError('root', { message: refusalText(refusal) });
       return;

@@ -11,21 +11,20 @@ import { SkipSheet } from '../../parts/skip-sheet';
 import { useIsDoneMeant } from '../../parts/work/use-is-done-meant';
 import type { LiveStop } from '../../sync/route/active-route';
 import { Button } from '../../ui/button';
+import { doubleTapMs } from '../../ui/double-tap';
 import { Inline } from '../../ui/stack';
 import { makeStyles, space } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 import type { Drive } from './use-drive';
 
 const arrivedWithinM = 50;
-/** A double tap, easily made in gloves, must not finish the stop after this one too. */
-const doubleTapMs = 600;
 
 /** Mounted anew for each job. The main key is Navigate until the person has set off, then Done. */
 export function StopKeys({ stop, drive: { mode, position } }: { stop: LiveStop; drive: Drive }) {
   const { t } = useTranslation();
   const { ports, routes } = useClient();
   const styles = useStyles();
-  const { complete } = useWorkActions();
+  const { takeStep } = useWorkActions();
   const { job } = stop;
   const isDoneMeant = useIsDoneMeant(job);
   const item = useBatch(job.task?.batchId).data?.items.find(
@@ -36,6 +35,7 @@ export function StopKeys({ stop, drive: { mode, position } }: { stop: LiveStop; 
   const [isNew, setIsNew] = useState(true);
   const isThere = hasSetOff || (position !== null && distanceM(position, stop) <= arrivedWithinM);
 
+  // A double tap must not finish the stop after this one too.
   useEffect(() => {
     const timer = setTimeout(() => setIsNew(false), doubleTapMs);
     return () => clearTimeout(timer);
@@ -55,7 +55,7 @@ export function StopKeys({ stop, drive: { mode, position } }: { stop: LiveStop; 
       return;
     }
     if (!(await isDoneMeant())) return;
-    const refusal = complete(job.task);
+    const refusal = takeStep({ ...job.task, qrCode: job.qrCode }, 'done');
     if (refusal) toast.refused(refusal);
   }
 

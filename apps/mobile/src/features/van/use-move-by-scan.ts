@@ -33,7 +33,7 @@ export function useMoveByScan(to: Destination) {
       const refusal =
         checkMove(vehicle, { to }, me) ??
         (isUnsafe ? refuse('seriousReportOpen') : undefined) ??
-        enqueue({ kind: 'vehicles.move', body: { vehicleId, to } });
+        enqueue({ kind: 'vehicles.move', qrCode: code, body: { vehicleId, to } });
       if (refusal) return refusalText(refusal);
       hapticTick();
     }

@@ -2,10 +2,10 @@ import { refuse, type Refusal } from '@fleet/domain/refusal';
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../ports';
 import type { ActionContext } from '../actions/action-kind';
-import { kindOf, type Work } from '../actions/index';
+import { kindOf } from '../actions/index';
 import { backoffMs } from '../backoff';
 import { endsSession, refusalOf } from '../failure';
-import { QueueStore, type Entry, type QueuedAction } from './queue-store';
+import { QueueStore, type Entry, type NamedWork, type QueuedAction } from './queue-store';
 
 const retryLimitMs = 60_000;
 
@@ -50,8 +50,11 @@ export class ActionQueue {
   }
 
   /** Nothing is shown or sent before it is stored. */
-  readonly add = (work: Work): Refusal | undefined =>
-    this.append({ ...work, id: this.context.ports.newId(), createdAt: Date.now() });
+  readonly add = (work: NamedWork): Refusal | undefined => {
+    const { fleet, ports } = this.context;
+    const qrCode = work.qrCode ?? fleet.get(work.body.vehicleId)?.qrCode;
+    return this.append({ ...work, qrCode, id: ports.newId(), createdAt: Date.now() });
+  };
 
   /** Lets the entries behind a stuck one go first. Only a person decides that. */
   setAside(action: QueuedAction): void {
@@ -62,6 +65,8 @@ export class ActionQueue {
 
   resend(action: QueuedAction): Refusal | undefined {
     const { key, attempts, hold, ...entry } = action;
+    // A double tap, or another browser tab, may have resent it already.
+    if (!this.store.list().some((stored) => stored.key === key)) return undefined;
     // A refused id would get its refusal again. One that was set aside may have arrived.
     const id = hold?.why === 'refused' ? this.context.ports.newId() : entry.id;
     return this.append({ ...entry, id }, action);

@@ -2,8 +2,11 @@ import type { RefusalCode, RefusalValues } from '@fleet/domain/refusal';
 import type { QueueStorage } from '../../ports';
 import type { Work } from '../actions/index';
 
+/** The code names the vehicle once it has left the person's scope. Stored entries may lack it. */
+export type NamedWork = Work & { qrCode?: string };
+
 /** Written once, and never changed. */
-export type Entry = Work & { id: string; createdAt: number };
+export type Entry = NamedWork & { id: string; createdAt: number };
 
 /** Why an entry is no longer sent, and waits for its author to resend or dismiss it. */
 export type Hold =

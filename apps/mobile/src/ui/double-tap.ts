@@ -1,0 +1,2 @@
+/** A second tap this soon is a slip, easily made in gloves. */
+export const doubleTapMs = 600;
