@@ -1,21 +1,19 @@
 import { useRouter } from 'expo-router';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
-import { useMyPosition } from '../../data/use-my-position';
 import { Button } from '../../ui/button';
 
 /** A shift plan arrives as one batch for each kind of work. This drives them as one round. */
-export function RouteTasksKey() {
+export function RouteTasksKey({ disabled }: { disabled?: boolean }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { status } = useMyPosition();
 
   return (
     <Button
       kind="trigger"
       label={t('route.empty.throughTasks')}
       icon={RouteIcon}
-      disabled={status === 'denied'}
+      disabled={disabled}
       onPress={() => router.navigate('/route?tasks=mine')}
     />
   );
