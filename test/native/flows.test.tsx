@@ -2,8 +2,10 @@ import { toast } from '@fleet/mobile/src/ui/toast';
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native/pure';
 import { CameraView } from 'expo-camera';
+import { File } from 'expo-file-system';
+import { router } from 'expo-router';
 import { AccessibilityInfo, Alert, DeviceEventEmitter, Linking, Platform } from 'react-native';
-import { city, eventually, nativeViews, openApp, press, see } from './support/app';
+import { city, eventually, handTo, nativeViews, openApp, press, see } from './support/app';
 import { cachedFile } from './support/cached-file';
 import { comeToFront, native } from './support/device';
 
@@ -129,7 +131,65 @@ test('a vehicle’s other tabs draw, and its sheet asks aloud for a note', async
   );
 });
 
-test('an error too long for the phone’s toast is shown whole', () => {
+test('a double tap takes one step of a task', async () => {
+  const { queue } = await openApp('/tasks?view=unit', 'pia');
+  const accept = await eventually(() => screen.getByRole('button', { name: 'Accept: Inspect V3' }));
+  fireEvent.press(accept);
+  fireEvent.press(screen.getByRole('button', { name: 'Start: Inspect V3' }));
+  expect(queue.state.getState().unsent).toMatchObject([{ body: { status: 'accepted' } }]);
+  await eventually(() => expect(queue.state.getState().unsent).toEqual([]));
+});
+
+test('a slow save is sent once, and does not move someone who has left its screen', async () => {
+  const { ports } = await openApp('/batches', 'lead');
+  const answers = [];
+  ports.network.fetch = (url, init) =>
+    url.includes('tasks.create') ? new Promise((answer) => answers.push(answer)) : fetch(url, init);
+  await see('New batch');
+  act(() => router.push(`/tasks/new?vehicle=${vehicleId}`));
+  const create = await eventually(() => screen.getByRole('button', { name: 'Create task' }));
+  fireEvent.press(create);
+  fireEvent.press(create);
+  await eventually(() => expect(answers).not.toEqual([]));
+
+  act(() => router.back());
+  act(() => router.push('/queue'));
+  const told = jest.spyOn(toast, 'done');
+  answers[0](Response.json({ result: { data: {} } }));
+  await eventually(() => expect(told).toHaveBeenCalled());
+  await see('Everything is sent');
+  expect(answers).toHaveLength(1);
+});
+
+test('Back in a sheet’s second question returns to its first', async () => {
+  await openApp('/tasks', 'lead');
+  fireEvent.press((await see('Charge V1'))[0]);
+  await press('Due time');
+  await see('Tomorrow');
+  await bubble(await nativeView(/Modal/), 'onRequestClose', {});
+  await see('Reassign');
+});
+
+test('typing a code at registration leads to its field, not to a second sheet', async () => {
+  await openApp('/admin/vehicles/new', 'admin');
+  fireEvent.press((await eventually(() => screen.getAllByRole('button', { name: /^Scan/ })))[0]);
+  await press('Type a code');
+  expect(nativeViews(/Modal/)).toHaveLength(0);
+});
+
+test('an export leaves the phone with its person', async () => {
+  await openApp('/files', 'omar');
+  await press(/Export vehicles/i);
+  const { shareAsync } = native.ExpoSharing;
+  await eventually(() => expect(shareAsync).toHaveBeenCalled());
+  const exported = () => new File(shareAsync.mock.lastCall[0]);
+  expect(exported().exists).toBe(true);
+
+  await handTo('pia');
+  expect(exported().exists).toBe(false);
+});
+
+test('an error too long for the phone’s toast is shown whole, in one alert at a time', () => {
   const alert = jest.spyOn(Alert, 'alert');
   const systemToast = Platform.select({
     ios: native.Burnt.toastAsync,
@@ -139,5 +199,10 @@ test('an error too long for the phone’s toast is shown whole', () => {
   toast.error('Not a fleet vehicle');
   toast.error(long);
   expect(systemToast).toHaveBeenCalledTimes(1);
-  expect(alert.mock.calls).toEqual([['', long]]);
+
+  toast.error(`V2: ${long}`);
+  expect(systemToast).toHaveBeenCalledTimes(2);
+  alert.mock.lastCall[2][0].onPress();
+  toast.error(`V3: ${long}`);
+  expect(alert.mock.calls.map(([, message]) => message)).toEqual([long, `V3: ${long}`]);
 });

@@ -65,6 +65,8 @@ export async function openApp(location: string, person?: string) {
   return account.state.getState().client;
 }
 
+export const handTo = (person: string) => act(() => account.signIn(city.tokens[person]));
+
 export const nativeViews = (name: RegExp) =>
   screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string' && name.test(type));
 

@@ -47,7 +47,9 @@ function LoadQuestion({ vehicleIds, onClose, onLeave }: Props) {
     router.push('/van/scan?leaving=1');
   }
 
-  if (isHandingOver) return <Sheet open onClose={onClose} {...handover} />;
+  if (isHandingOver) {
+    return <Sheet open onClose={onClose} onBack={() => setIsHandingOver(false)} {...handover} />;
+  }
   return (
     <Sheet
       open

@@ -12,7 +12,7 @@ export function Dialog({
 }: OverlayProps & { footer?: ReactNode }) {
   const styles = useStyles();
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay title={title} onClose={onClose} onBack={onBack}>
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View style={styles.dialog}>
           <SheetTitle title={title} onBack={onBack} onClose={onClose} />

@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { bottomSheetDefaults, Grip, Overlay, SheetTitle, type OverlayProps } from './sheet-parts';
 import { makeStyles, space } from './theme';
 
@@ -31,13 +31,9 @@ function Footer(props: BottomSheetFooterProps) {
 }
 
 export function PhoneSheet(props: Props) {
-  const styles = useStyles();
   return (
-    <Overlay title={props.title} onClose={props.onClose}>
-      {/* The sheet covers the tab bar, so its safe area is not that of the screen under it. */}
-      <SafeAreaProvider style={styles.stage}>
-        <RisingPanel {...props} />
-      </SafeAreaProvider>
+    <Overlay title={props.title} onClose={props.onClose} onBack={props.onBack}>
+      <RisingPanel {...props} />
     </Overlay>
   );
 }
@@ -81,7 +77,6 @@ function RisingPanel({ title, onClose, onBack, footer, swipeToClose, children }:
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  stage: { pointerEvents: 'box-none' },
   content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.sm },
   footer: {
     gap: space.sm,

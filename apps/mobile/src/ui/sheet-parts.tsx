@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { floating, makeStyles, radius, space } from './theme';
@@ -21,7 +22,7 @@ export interface OverlayProps {
  * A Modal, unlike a portal, keeps the React contexts of the screen that opened it. It also holds
  * the focus, and answers Escape and Android's Back.
  */
-export function Overlay({ title, onClose, children }: OverlayProps) {
+export function Overlay({ title, onClose, onBack = onClose, children }: OverlayProps) {
   const styles = useStyles();
   return (
     <Modal
@@ -29,16 +30,20 @@ export function Overlay({ title, onClose, children }: OverlayProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={onBack}
     >
-      <GestureHandlerRootView style={styles.overlay} onAccessibilityEscape={onClose}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        />
-        {children}
+      <GestureHandlerRootView style={styles.overlay} onAccessibilityEscape={onBack}>
+        {/* It covers the tab bar, so it has a safe area of its own. The scrim is inside the
+            provider, which lets no touch through on Android. */}
+        <SafeAreaProvider>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, styles.scrim]}
+          />
+          {children}
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -90,7 +95,7 @@ export const bottomSheetDefaults = {
 } satisfies Partial<BottomSheetProps>;
 
 const useStyles = makeStyles(({ colors }) => ({
-  overlay: { flex: 1, justifyContent: 'center' },
+  overlay: { flex: 1 },
   scrim: { backgroundColor: colors.scrim, cursor: 'auto' },
   title: {
     flexDirection: 'row',

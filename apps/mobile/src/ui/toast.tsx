@@ -10,9 +10,21 @@ const haptics = { done: 'success', error: 'error', none: 'none' } as const;
 /** A phone's own toast cuts longer text short, and Android's is gone in two seconds. */
 const phoneToastLength = 48;
 
+/** A van's load can be refused all at once, and iOS would stack an alert for each vehicle. */
+let isAlertOpen = false;
+
+function alertOf(message: string) {
+  const closed = () => {
+    isAlertOpen = false;
+  };
+  isAlertOpen = true;
+  Alert.alert('', message, [{ onPress: closed }], { onDismiss: closed });
+}
+
 const toastOf = (preset: keyof typeof haptics, seconds: number) => (title: string) => {
-  if (preset === 'error' && Platform.OS !== 'web' && title.length > phoneToastLength) {
-    Alert.alert('', title);
+  const isCutShort = Platform.OS !== 'web' && title.length > phoneToastLength;
+  if (preset === 'error' && isCutShort && !isAlertOpen) {
+    alertOf(title);
     return;
   }
   show({ title, preset, haptic: haptics[preset], duration: seconds, from: 'top' });

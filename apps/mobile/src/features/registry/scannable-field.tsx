@@ -26,11 +26,12 @@ export function ScannableField({ scanLabel, read, ...field }: Props) {
   const labelHeight = typography.label.lineHeight * Math.min(useWindowDimensions().fontScale, 2);
   const { onChange } = useController(field).field;
   const [isScanning, setIsScanning] = useState(false);
+  const close = () => setIsScanning(false);
 
   function take(text: string) {
     hapticTick();
     onChange(read(text));
-    setIsScanning(false);
+    close();
     return Promise.resolve(undefined);
   }
 
@@ -47,8 +48,9 @@ export function ScannableField({ scanLabel, read, ...field }: Props) {
           style={[styles.key, { marginTop: labelHeight + space.xs }]}
         />
       </Inline>
-      <Sheet open={isScanning} title={scanLabel} onClose={() => setIsScanning(false)}>
-        <CodeScanner onText={take} style={styles.viewfinder} />
+      <Sheet open={isScanning} title={scanLabel} onClose={close}>
+        {/* No second sheet: iOS can leave the lower of two on screen when both close at once. */}
+        <CodeScanner onText={take} onType={close} style={styles.viewfinder} />
       </Sheet>
     </>
   );

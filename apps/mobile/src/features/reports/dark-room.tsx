@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/icon-button';
 import { LiveText } from '../../ui/live-text';
 import { Overlay, type OverlayProps } from '../../ui/sheet-parts';
@@ -15,20 +15,18 @@ export function DarkRoom({ title, onClose, keys, children }: OverlayProps & { ke
   const styles = useStyles();
   return (
     <Overlay title={title} onClose={onClose}>
-      <SafeAreaProvider>
-        <SafeAreaView style={styles.room}>
-          <Inline justify="space-between" style={styles.bar}>
-            <LiveText role="heading" variant="title" tone="onHousing">
-              {title}
-            </LiveText>
-            <IconButton kind="housing" label={t('common.close')} icon={X} onPress={onClose} />
-          </Inline>
-          <View style={styles.stage}>{children}</View>
-          <Stack gap="sm" style={styles.keys}>
-            {keys}
-          </Stack>
-        </SafeAreaView>
-      </SafeAreaProvider>
+      <SafeAreaView style={styles.room}>
+        <Inline justify="space-between" style={styles.bar}>
+          <LiveText role="heading" variant="title" tone="onHousing">
+            {title}
+          </LiveText>
+          <IconButton kind="housing" label={t('common.close')} icon={X} onPress={onClose} />
+        </Inline>
+        <View style={styles.stage}>{children}</View>
+        <Stack gap="sm" style={styles.keys}>
+          {keys}
+        </Stack>
+      </SafeAreaView>
     </Overlay>
   );
 }

@@ -14,11 +14,13 @@ interface Props {
   paused?: boolean;
   /** Stands over the picture, in place of the advice to aim. */
   caption?: string;
+  /** Leads to a field of the caller's own, in place of the sheet for typing. */
+  onType?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Gets a sticker's text from the camera or from the keyboard. */
-export function CodeScanner({ onText, paused = false, caption, style }: Props) {
+export function CodeScanner({ onText, paused = false, caption, onType, style }: Props) {
   const { t } = useTranslation();
   const [isTyping, setIsTyping] = useState(false);
 
@@ -28,7 +30,11 @@ export function CodeScanner({ onText, paused = false, caption, style }: Props) {
   }
 
   const typeKey = (
-    <Button label={t('scan.typed.open')} icon={Keyboard} onPress={() => setIsTyping(true)} />
+    <Button
+      label={t('scan.typed.open')}
+      icon={Keyboard}
+      onPress={onType ?? (() => setIsTyping(true))}
+    />
   );
   return (
     <>
