@@ -10,6 +10,8 @@ await generateSW({
   globDirectory: root,
   globPatterns: ['**/*.{html,js,mjs,css,ttf,png,ico,wasm}'],
   globIgnores: [],
+  // These names hold a hash. Stored under its plain address, a script starts fully compiled.
+  dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
   swDest: join(root, 'service-worker.js'),
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(trpc|photos|exports|healthz|readyz|metrics|\.well-known)\b/],

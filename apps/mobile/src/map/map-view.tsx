@@ -36,6 +36,8 @@ interface MapViewProps {
   onPress?: (position: Position) => void;
   /** Called at the start, and whenever the map comes to rest. */
   onViewportChange?: (viewport: Viewport) => void;
+  /** Called whenever all that is in view has been drawn. */
+  onDrawn?: () => void;
   children?: ReactNode;
 }
 
@@ -97,7 +99,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
               onPress={(event) => void press(event)}
               pressableLayerIds={() => Array.from(pressTargets, ({ layerId }) => layerId)}
               onStyleError={dropBaseMap}
-              onDrawn={() => setDrawnStyle(mapStyle)}
+              onDrawn={() => { setDrawnStyle(mapStyle); props.onDrawn?.(); }}
             >
               {props.children}
             </engine.Canvas>

@@ -28,6 +28,7 @@ export function useCamera(size: Size | undefined, options: CameraOptions) {
   });
   const [camera, setCamera] = useState<Camera>();
   const isInUse = useRef(false);
+  const hasMoved = useRef(false);
   const [viewport] = useState(() =>
     createStore(() => viewportOf(cameraFor(initialView, unmeasured), unmeasured)),
   );
@@ -38,6 +39,7 @@ export function useCamera(size: Size | undefined, options: CameraOptions) {
   }
 
   function onMove(now: Camera, byHand: boolean) {
+    hasMoved.current = true;
     if (byHand) isInUse.current = true;
     viewport.setState(viewportOf(now, size ?? unmeasured));
   }
@@ -47,11 +49,16 @@ export function useCamera(size: Size | undefined, options: CameraOptions) {
     onViewportChange?.(viewport.getState());
   }
 
-  const onMeasured = useEffectEvent(() => {
-    const hasMoved = viewport.getState() !== viewport.getInitialState();
-    if (camera) onMoveEnd(hasMoved ? viewport.getState() : camera, false);
+  // Until the engine first reports, the map is taken to be where it was sent.
+  const measure = useEffectEvent(() => {
+    if (!camera || !size) return;
+    viewport.setState(viewportOf(hasMoved.current ? viewport.getState() : camera, size));
+    onViewportChange?.(viewport.getState());
   });
-  useEffect(() => onMeasured(), [size]);
+  useEffect(() => measure(), [size]);
+  useEffect(() => {
+    if (!hasMoved.current) measure();
+  }, [camera]);
 
   return {
     camera,

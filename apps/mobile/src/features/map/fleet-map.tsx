@@ -24,6 +24,7 @@ import { SelectedPin } from './selected-pin';
 import { useCameraRules } from './use-camera-rules';
 import { useMapParams } from './use-map-params';
 import { useNearest } from './use-nearest';
+import { usePinsFirst } from './use-pins-first';
 
 const noZones: Zone[] = [];
 
@@ -40,6 +41,7 @@ export function FleetMap() {
   const [bounds, setBounds] = useState<Bounds>();
   const [listing, setListing] = useState<Listing>();
   const [address, setAddress] = useState<Address>();
+  const { arePinsUp, onDrawn } = usePinsFirst();
 
   const { filter, setFilter, selectedId, select } = useMapParams();
   const { data: zones = noZones } = useZones();
@@ -82,9 +84,10 @@ export function FleetMap() {
           initialView={initialView}
           padding={{ top, bottom: isDesk ? 0 : space.sm }}
           onPress={deselect}
+          onDrawn={onDrawn}
           onViewportChange={(viewport) => setBounds(viewport.bounds)}
         >
-          <ZoneLayer zones={zones} />
+          {arePinsUp && <ZoneLayer zones={zones} />}
           <FleetLayer
             filter={filter}
             selectedId={selectedId}
@@ -105,7 +108,7 @@ export function FleetMap() {
 
       <MapPanels
         filter={filter}
-        bounds={bounds}
+        bounds={arePinsUp ? bounds : undefined}
         summary={
           selected && {
             vehicle: selected,
