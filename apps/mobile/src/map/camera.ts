@@ -40,10 +40,8 @@ const clamp = (value: number, min: number, max: number) => Math.min(Math.max(val
 /** Web Mercator, in pixels from the world's top left corner. */
 export function project({ lat, lon }: Position, zoom: number): ScreenPoint {
   const northing = Math.asinh(Math.tan(clamp(lat, -85, 85) * radians));
-  return {
-    x: (0.5 + lon / 360) * worldSize(zoom),
-    y: (0.5 - northing / (2 * Math.PI)) * worldSize(zoom),
-  };
+  const size = worldSize(zoom);
+  return { x: (0.5 + lon / 360) * size, y: (0.5 - northing / (2 * Math.PI)) * size };
 }
 
 export function unproject({ x, y }: ScreenPoint, zoom: number): Position {

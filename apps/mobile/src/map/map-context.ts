@@ -5,7 +5,7 @@ import type { PressTarget } from './press-targets';
 
 /** What a layer knows of the map that it is drawn on. */
 interface EnclosingMap {
-  /** Changes on every frame of a move, so select from it coarsely. */
+  /** Changes on every frame of a move by hand, so select from it coarsely. */
   viewport: StoreApi<Viewport>;
   pressTargets: Set<PressTarget>;
   hasPinImages: boolean;

@@ -99,7 +99,10 @@ export function MapView({ ref, ...props }: MapViewProps) {
               onPress={(event) => void press(event)}
               pressableLayerIds={() => Array.from(pressTargets, ({ layerId }) => layerId)}
               onStyleError={dropBaseMap}
-              onDrawn={() => { setDrawnStyle(mapStyle); props.onDrawn?.(); }}
+              onDrawn={() => {
+                setDrawnStyle(mapStyle);
+                props.onDrawn?.();
+              }}
             >
               {props.children}
             </engine.Canvas>

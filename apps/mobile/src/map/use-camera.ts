@@ -28,7 +28,7 @@ export function useCamera(size: Size | undefined, options: CameraOptions) {
   });
   const [camera, setCamera] = useState<Camera>();
   const isInUse = useRef(false);
-  const hasMoved = useRef(false);
+  const isInFlight = useRef(false);
   const [viewport] = useState(() =>
     createStore(() => viewportOf(cameraFor(initialView, unmeasured), unmeasured)),
   );
@@ -39,26 +39,27 @@ export function useCamera(size: Size | undefined, options: CameraOptions) {
   }
 
   function onMove(now: Camera, byHand: boolean) {
-    hasMoved.current = true;
     if (byHand) isInUse.current = true;
-    viewport.setState(viewportOf(now, size ?? unmeasured));
+    if (byHand || !isInFlight.current) viewport.setState(viewportOf(now, size ?? unmeasured));
   }
 
   function onMoveEnd(now: Camera, byHand: boolean) {
+    isInFlight.current = false;
     onMove(now, byHand);
     onViewportChange?.(viewport.getState());
   }
 
-  // Until the engine first reports, the map is taken to be where it was sent.
-  const measure = useEffectEvent(() => {
-    if (!camera || !size) return;
-    viewport.setState(viewportOf(hasMoved.current ? viewport.getState() : camera, size));
-    onViewportChange?.(viewport.getState());
+  // A map in flight counts as being at its goal, so that its pins are grouped once, and in time.
+  const onSent = useEffectEvent(() => {
+    if (camera && size) viewport.setState(viewportOf(camera, size));
+    isInFlight.current = true;
   });
-  useEffect(() => measure(), [size]);
-  useEffect(() => {
-    if (!hasMoved.current) measure();
-  }, [camera]);
+  useEffect(() => onSent(), [camera]);
+
+  const onMeasured = useEffectEvent(() => {
+    if (camera) onMoveEnd(viewport.getState(), false);
+  });
+  useEffect(() => onMeasured(), [size]);
 
   return {
     camera,

@@ -1,5 +1,3 @@
-import { batteryRank } from '@fleet/domain/battery';
-import { grouped } from '@fleet/domain/grouped';
 import type { Vehicle } from '@fleet/domain/vehicle';
 import type { VehicleFilter } from '@fleet/domain/vehicle-filter';
 import { memo, useMemo, useState } from 'react';
@@ -10,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Panel } from '../../ui/panel';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { emptiest } from './emptiest';
 import { useMatchingVehicles } from './use-matching-vehicles';
 
 interface Props {
@@ -21,13 +20,6 @@ interface Props {
 }
 
 const pageSize = 12;
-
-/** Sorts the hundred battery levels, not the thousands of vehicles. */
-const emptiestFirst = (vehicles: Vehicle[], count: number) =>
-  [...grouped(vehicles, batteryRank)]
-    .sort(([a], [b]) => a - b)
-    .flatMap(([, atLevel]) => atLevel.slice(0, count))
-    .slice(0, count);
 
 /** The pins as rows, for a screen reader, a keyboard, or vehicles that stand on one spot. */
 export const VehicleList = memo(function VehicleList({
@@ -51,7 +43,7 @@ export const VehicleList = memo(function VehicleList({
         {t('map.list.count', { count, total: format.number(count) })}
       </Text>
       <Panel flush>
-        {emptiestFirst(vehicles, shown).map((vehicle) => (
+        {emptiest(vehicles, shown).map((vehicle) => (
           <ListedVehicle key={vehicle.id} vehicle={vehicle} onSelect={onSelect} />
         ))}
       </Panel>

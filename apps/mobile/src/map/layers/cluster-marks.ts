@@ -6,33 +6,33 @@ import { pointFeature } from '../features';
 import type { Group } from '../pins/group-pins';
 import { lookFill, pinColors, ringRadius, ringWidth } from '../pins/pin-art';
 import { ringOf, ringSegments, segmentImageName, type PinLook } from '../pins/pin-looks';
-import { alwaysShownIcon, alwaysShownText } from './symbols';
+import { alwaysShownIcon, alwaysShownText, type Mark } from './symbols';
 
 /** Grows with each digit of the count. */
 const scaleFor = (count: number) => 0.66 + 0.17 * String(count).length;
 
 /** A circle costs the map far less than an icon, so the commonest look is one, under the others. */
-export function clusterFeatures(cluster: Group<Vehicle>, format: Format, nowMs: number) {
+export function clusterMark(cluster: Group<Vehicle>, format: Format, nowMs: number): Mark {
   const [first] = cluster;
-  const [count, scale] = [format.number(cluster.length), scaleFor(cluster.length)];
+  const scale = scaleFor(cluster.length);
   const isOffline = offlineTest(nowMs);
   const ring = ringOf(cluster.map((each) => (isOffline(each) ? 'offline' : each.status)));
   const spanOf = (look: PinLook) => ring.lastIndexOf(look) - ring.indexOf(look);
   const commonest = ring.reduce((best, look) => (spanOf(look) > spanOf(best) ? look : best));
+  const segments = ring.flatMap((look, at) => {
+    const segment = { segment: segmentImageName(look), turn: (360 * at) / ringSegments, scale };
+    return look === commonest ? [] : pointFeature(first, segment);
+  });
   return {
-    disc: pointFeature(first, { id: first.id, count, scale, color: lookFill(commonest) }),
-    segments: ring.flatMap((look, at) => {
-      const turn = (360 * at) / ringSegments;
-      const segment = pointFeature(first, { segment: segmentImageName(look), turn, scale });
-      return look === commonest ? [] : segment;
-    }),
+    shapes: [pointFeature(first, { id: first.id, scale, color: lookFill(commonest) }), ...segments],
+    text: pointFeature(first, { count: format.number(cluster.length) }),
   };
 }
 
 export const clusterDiscs: LayerStyle = {
   id: 'clusters',
   type: 'circle',
-  filter: ['has', 'count'],
+  filter: ['has', 'color'],
   paint: {
     'circle-radius': ['*', ['get', 'scale'], ringRadius + 4.5],
     'circle-color': pinColors.rim,
@@ -45,7 +45,7 @@ export const clusterDiscs: LayerStyle = {
 export const clusterRings: LayerStyle = {
   id: 'cluster-rings',
   type: 'circle',
-  filter: ['has', 'count'],
+  filter: ['has', 'color'],
   paint: {
     'circle-radius': ['*', ['get', 'scale'], ringRadius - ringWidth / 2],
     'circle-color': pinColors.rim,

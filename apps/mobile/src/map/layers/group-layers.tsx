@@ -10,11 +10,11 @@ import type { Group } from '../pins/group-pins';
 import {
   clusterCounts,
   clusterDiscs,
-  clusterFeatures,
+  clusterMark,
   clusterRings,
   clusterSegments,
 } from './cluster-marks';
-import { pinBatteries, pinFeature, pinIcons, pinTimes } from './pin-marks';
+import { pinBatteries, pinIcons, pinMark, pinTimes } from './pin-marks';
 
 interface Props {
   groups: Group<Vehicle>[];
@@ -31,16 +31,12 @@ export function GroupLayers({ groups, onPress }: Props) {
   const nowMs = useNow();
 
   const { shapes, texts } = useMemo(() => {
-    const pins = groups
-      .filter(({ length }) => length === 1)
-      .map(([vehicle]) => pinFeature(vehicle, format, nowMs));
-    const clusters = groups
-      .filter(({ length }) => length > 1)
-      .map((cluster) => clusterFeatures(cluster, format, nowMs));
-    const labelled = [...pins, ...clusters.map(({ disc }) => disc)];
+    const marks = groups.map((group) =>
+      group.length === 1 ? pinMark(group[0], format, nowMs) : clusterMark(group, format, nowMs),
+    );
     return {
-      shapes: featureCollection([...labelled, ...clusters.flatMap(({ segments }) => segments)]),
-      texts: featureCollection(labelled),
+      shapes: featureCollection(marks.flatMap((mark) => mark.shapes)),
+      texts: featureCollection(marks.map((mark) => mark.text)),
     };
   }, [groups, format, nowMs]);
 

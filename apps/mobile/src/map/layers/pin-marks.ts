@@ -9,20 +9,21 @@ import { pointFeature } from '../features';
 import { mapFont } from '../map-font';
 import { badgeDrop, pinColors } from '../pins/pin-art';
 import { pinImageName } from '../pins/pin-looks';
-import { alwaysShownIcon, alwaysShownText } from './symbols';
+import { alwaysShownIcon, alwaysShownText, type Mark } from './symbols';
 
 const textSize = 12;
 
-export function pinFeature(vehicle: Vehicle & Position, format: Format, nowMs: number) {
+export function pinMark(vehicle: Vehicle & Position, format: Format, nowMs: number): Mark {
   const { id, status, batteryPct, lastTelemetryAt } = vehicle;
   const offline = isOffline(vehicle, nowMs);
   const when = (at: string) => (isSameDay(at, nowMs) ? format.time(at) : format.date(at));
-  return pointFeature(vehicle, {
-    id,
-    image: pinImageName(status, offline),
-    battery: batteryPct === null ? '?' : format.percent(batteryPct),
-    ...(offline && lastTelemetryAt !== null && { lastSeen: when(lastTelemetryAt) }),
-  });
+  return {
+    shapes: [pointFeature(vehicle, { id, image: pinImageName(status, offline) })],
+    text: pointFeature(vehicle, {
+      battery: batteryPct === null ? '?' : format.percent(batteryPct),
+      ...(offline && lastTelemetryAt !== null && { lastSeen: when(lastTelemetryAt) }),
+    }),
+  };
 }
 
 export const pinIcons: LayerStyle = {

@@ -1,4 +1,11 @@
+import type { Feature } from 'geojson';
 import { mapFont } from '../map-font';
+
+/** A pin or a cluster. Its text stands apart, so that a new figure does not redraw its shapes. */
+export interface Mark {
+  shapes: Feature[];
+  text: Feature;
+}
 
 /** Grouping has kept these apart already. The base map's labels make way for them. */
 export const alwaysShownIcon = { 'icon-allow-overlap': true, 'icon-ignore-placement': true };

@@ -61,8 +61,8 @@ export function groupPins<T extends MaybePosition>(
   function place(thing: T & Position) {
     const { x, y } = project(thing, zoom);
     const cell = Math.floor((y - top) / spacing) * columns + Math.floor((x - left) / spacing);
-    const near = cells.get(cell)?.find((at) => (at.x - x) ** 2 + (at.y - y) ** 2 <= spacing ** 2);
-    if (near) {
+    for (const near of cells.get(cell) ?? []) {
+      if ((near.x - x) ** 2 + (near.y - y) ** 2 > spacing ** 2) continue;
       near.group.push(thing);
       return;
     }
