@@ -18,6 +18,7 @@ import { pinBatteries, pinIcons, pinMark, pinTimes } from './pin-marks';
 
 interface Props {
   groups: Group<Vehicle>[];
+  zoom: number;
   onPress: (group: Group<Vehicle>) => void;
 }
 
@@ -25,20 +26,21 @@ interface Props {
  * A pin for each group of one, and a cluster for each of the others. They share their sources,
  * because a change costs the map a round trip to its worker for each tile of each source.
  */
-export function GroupLayers({ groups, onPress }: Props) {
+export function GroupLayers({ groups, zoom, onPress }: Props) {
   const { colors } = useTheme();
   const format = useFormat();
   const nowMs = useNow();
 
   const { shapes, texts } = useMemo(() => {
+    const setting = { format, nowMs, zoom };
     const marks = groups.map((group) =>
-      group.length === 1 ? pinMark(group[0], format, nowMs) : clusterMark(group, format, nowMs),
+      group.length === 1 ? pinMark(group[0], setting) : clusterMark(group, setting),
     );
     return {
       shapes: featureCollection(marks.flatMap((mark) => mark.shapes)),
       texts: featureCollection(marks.map((mark) => mark.text)),
     };
-  }, [groups, format, nowMs]);
+  }, [groups, format, nowMs, zoom]);
 
   function press({ properties }: Feature) {
     const group = groups.find(([{ id }]) => id === properties?.id);

@@ -2,18 +2,17 @@
 import type { Position } from '@fleet/domain/geo';
 import { isOffline, type Vehicle } from '@fleet/domain/vehicle';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { Format } from '../../i18n/format';
 import type { Colors } from '../../ui/theme';
 import type { LayerStyle } from '../engine/engine';
 import { pointFeature } from '../features';
 import { mapFont } from '../map-font';
 import { badgeDrop, pinColors } from '../pins/pin-art';
 import { pinImageName } from '../pins/pin-looks';
-import { alwaysShownIcon, alwaysShownText, type Mark } from './symbols';
+import { alwaysShownIcon, alwaysShownText, type Mark, type MarkSetting } from './symbols';
 
 const textSize = 12;
 
-export function pinMark(vehicle: Vehicle & Position, format: Format, nowMs: number): Mark {
+export function pinMark(vehicle: Vehicle & Position, { format, nowMs }: MarkSetting): Mark {
   const { id, status, batteryPct, lastTelemetryAt } = vehicle;
   const offline = isOffline(vehicle, nowMs);
   const when = (at: string) => (isSameDay(at, nowMs) ? format.time(at) : format.date(at));

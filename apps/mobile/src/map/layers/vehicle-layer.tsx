@@ -35,5 +35,5 @@ export function VehicleLayer({ onPress, onPressGroup, ...props }: VehicleLayerPr
     else if (bounds) map.show({ bounds, maxZoom: Math.min(window.zoom + 2.5, zooms.max) });
   }
 
-  return map.hasPinImages && <GroupLayers groups={groups} onPress={open} />;
+  return map.hasPinImages && <GroupLayers groups={groups} zoom={window.zoom} onPress={open} />;
 }
