@@ -61,6 +61,8 @@ export interface MarkerProps {
 export interface SourceProps {
   id: string;
   data: GeoJSON;
+  /** How many pixels each tile overlaps its neighbours by. Points need none. */
+  buffer?: number;
   children: ReactNode;
 }
 

@@ -49,13 +49,13 @@ export function GroupLayers({ groups, zoom, onPress }: Props) {
 
   return (
     <>
-      <MapSource id="pins" data={shapes}>
+      <MapSource id="pins" data={shapes} buffer={0}>
         <MapLayer level="points" {...clusterDiscs} onPress={press} />
         <MapLayer level="points" {...clusterRings} />
         <MapLayer level="points" {...clusterSegments} />
         <MapLayer level="points" {...pinIcons} onPress={press} />
       </MapSource>
-      <MapSource id="pin-texts" data={texts}>
+      <MapSource id="pin-texts" data={texts} buffer={0}>
         <MapLayer level="labels" {...clusterCounts} />
         <MapLayer level="labels" {...pinTimes(colors)} />
         <MapLayer level="labels" {...pinBatteries} />

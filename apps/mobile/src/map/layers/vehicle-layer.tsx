@@ -22,9 +22,11 @@ const isRidden = ({ status }: Vehicle) => status === 'in_use';
 /** Pins where there is room for them, and clusters elsewhere. Pressing a cluster zooms into it. */
 export function VehicleLayer({ onPress, onPressGroup, ...props }: VehicleLayerProps) {
   const map = useEnclosingMap();
-  // Deferred, so that a tap is answered first, and one that also moves the map groups only once.
-  const vehicles = useDeferredValue(props.vehicles);
-  const window = useDeferredValue(useStore(map.viewport, useShallow(pinWindow)));
+  const window = useStore(map.viewport, useShallow(pinWindow));
+  // New vehicles wait until a tap has been answered, or go along with a move that it has caused.
+  const hasMoved = useDeferredValue(window) !== window;
+  const deferred = useDeferredValue(props.vehicles);
+  const vehicles = hasMoved ? props.vehicles : deferred;
   const groups = useMemo(() => groupPins(vehicles, window, isRidden), [vehicles, window]);
 
   function open(group: Group<Vehicle>) {
