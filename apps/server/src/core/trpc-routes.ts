@@ -24,9 +24,9 @@ export async function trpcRoutes(http: FastifyInstance, app: App, router: AnyTRP
   await http.register(websocket, {
     options: {
       maxPayload: socketLimits.messageBytes,
-      // Only snapshots are this large, and they shrink about tenfold.
+      // Snapshots shrink tenfold and updates by half. Below the threshold it is not worth the time.
       perMessageDeflate: {
-        threshold: 32 * 1024,
+        threshold: 1024,
         serverNoContextTakeover: true,
         clientNoContextTakeover: true,
         // Each socket keeps its compressor, which takes 256 kB with the usual settings.
