@@ -12,8 +12,8 @@ import { fieldWork } from './11-field-work';
 import { shift } from './12-shift';
 import { commandTries } from './13-command-tries';
 import { taskPlaces } from './14-task-places';
-import { largeFleets } from './16-large-fleets';
-import { missingAndReceipts } from './17-missing-and-receipts';
+import { largeFleets } from './15-large-fleets';
+import { missingAndReceipts } from './16-missing-and-receipts';
 
 /** Run in order of name. A released migration is never edited: add a new one. */
 export const migrations = {
@@ -31,6 +31,6 @@ export const migrations = {
   '12-shift': shift,
   '13-command-tries': commandTries,
   '14-task-places': taskPlaces,
-  '16-large-fleets': largeFleets,
-  '17-missing-and-receipts': missingAndReceipts,
+  '15-large-fleets': largeFleets,
+  '16-missing-and-receipts': missingAndReceipts,
 };
