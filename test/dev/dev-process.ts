@@ -3,14 +3,15 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll } from 'vitest';
 import { apiClient } from '../support/api-client';
 import { newDatabase } from '../support/template-database';
 
 const cleanUps: (() => Promise<unknown>)[] = [];
-afterAll(async () => {
-  for (const cleanUp of cleanUps.toReversed()) await cleanUp();
-});
+
+/** For each file's own `afterAll`: test files share one load of this module. */
+export async function cleanUpRuns() {
+  for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
+}
 
 /** Settings that keep a run away from the developer's own database, files and port. */
 export async function privateSettings() {

@@ -1,9 +1,11 @@
 import { Webhook } from 'standardwebhooks';
-import { beforeAll, expect } from 'vitest';
+import { afterAll, beforeAll, expect } from 'vitest';
 import { runFleet } from '../support/server-process';
 import { refusal, test } from '../support/server-test';
 import { testEnv } from '../support/test-server';
-import { allVehicles, privateSettings, runDev, startDev } from './dev-process';
+import { allVehicles, cleanUpRuns, privateSettings, runDev, startDev } from './dev-process';
+
+afterAll(cleanUpRuns);
 
 const email = 'ada@fleet.example';
 let env, dev, admin;

@@ -1,8 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { offset, square } from '../support/seeder';
-import { allVehicles, privateSettings, runDev, startDev } from './dev-process';
+import { allVehicles, cleanUpRuns, privateSettings, runDev, startDev } from './dev-process';
+
+afterAll(cleanUpRuns);
 
 const zone = (name, geometry) => ({ type: 'Feature', properties: { name }, geometry });
 const zones = {

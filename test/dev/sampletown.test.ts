@@ -3,9 +3,11 @@ import { rm } from 'node:fs/promises';
 import { distanceM } from '@fleet/domain/geo';
 import { isOffline, vehicleStatuses } from '@fleet/domain/vehicle';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
-import { beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { centre } from '../support/seeder';
-import { allVehicles, privateSettings, startDev } from './dev-process';
+import { allVehicles, cleanUpRuns, privateSettings, startDev } from './dev-process';
+
+afterAll(cleanUpRuns);
 
 let env, dev, admin, vehicles;
 
