@@ -9,15 +9,16 @@ const onThreePages = [1, 999, 1000, 12_345].map((id) => vehicle(id));
 function newDevice() {
   const disk = new Map();
   const set = vi.fn(async (key, text) => disk.set(key, text));
+  const remove = async (key) => disk.delete(key);
   async function start() {
     const fleet = new FleetStore();
     const copy = new FleetCache(
       fleet,
-      await Cache.open({ entries: async () => [...disk], set }, '1'),
+      await Cache.open({ entries: async () => [...disk], set, remove }, '1'),
     );
     return { fleet, copy, updatedAt: copy.restore() };
   }
-  return { set, start };
+  return { disk, set, start };
 }
 
 test('a start finds the last snapshot, in order and without those that it dropped', async () => {
@@ -59,4 +60,16 @@ test('a copy that lacks a page does not pass for the fleet, and the next save me
 
   await copy.save({ updatedAt: 2 });
   expect((await device.start()).fleet.all()).toEqual(onThreePages);
+});
+
+test("the first release's copy opens with no signal, and is kept in pages from then on", async () => {
+  const { disk, start } = newDevice();
+  disk.set('2/1/fleet', JSON.stringify({ updatedAt: 7, vehicles: onThreePages }));
+  disk.set('2/1/fleet/newer', JSON.stringify([vehicle(1, 2)]));
+  const first = await start();
+  await expect.poll(() => disk.has('2/1/fleet') || disk.has('2/1/fleet/newer')).toBe(false);
+
+  for (const { fleet, updatedAt } of [first, await start()]) {
+    expect([fleet.all(), updatedAt]).toEqual([onThreePages.with(0, vehicle(1, 2)), 7]);
+  }
 });

@@ -6,6 +6,8 @@ const pagePrefix = 'fleet/page/';
 /** Written after the pages, so it also says that they are complete. */
 const stampKey = 'whole-fleet';
 const idsPerPage = 1000;
+/** The first release kept the fleet in one entry, and its newer rows in another. */
+const unpagedKeys = ['fleet', 'fleet/newer'];
 
 interface Stamp {
   updatedAt: number | undefined;
@@ -37,7 +39,7 @@ export class FleetCache {
     const stamp = this.cache.take(stampKey) as Stamp | undefined;
     if (stamp) this.fleet.replace(vehicles);
     this.fleet.subscribe((changedIds) => this.noteChanges(changedIds));
-    return stamp?.updatedAt;
+    return stamp ? stamp.updatedAt : this.convertUnpaged();
   }
 
   async save(stamp: Stamp): Promise<void> {
@@ -48,11 +50,23 @@ export class FleetCache {
       if (this.stalePages.has(page)) writes.push(this.savePage(page));
     }
     const isWhole = (await Promise.all(writes)).every(Boolean);
-    if (isWhole) await this.cache.writeForNextStart(stampKey, stamp);
+    if (isWhole && (await this.cache.writeForNextStart(stampKey, stamp))) {
+      await Promise.all(unpagedKeys.map((key) => this.cache.remove(key)));
+    }
   }
 
   async saveVehicle(id: string): Promise<void> {
     await this.savePage(pageOf(id));
+  }
+
+  private convertUnpaged(): number | undefined {
+    const [whole, newerRows = []] = unpagedKeys.map((key) => this.cache.read(key));
+    if (!whole) return undefined;
+    const { vehicles, updatedAt } = whole as Stamp & { vehicles: Vehicle[] };
+    this.fleet.replace(vehicles);
+    this.fleet.refresh(newerRows as Vehicle[]);
+    void this.save({ updatedAt });
+    return updatedAt;
   }
 
   private async savePage(page: number): Promise<boolean> {
