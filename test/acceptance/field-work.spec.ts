@@ -37,6 +37,7 @@ test('a lead follows a missing vehicle and a van’s load to the end of a duty',
     await expect(desk.getByText('Omar looked')).toBeVisible();
     for (const key of ['I cannot find it', 'Log the search']) await press(desk, key);
     await expect(desk.getByText('Missing', { exact: true })).toBeVisible();
+    await expect(desk.getByText('Blocked for riders')).toBeVisible();
 
     await iotPlatform(server).report(v4, offset({ north: 400 }));
     await expect(desk.getByText('Missing vehicle V4 has turned up')).toBeVisible();

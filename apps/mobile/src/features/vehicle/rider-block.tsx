@@ -1,9 +1,10 @@
 import { isBlocked } from '@fleet/domain/rentable';
-import type { Vehicle } from '@fleet/domain/vehicle';
+import type { Vehicle, VehicleStatus } from '@fleet/domain/vehicle';
 import { useQuery } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useTRPC } from '../../data/root';
+import { useSought } from '../../data/use-searches';
 import { useFormat } from '../../i18n/format';
 import { useNow } from '../../i18n/use-now';
 import { Banner } from '../../ui/banner';
@@ -16,19 +17,23 @@ export function RiderBlock({ vehicle: { id, status } }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
   const format = useFormat();
   const nowMs = useNow();
+  const missing = useSought(id)?.missing ?? false;
+  const needsBlock = missing || isBlocked(status);
+  const isCurrent = (told: { status: VehicleStatus; missing: boolean } | null) =>
+    told?.status === status && (told.missing || !missing);
   const { data } = useQuery(
     useTRPC().vehicles.riderPlatform.queryOptions(
       { id },
       {
         staleTime: 0,
         refetchInterval: ({ state: { data: told } }) =>
-          told && isBlocked(status) && told.confirmed?.status !== status ? askEveryMs : false,
+          told && needsBlock && !isCurrent(told.confirmed) ? askEveryMs : false,
       },
     ),
   );
 
-  if (!data || !isBlocked(status)) return null;
-  if (data.confirmed?.status === status) {
+  if (!data || !needsBlock) return null;
+  if (data.confirmed && isCurrent(data.confirmed)) {
     return (
       <Banner
         tone="neutral"
