@@ -2,6 +2,7 @@ import type { ImportKind, ImportReport, Remark } from '@fleet/domain/files';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { refusalText } from '../../i18n/refusal-text';
 import { Badge } from '../../ui/badge';
@@ -49,7 +50,7 @@ export function SamplePanel({ sample, total }: Pick<ImportReport, 'sample'> & { 
         <Row
           key={number}
           title={name}
-          subtitle={facts.join(' · ')}
+          subtitle={dotted(...facts)}
           trailing={
             <Badge
               label={t(`files.outcome.${outcome}`)}

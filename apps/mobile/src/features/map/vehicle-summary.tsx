@@ -10,6 +10,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useZones } from '../../data/organisation';
 import { useClaims } from '../../data/use-tasks';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { useNow } from '../../i18n/use-now';
 import { SearchBadge } from '../../parts/searches';
@@ -98,10 +99,10 @@ export const VehicleSummary = memo(function VehicleSummary({
 
       <Stack gap="xs">
         <Text variant={lines} tone="inkMuted">
-          {what.filter(Boolean).join(' · ')}
+          {dotted(...what)}
         </Text>
         <Text variant={lines} tone="inkMuted">
-          {where.filter(Boolean).join(' · ')}
+          {dotted(...where)}
         </Text>
       </Stack>
 

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useTRPC } from '../../data/root';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { useNow } from '../../i18n/use-now';
 import { taskName } from '../../parts/work/looks';
@@ -26,7 +27,7 @@ export function SelfClosedPanel({ unitId }: { unitId: string }) {
         <Row
           key={task.id}
           title={taskName(t, task)}
-          subtitle={[t(`rules.reason.${task.reason}`), format.ago(task.closedAt, now)].join(' · ')}
+          subtitle={dotted(t(`rules.reason.${task.reason}`), format.ago(task.closedAt, now))}
           onPress={() => router.push(`/vehicles/${task.vehicleId}`)}
         />
       ))}

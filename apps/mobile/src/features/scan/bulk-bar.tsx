@@ -66,12 +66,12 @@ export function BulkBar({ vehicles, run, sheet, setSheet }: Props) {
 
   function queue(choice: StatusChoice) {
     const refusal = queueStatus(vehicles, choice);
-    if (refusal) toast.error(refusalText(refusal));
+    if (refusal) toast.refused(refusal);
     else toast.done(t('vehicle.status.saved'));
   }
 
   function chooseBatch() {
-    if (!canLead(me)) toast.error(refusalText(refuse('leadsOnly')));
+    if (!canLead(me)) toast.refused(refuse('leadsOnly'));
     else if (isOffline) toast.error(needsConnection);
     else setSheet('batch');
   }

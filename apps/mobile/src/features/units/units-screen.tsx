@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff, useUnits, useZones } from '../../data/organisation';
+import { dotted } from '../../i18n/dotted';
 import { QueryView } from '../../parts/query-view';
 import { RoleGate } from '../../parts/role-gate';
 import { TreeIndent } from '../../parts/unit-choices';
@@ -74,7 +75,7 @@ function UnitTree({ units, onOpen }: { units: Unit[]; onOpen: (unit: Unit) => vo
         <Row
           leading={<TreeIndent depth={unit.depth} />}
           title={unit.name}
-          subtitle={[unit.zones, unit.staff, unit.timeZone].join(' · ')}
+          subtitle={dotted(unit.zones, unit.staff, unit.timeZone)}
           onPress={() => onOpen(unit)}
         />
       )}

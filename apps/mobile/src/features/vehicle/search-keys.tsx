@@ -18,7 +18,7 @@ export function FailedSearches({ vehicleId }: { vehicleId: string }) {
 
   function markFound() {
     const refusal = enqueue({ kind: 'searches.log', body: { vehicleId, found: true } });
-    if (refusal) toast.error(refusalText(refusal));
+    if (refusal) toast.refused(refusal);
   }
 
   const action = { label: t('followUp.search.found'), onPress: markFound };

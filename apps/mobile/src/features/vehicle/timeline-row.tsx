@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/format';
 import { refusalText } from '../../i18n/refusal-text';
 import { NotSentBadge } from '../../parts/report-row';
@@ -25,7 +26,7 @@ export const TimelineRow = memo(function TimelineRow({ entry }: { entry: Timelin
   const { words, subtitle, children, ...row } = useTelling(entry);
   const who = entry.staffName ?? t('vehicle.timeline.automatic');
   return (
-    <Row {...row} subtitle={[format.time(entry.at), who, subtitle].filter(Boolean).join(' · ')}>
+    <Row {...row} subtitle={dotted(format.time(entry.at), who, subtitle)}>
       {words ? <Text variant="small">{words}</Text> : null}
       {children}
       {entry.isUnsent && <NotSentBadge />}

@@ -6,6 +6,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../data/organisation';
+import { dotted } from '../../i18n/dotted';
 import { ChoiceList, type Choice } from '../../ui/choice-list';
 import { SearchField } from '../../ui/search-field';
 import { QueryView } from '../query-view';
@@ -41,10 +42,10 @@ export function AssigneeChoices({ unitId, takesOverFrom, value = null, onChange 
     value: person.id,
     icon: person.onDuty ? UserRoundCheck : UserRound,
     label: person.displayName,
-    hint: [
+    hint: dotted(
       t(person.onDuty ? 'tasks.assignee.onDuty' : 'tasks.assignee.offDuty'),
       isMember(person) ? t(`common.role.${person.role}`) : t('tasks.assignee.otherUnit'),
-    ].join(' · '),
+    ),
   });
   const choicesOf = (people: Staff[]) =>
     people
