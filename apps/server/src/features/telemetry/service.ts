@@ -18,8 +18,8 @@ import {
 import { ZoneIndex } from './zone-index';
 
 /** Makes the function that commits one group of messages. It says which of them were rejected. */
-export function telemetryWriter({ db, clock, fleet, log }: App) {
-  const zones = new ZoneIndex();
+export function telemetryWriter({ db, clock, fleet, log, zoneReader }: App) {
+  const zones = new ZoneIndex(zoneReader);
   const partitions = new KnownPartitions(db);
 
   return async (group: TelemetryMessage[]): Promise<(Rejection | undefined)[]> => {

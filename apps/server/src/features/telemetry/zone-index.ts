@@ -2,14 +2,13 @@ import type { Locate } from '@fleet/domain/telemetry-fold';
 import { zoneLocator } from '@fleet/domain/zone-locator';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connect';
-
-function loadZones(db: Database) {
-  return db.selectFrom('zones').select(['id', 'unitId', 'geometry']).execute();
-}
+import type { ZoneReader } from '../zones/zone-reader';
 
 /** This server's copy of the zones. It needs no notice, so a lost one cannot leave it old. */
 export class ZoneIndex {
   private copy?: { revision: number; locate: Locate };
+
+  constructor(private readonly reader: ZoneReader) {}
 
   /** The zones as they are now. No server can edit them until the transaction ends. */
   async hold(tx: Database): Promise<Locate> {
@@ -17,7 +16,7 @@ export class ZoneIndex {
       .selectNoFrom(sql<number>`hold_zones()`.as('revision'))
       .executeTakeFirstOrThrow();
     if (this.copy?.revision !== revision) {
-      this.copy = { revision, locate: zoneLocator(await loadZones(tx)) };
+      this.copy = { revision, locate: zoneLocator(await this.reader.all(tx)) };
     }
     return this.copy.locate;
   }
